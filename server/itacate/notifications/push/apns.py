@@ -40,6 +40,7 @@ class ApnsError(BaseModel):
 class ApnsSender:
     def __init__(self, credentials: ApnsCredentials, base_url: str) -> None:
         self._credentials = credentials
+        self._signing_key = jwt.Key.load(credentials.private_key, "ES256")
         self._client = httpx2.AsyncClient(
             base_url=base_url, http1=False, http2=True, timeout=GATEWAY_TIMEOUT_SECONDS
         )
@@ -64,7 +65,7 @@ class ApnsSender:
         self._provider_token_issued_at = datetime.now(UTC)
         self._provider_token = jwt.encode(
             {"iss": self._credentials.team_id, "iat": self._provider_token_issued_at},
-            self._credentials.private_key,
+            self._signing_key,
             algorithm="ES256",
             headers={"kid": self._credentials.key_id},
         )

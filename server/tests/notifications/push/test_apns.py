@@ -73,7 +73,8 @@ async def test_signs_provider_token(sender, gateway):
     await sender.send(build_push_message())
 
     [token] = get_provider_tokens(gateway)
-    assert jwt.decode(token, PRIVATE_KEY.public_key(), algorithms=["ES256"])["iss"] == "TEAM"
+    public_key = jwt.Key.load(PRIVATE_KEY.public_key(), "ES256")
+    assert jwt.decode(token, public_key, algorithms=["ES256"])["iss"] == "TEAM"
     assert jwt.get_unverified_header(token)["kid"] == "KEY"
 
 

@@ -93,7 +93,10 @@ async def test_requests_one_scoped_access_token(sender, gateway):
 
     [assertion] = gateway.assertions
     claims = jwt.decode(
-        assertion, PRIVATE_KEY.public_key(), algorithms=["RS256"], options={"verify_aud": False}
+        assertion,
+        jwt.Key.load(PRIVATE_KEY.public_key(), "RS256"),
+        algorithms=["RS256"],
+        options={"verify_aud": False},
     )
     assert claims["scope"] == OAUTH_SCOPE
     assert gateway.authorization_headers == ["Bearer access-token"] * 2
