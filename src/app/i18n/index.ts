@@ -1,0 +1,8 @@
+export { useFormatters, type Formatters } from './formatters';
+export {
+  getLanguage,
+  i18n,
+  setLanguagePreference,
+  type Language,
+  type LanguagePreference,
+} from './i18n';

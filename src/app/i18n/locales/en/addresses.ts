@@ -1,0 +1,4 @@
+import type { Translation } from '../../translation';
+import type { addresses as spanish } from '../es/addresses';
+
+export const addresses: Translation<typeof spanish> = {};

@@ -1,0 +1,32 @@
+export interface GradientDefinition {
+  colors: readonly [string, string, ...string[]];
+  locations?: readonly [number, number, ...number[]];
+  start?: { x: number; y: number };
+  end?: { x: number; y: number };
+}
+
+export type GradientName =
+  'brand' | 'action' | 'neutral' | 'page' | 'header' | 'photoCaption' | 'photoTop';
+
+export type Gradients = Record<GradientName, GradientDefinition>;
+
+const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
+
+// Every stop of brand, action and neutral keeps a 4.5:1 contrast with the text drawn over it.
+export const lightGradients: Gradients = {
+  brand: { colors: ['#107D58', '#0F6F50', '#0C4A38'], locations: [0, 0.42, 1], ...DIAGONAL },
+  action: { colors: ['#12865F', '#0E684B'], ...DIAGONAL },
+  neutral: { colors: ['#5A7069', '#33443F'], ...DIAGONAL },
+  page: { colors: ['#F3F8F8', '#F3F8F8'] },
+  header: {
+    colors: ['#0C4A38', '#0F6F50', 'rgba(18, 134, 95, 0.92)', 'rgba(43, 190, 130, 0)'],
+    locations: [0, 0.42, 0.7, 1],
+  },
+  photoCaption: { colors: ['rgba(13, 30, 25, 0)', 'rgba(13, 30, 25, 0.78)'] },
+  photoTop: { colors: ['rgba(13, 30, 25, 0.55)', 'rgba(13, 30, 25, 0)'] },
+};
+
+export const darkGradients: Gradients = {
+  ...lightGradients,
+  page: { colors: ['#0D3227', '#0A241C', '#081C16'], locations: [0, 0.3, 0.7] },
+};
