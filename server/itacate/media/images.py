@@ -1,0 +1,94 @@
+"""Decoding and re-encoding of uploaded images. Every function blocks."""
+
+from dataclasses import dataclass
+from io import BytesIO
+from typing import BinaryIO
+
+from PIL import ExifTags, Image, ImageOps
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_PIXEL_COUNT = 50_000_000
+MAX_SIDE_PIXELS = 1600
+MAX_OUTPUT_BYTES = 1_000_000
+THUMBNAIL_SIDE_PIXELS = 480
+# The last quality fits 1600 x 1600 pixels of random noise within MAX_OUTPUT_BYTES.
+JPEG_QUALITIES = (82, 70, 55, 40, 20)
+
+
+class UnsupportedImageError(Exception):
+    """The file is not a decodable image in one of ACCEPTED_FORMATS."""
+
+
+class ImageDimensionsError(Exception):
+    """The image has more than MAX_PIXEL_COUNT pixels."""
+
+
+@dataclass(frozen=True)
+class ProcessedImage:
+    image: bytes
+    thumbnail: bytes
+
+
+def process_image(file: BinaryIO) -> ProcessedImage:
+    """Return `file` as an upright JPEG without metadata, and its thumbnail."""
+    try:
+        image = _decode_image(file)
+    except Image.DecompressionBombError as error:
+        raise ImageDimensionsError(f"Image exceeds {MAX_PIXEL_COUNT} pixels") from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise UnsupportedImageError("File is not a valid JPEG, PNG or WebP image") from error
+
+    thumbnail = image.resize(_fit_size(image, THUMBNAIL_SIDE_PIXELS), Image.Resampling.LANCZOS)
+    return ProcessedImage(image=_encode_jpeg(image), thumbnail=_encode_jpeg(thumbnail))
+
+
+def _fit_size(image: Image.Image, max_side_pixels: int) -> tuple[int, int]:
+    scale = min(1, max_side_pixels / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
+
+
+def _decode_image(file: BinaryIO) -> Image.Image:
+    with Image.open(file, formats=ACCEPTED_FORMATS) as source:
+        # `open` has read only the header.
+        if source.width * source.height > MAX_PIXEL_COUNT:
+            raise ImageDimensionsError(f"Image exceeds {MAX_PIXEL_COUNT} pixels")
+
+        size = _fit_size(source, MAX_SIDE_PIXELS)
+        # A JPEG then decodes at down to 1/8 scale, which bounds its time and memory.
+        source.draft("RGB", size)
+        image = _flatten_to_rgb(source).resize(size, Image.Resampling.LANCZOS, reducing_gap=3)
+        image.info = {"exif": _get_orientation_exif(source).tobytes()}
+
+    ImageOps.exif_transpose(image, in_place=True)
+    image.info = {}
+    return image
+
+
+def _get_orientation_exif(source: Image.Image) -> Image.Exif:
+    # `exif_transpose` re-serializes every tag and fails on the malformed ones that cameras write.
+    exif = Image.Exif()
+    orientation = source.getexif().get(ExifTags.Base.Orientation)
+    if orientation in range(1, 9):
+        exif[ExifTags.Base.Orientation] = int(orientation)
+    return exif
+
+
+def _flatten_to_rgb(source: Image.Image) -> Image.Image:
+    if source.mode == "I;16":
+        # `convert` clips 16-bit samples instead of scaling them.
+        return source.point(lambda sample: sample / 256).convert("RGB")
+    if not source.has_transparency_data:
+        return source if source.mode == "RGB" else source.convert("RGB")
+    foreground = source if source.mode == "RGBA" else source.convert("RGBA")
+    background = Image.new("RGB", source.size, "white")
+    background.paste(foreground, mask=foreground)
+    return background
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    for quality in JPEG_QUALITIES:
+        output = BytesIO()
+        image.save(output, "JPEG", quality=quality)
+        if output.tell() <= MAX_OUTPUT_BYTES:
+            break
+    return output.getvalue()
