@@ -1,0 +1,28 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@app/App';
+
+import { createBrowserServices } from './browser/createBrowserServices';
+import type { FakeServices } from './fakes/createFakeServices';
+import { TestAccountPicker } from './TestAccountPicker';
+
+declare global {
+  interface Window {
+    /** The stand-ins, for the preview's frame and the end-to-end tests to script and inspect. */
+    itacate: FakeServices;
+  }
+}
+
+const services = createBrowserServices(window.location.search);
+window.itacate = services;
+
+function Preview() {
+  return (
+    <>
+      <App services={services} />
+      <TestAccountPicker signIn={services.signIn} />
+    </>
+  );
+}
+
+registerRootComponent(Preview);
