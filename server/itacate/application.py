@@ -1,0 +1,43 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+import itacate.tables  # noqa: F401
+from itacate.auth.identity import IdentityVerifiers
+from itacate.core.error_handlers import register_error_handlers
+from itacate.core.errors import ErrorBody
+from itacate.core.logging import RequestLogMiddleware, configure_logging
+from itacate.core.runtime import Runtime
+from itacate.core.settings import get_settings
+from itacate.routers import ROUTERS
+
+MAX_JSON_BODY_BYTES = 64 * 1024
+
+
+def create_app(identity_verifiers: IdentityVerifiers) -> FastAPI:
+    settings = get_settings()
+    configure_logging(settings.log_level)
+    runtime = Runtime(settings, serves_sockets=True)
+
+    @asynccontextmanager
+    async def manage_runtime(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await runtime.close()
+
+    app = FastAPI(
+        title="Itacate",
+        version="1.0.0",
+        docs=None,
+        lifespan=manage_runtime,
+        max_body_size=MAX_JSON_BODY_BYTES,
+        responses={"default": {"model": ErrorBody, "description": "Error"}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.state.runtime = runtime
+    app.state.identity_verifiers = identity_verifiers
+    app.add_middleware(RequestLogMiddleware)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,104 @@
+"""Socket events and background tasks that leave the process only after their commit."""
+
+import asyncio
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from typing import Any, Literal
+from uuid import UUID
+
+import socketio
+import structlog
+from celery import Celery
+from kombu.exceptions import OperationalError
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+REDIS_TIMEOUT_SECONDS = 0.5
+
+logger = structlog.get_logger()
+
+
+@dataclass(frozen=True)
+class SocketEvent:
+    rooms: list[str]
+    name: str
+    payload: dict[str, Any]
+
+
+@dataclass(frozen=True)
+class TaskEvent:
+    name: str
+    arguments: tuple[object, ...]
+
+
+Event = SocketEvent | TaskEvent
+
+
+class EventPublisher:
+    """Publishes on a best-effort basis: periodic tasks and client refetches cover any loss."""
+
+    def __init__(self, socket_manager: socketio.AsyncRedisManager, celery: Celery) -> None:
+        self.socket_manager = socket_manager
+        self.celery = celery
+
+    async def publish_events(self, events: Sequence[Event]) -> None:
+        await asyncio.gather(*(self.publish_event(event) for event in events))
+
+    async def publish_event(self, event: Event) -> None:
+        try:
+            # A suspended Redis accepts the connection and never answers.
+            async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
+                if isinstance(event, SocketEvent):
+                    await self.socket_manager.emit(event.name, event.payload, room=event.rooms)
+                else:
+                    await asyncio.to_thread(self.celery.send_task, event.name, event.arguments)
+        except (TimeoutError, OperationalError) as error:
+            logger.warning("event_not_published", name=event.name, error=type(error).__name__)
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def get_session_room(auth_session_id: UUID) -> str:
+    return f"session:{auth_session_id}"
+
+
+def queue_event(session: AsyncSession, event: Event) -> None:
+    session.info.setdefault("events", []).append(event)
+
+
+def queue_task(session: AsyncSession, name: str, *arguments: object) -> None:
+    """`arguments` must be JSON values or UUIDs."""
+    queue_event(session, TaskEvent(name, arguments))
+
+
+def queue_user_event(
+    session: AsyncSession, user_ids: Iterable[UUID], name: str, payload: dict[str, Any]
+) -> None:
+    rooms = [get_user_room(user_id) for user_id in user_ids]
+    # Socket.IO treats an empty room list as a broadcast.
+    if rooms:
+        queue_event(session, SocketEvent(rooms, name, payload))
+
+
+def queue_resource_change(
+    session: AsyncSession,
+    user_ids: Iterable[UUID],
+    resource: Literal["orders", "cravings", "dishes"],
+    resource_id: UUID,
+) -> None:
+    """Makes the users' open screens refetch, without a notification."""
+    payload = {"resource": resource, "id": str(resource_id)}
+    queue_user_event(session, user_ids, "resource:changed", payload)
+
+
+def queue_session_end(session: AsyncSession, auth_session_ids: Iterable[UUID]) -> None:
+    for auth_session_id in auth_session_ids:
+        queue_event(session, SocketEvent([get_session_room(auth_session_id)], "session:ended", {}))
+
+
+async def commit_and_publish_events(session: AsyncSession) -> None:
+    events: list[Event] = session.info.pop("events", [])
+    await session.commit()
+    publisher: EventPublisher = session.info["event_publisher"]
+    await publisher.publish_events(events)

@@ -1,0 +1,23 @@
+from datetime import datetime
+from typing import NamedTuple
+from zoneinfo import ZoneInfo
+
+from itacate.core.clock import get_local_date
+from itacate.kitchens.models import Kitchen
+
+
+class ServingWindow(NamedTuple):
+    starts_at: datetime
+    ends_at: datetime
+
+
+def get_serving_window(kitchen: Kitchen) -> ServingWindow | None:
+    """Today's serving hours as instants, or None when `kitchen` has none."""
+    if kitchen.opens_at is None or kitchen.closes_at is None:
+        return None
+    today = get_local_date(kitchen.time_zone)
+    time_zone = ZoneInfo(kitchen.time_zone)
+    return ServingWindow(
+        datetime.combine(today, kitchen.opens_at, time_zone),
+        datetime.combine(today, kitchen.closes_at, time_zone),
+    )

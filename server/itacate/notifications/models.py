@@ -1,0 +1,43 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index, text
+from sqlmodel import Field
+
+from itacate.core.tables import Record, create_enum_type
+from itacate.orders.models import OrderStatus
+from itacate.users.models import Role
+
+
+class NotificationType(StrEnum):
+    NEW_CRAVING_NEARBY = "new_craving_nearby"
+    NEW_PROPOSAL = "new_proposal"
+    PROPOSAL_ACCEPTED = "proposal_accepted"
+    ORDER_STATUS = "order_status"
+    NEW_MESSAGE = "new_message"
+    NEW_REVIEW = "new_review"
+    MENU_PUBLISHED = "menu_published"
+
+
+class Notification(Record, table=True):
+    """Also the push outbox. It stores no names or text, so deletion leaves none behind."""
+
+    __tablename__ = "notifications"
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", postgresql_where=text("NOT read")),
+        Index(None, "push_due_at", postgresql_where=text("push_due_at IS NOT NULL")),
+    )
+
+    user_id: UUID = Field(foreign_key="users.id")
+    type: NotificationType = Field(sa_type=create_enum_type(NotificationType))
+    ref_id: UUID
+    # The view in which the recipient opens the notification.
+    role: Role = Field(sa_type=create_enum_type(Role))
+    actor_id: UUID | None = Field(default=None, foreign_key="users.id")
+    order_status: OrderStatus | None = Field(default=None, sa_type=create_enum_type(OrderStatus))
+    is_reminder: bool = False
+    read: bool = False
+    push_due_at: datetime | None = None
+    push_attempt_count: int = 0

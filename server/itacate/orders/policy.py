@@ -1,0 +1,50 @@
+"""Who may do and see what on an order."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from itacate.core.clock import get_current_time
+from itacate.orders.models import Fulfilment, Order, OrderStatus
+from itacate.users.models import Role
+
+CHAT_LOCK_DELAY = timedelta(hours=48)
+
+FINAL_STATUSES = {OrderStatus.COMPLETED, OrderStatus.CANCELLED, OrderStatus.DECLINED}
+
+_HANDOVER_STATUS_BY_FULFILMENT = {
+    Fulfilment.DELIVERY: OrderStatus.ON_THE_WAY,
+    Fulfilment.PICKUP: OrderStatus.READY_FOR_PICKUP,
+}
+
+
+def get_role(order: Order, user_id: UUID) -> Role:
+    """`user_id` must be a participant of `order`."""
+    return Role.CUSTOMER if user_id == order.customer_id else Role.COOK
+
+
+def get_counterpart_id(order: Order, user_id: UUID) -> UUID:
+    return order.cook_id if user_id == order.customer_id else order.customer_id
+
+
+def get_allowed_statuses(order: Order, role: Role) -> list[OrderStatus]:
+    """The statuses that `role` may set next, the forward one first."""
+    match role, order.status:
+        case Role.COOK, OrderStatus.REQUESTED:
+            return [OrderStatus.ACCEPTED, OrderStatus.DECLINED, OrderStatus.CANCELLED]
+        case Role.COOK, OrderStatus.ACCEPTED:
+            return [OrderStatus.PREPARING, OrderStatus.CANCELLED]
+        case Role.COOK, OrderStatus.PREPARING:
+            return [_HANDOVER_STATUS_BY_FULFILMENT[order.fulfilment]]
+        case Role.CUSTOMER, OrderStatus.REQUESTED | OrderStatus.ACCEPTED:
+            return [OrderStatus.CANCELLED]
+        case Role.CUSTOMER, OrderStatus.ON_THE_WAY | OrderStatus.READY_FOR_PICKUP:
+            return [OrderStatus.COMPLETED]
+        case _:
+            return []
+
+
+def is_contact_open(order: Order) -> bool:
+    """Whether chat, phone numbers and addresses are available, blocks aside."""
+    if order.accepted_at is None:
+        return False
+    return order.finished_at is None or get_current_time() < order.finished_at + CHAT_LOCK_DELAY

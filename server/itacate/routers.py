@@ -1,0 +1,5 @@
+from itacate.core import health
+
+ROUTERS = [
+    health.router,
+]

@@ -1,0 +1,20 @@
+from celery import Celery
+
+import itacate.tables  # noqa: F401
+from itacate.core.idempotency import delete_expired_idempotency_keys
+from itacate.core.logging import configure_logging
+from itacate.core.settings import get_settings
+from itacate.core.task_runner import TaskRunner
+from itacate.notifications.push.base import PushSender
+
+HOUR_SECONDS = 3600
+
+
+def create_worker(push_sender: PushSender) -> Celery:
+    settings = get_settings()
+    configure_logging(settings.log_level)
+    runner = TaskRunner(settings)
+    runner.register_periodic_task(
+        "delete_expired_idempotency_keys", delete_expired_idempotency_keys, HOUR_SECONDS
+    )
+    return runner.celery

@@ -1,0 +1,34 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import String
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlmodel import Field
+
+from itacate.core.tables import Record
+
+
+class Role(StrEnum):
+    CUSTOMER = "customer"
+    COOK = "cook"
+
+
+class User(Record, table=True):
+    """A deleted account keeps this row, emptied, so that its orders still open."""
+
+    __tablename__ = "users"
+
+    auth_id: str | None = Field(unique=True)
+    display_name: str | None = None
+    phone_e164: str | None = None
+    avatar_url: str | None = None
+    is_cook: bool = False
+    last_lat: float | None = None
+    last_lng: float | None = None
+    rating_avg: float | None = None
+    rating_count: int = 0
+    muted_notification_types: list[str] = Field(default_factory=list, sa_type=ARRAY(String))
+    terms_version: str | None = None
+    terms_accepted_at: datetime | None = None
+    suspended_at: datetime | None = None
+    deleted_at: datetime | None = None
