@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import String
+from sqlalchemy import Integer, String
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field
 
@@ -27,6 +27,8 @@ class User(Record, table=True):
     last_lng: float | None = None
     rating_avg: float | None = None
     rating_count: int = 0
+    # The number of reviews as a customer with score 1 to 5.
+    score_counts: list[int] = Field(default_factory=lambda: [0] * 5, sa_type=ARRAY(Integer))
     muted_notification_types: list[str] = Field(default_factory=list, sa_type=ARRAY(String))
     terms_version: str | None = None
     terms_accepted_at: datetime | None = None
