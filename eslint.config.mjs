@@ -74,6 +74,20 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
+    files: ['dev/public/*.js'],
+    languageOptions: {
+      sourceType: 'script',
+      globals: {
+        addEventListener: 'readonly',
+        document: 'readonly',
+        innerHeight: 'readonly',
+        location: 'readonly',
+        matchMedia: 'readonly',
+        URLSearchParams: 'readonly',
+      },
+    },
+  },
+  {
     // Factories passed to jest.mock() cannot use imports.
     files: TEST_FILES,
     rules: { '@typescript-eslint/no-require-imports': 'off' },
