@@ -1,0 +1,10 @@
+export { DiscardChangesDialog } from './DiscardChangesDialog';
+export {
+  integerField,
+  moneyField,
+  optionalMoneyField,
+  optionalText,
+  phoneField,
+  requiredText,
+} from './fields';
+export { useForm, type Form } from './useForm';

@@ -1,0 +1,33 @@
+import { Circle, G, Path } from 'react-native-svg';
+
+import { artworkColors as art } from '@app/theme';
+
+import { IllustrationCanvas, type IllustrationProps } from './IllustrationCanvas';
+
+export function OfflineIllustration({ size }: IllustrationProps) {
+  return (
+    <IllustrationCanvas size={size}>
+      {getFill => (
+        <>
+          <Path
+            d="M62 140a29 29 0 0 1-3-58 42 42 0 0 1 81-3 31 31 0 0 1-2 61Z"
+            fill={getFill('tortilla')}
+            stroke={art.corn}
+            strokeWidth={2}
+          />
+          <G fill="none" stroke={art.clayDark} strokeWidth={4} strokeLinecap="round">
+            <Path d="M73 98q6 6 13 0M110 98q6 6 13 0M91 118q7-6 14 0" />
+          </G>
+          <Circle cx={70} cy={111} r={6} fill={art.tomato} opacity={0.3} />
+          <Circle cx={146} cy={135} r={21} fill={art.tomato} />
+          <Path
+            d="M146 125v11M146 145v0.1"
+            stroke={art.white}
+            strokeWidth={5.5}
+            strokeLinecap="round"
+          />
+        </>
+      )}
+    </IllustrationCanvas>
+  );
+}

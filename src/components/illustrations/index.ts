@@ -1,0 +1,11 @@
+export { BellIllustration } from './BellIllustration';
+export { CazuelaIllustration } from './CazuelaIllustration';
+export { ChatIllustration } from './ChatIllustration';
+export { ComalIllustration } from './ComalIllustration';
+export { FoodPattern } from './FoodPattern';
+export { Logo } from './Logo';
+export { MapPinIllustration } from './MapPinIllustration';
+export { OfflineIllustration } from './OfflineIllustration';
+export { SuccessIllustration } from './SuccessIllustration';
+export { TacosIllustration } from './TacosIllustration';
+export { Wordmark } from './Wordmark';

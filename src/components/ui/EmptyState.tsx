@@ -1,0 +1,85 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStyles } from '@app/theme';
+import { OfflineIllustration } from '@components/illustrations';
+
+import { Button, type ButtonProps } from './Button';
+import { FadeInView } from './FadeInView';
+import { IconTile, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+export interface EmptyStateProps {
+  title: string;
+  message?: string;
+  illustration?: ReactNode;
+  icon?: IconComponent;
+  action?: ButtonProps;
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function EmptyState({
+  title,
+  message,
+  illustration,
+  icon,
+  action,
+  children,
+  style,
+}: EmptyStateProps) {
+  const styles = useStyles();
+
+  return (
+    <FadeInView style={[styles.container, style]}>
+      {icon ? <IconTile icon={icon} size={96} shape="circle" /> : illustration}
+      <View style={styles.texts}>
+        <Text variant="heading2" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && <Button size="medium" {...action} />}
+      {children}
+    </FadeInView>
+  );
+}
+
+interface ErrorStateProps {
+  title?: string;
+  message?: string;
+  onRetry: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ErrorState({ title, message, onRetry, style }: ErrorStateProps) {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      illustration={<OfflineIllustration />}
+      title={title ?? t('errors.loadTitle')}
+      message={message ?? t('errors.loadMessage')}
+      action={{ label: t('actions.retry'), icon: RotateCw, variant: 'secondary', onPress: onRetry }}
+      style={style}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xl,
+  },
+  texts: { maxWidth: 300, gap: spacing.sm - 2 },
+}));

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@app/theme';
+
+import { Notice } from './Notice';
+import { Screen, scrollContentStyle, type ScreenProps } from './Screen';
+import { StickyBar } from './StickyBar';
+
+interface FormScreenProps extends Omit<ScreenProps, 'scroll' | 'refreshControl'> {
+  /** Shown above the footer, where it is visible at any scroll position. */
+  error?: string | null;
+}
+
+export function FormScreen({
+  children,
+  footer,
+  error,
+  contentStyle,
+  ...screenProps
+}: FormScreenProps) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <Screen {...screenProps}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xl}
+        contentContainerStyle={[scrollContentStyle, contentStyle]}
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        // The open keyboard covers the home indicator, so the bar gives that inset back.
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <StickyBar onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+            {error ? <Notice tone="error" message={error} /> : null}
+            {footer}
+          </StickyBar>
+        </KeyboardStickyView>
+      ) : null}
+    </Screen>
+  );
+}

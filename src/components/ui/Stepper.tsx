@@ -1,0 +1,75 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStyles } from '@app/theme';
+
+import { triggerHaptic } from './haptics';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface StepperProps {
+  /** Names the counted thing for screen readers; it is not displayed. */
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+  min?: number;
+  max?: number;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Stepper({
+  label,
+  value,
+  onChange,
+  min = 0,
+  max = Infinity,
+  disabled = false,
+  style,
+}: StepperProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+
+  function changeValue(delta: number): void {
+    triggerHaptic('selection');
+    onChange(value + delta);
+  }
+
+  return (
+    <View style={[styles.row, style]}>
+      <IconButton
+        icon={Minus}
+        variant="tinted"
+        label={t('stepper.decrease', { label })}
+        disabled={disabled || value <= min}
+        onPress={() => changeValue(-1)}
+        style={styles.button}
+      />
+      <Text
+        variant="price"
+        align="center"
+        accessibilityLabel={`${label}: ${value}`}
+        aria-live="polite"
+        style={styles.value}
+      >
+        {value}
+      </Text>
+      <IconButton
+        icon={Plus}
+        variant="primary"
+        label={t('stepper.increase', { label })}
+        disabled={disabled || value >= max}
+        onPress={() => changeValue(1)}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  button: { borderRadius: radii.thumbnail },
+  value: { minWidth: 32, fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+
+import { createStyles, type ColorToken, type TextVariant } from '@app/theme';
+
+import { Text } from './Text';
+
+interface TitleBlockProps {
+  title: string;
+  subtitle?: string;
+  variant: TextVariant;
+  subtitleVariant?: TextVariant;
+  color?: ColorToken;
+  numberOfLines?: number;
+}
+
+/** A title over its subtitle, filling the free width of a row. */
+export function TitleBlock({
+  title,
+  subtitle,
+  variant,
+  subtitleVariant = 'bodySmall',
+  color,
+  numberOfLines,
+}: TitleBlockProps) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.block}>
+      <Text
+        variant={variant}
+        color={color}
+        numberOfLines={numberOfLines}
+        accessibilityRole={variant === 'title' ? undefined : 'header'}
+      >
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant={subtitleVariant} color="textSecondary" numberOfLines={numberOfLines}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  block: { flex: 1 },
+}));

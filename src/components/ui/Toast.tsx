@@ -1,0 +1,101 @@
+import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, spacing } from '@app/theme';
+
+import { FadeInView } from './FadeInView';
+import { triggerHaptic } from './haptics';
+import { IconTile, type IconComponent } from './Icon';
+import { TONE_ICONS } from './Notice';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+const TOAST_DURATION_MS = 4500;
+const ENTRY_OFFSET = -32;
+
+export interface ToastOptions {
+  message: string;
+  title?: string;
+  tone?: 'success' | 'error' | 'info';
+  icon?: IconComponent;
+  onPress?: () => void;
+}
+
+type ShowToast = (options: ToastOptions) => void;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function useToast(): ShowToast {
+  const showToast = useContext(ToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
+  return showToast;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<(ToastOptions & { id: number }) | null>(null);
+  const hideToast = useCallback(() => setToast(null), []);
+  const showToast = useCallback<ShowToast>(options => {
+    setToast(previous => ({ ...options, id: (previous?.id ?? 0) + 1 }));
+  }, []);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && <Toast key={toast.id} options={toast} onHide={hideToast} />}
+    </ToastContext>
+  );
+}
+
+function Toast({ options, onHide }: { options: ToastOptions; onHide: () => void }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { message, title, tone = 'success', icon, onPress } = options;
+  const tileTone = tone === 'success' ? 'primary' : tone;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
+    if (tone !== 'info') triggerHaptic(tone);
+    const timeout = setTimeout(onHide, TOAST_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [message, onHide, title, tone]);
+
+  return (
+    <FadeInView offset={ENTRY_OFFSET} style={[styles.container, { top: insets.top + spacing.sm }]}>
+      <PressableScale
+        accessibilityRole={onPress ? 'button' : 'alert'}
+        onPress={() => {
+          onHide();
+          onPress?.();
+        }}
+        style={styles.toast}
+      >
+        <IconTile icon={icon ?? TONE_ICONS[tileTone]} tone={tileTone} shape="circle" />
+        <View style={styles.texts}>
+          <Text variant="buttonSmall">{title ?? message}</Text>
+          {title ? (
+            <Text color="textSecondary" numberOfLines={3}>
+              {message}
+            </Text>
+          ) : null}
+        </View>
+      </PressableScale>
+    </FadeInView>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows }) => ({
+  container: { position: 'absolute', right: spacing.lg, left: spacing.lg },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceRaised,
+    ...shadows.elevation4,
+  },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+/** The current epoch time in milliseconds, refreshed every intervalMs. */
+export function useNow(intervalMs: number): number {
+  const [now, setNow] = useState(Date.now);
+
+  useEffect(() => {
+    const interval = setInterval(() => setNow(Date.now()), intervalMs);
+    return () => clearInterval(interval);
+  }, [intervalMs]);
+
+  return now;
+}
