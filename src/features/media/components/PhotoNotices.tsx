@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice, Text } from '@components/ui';
+import { usePlatform } from '@platform/PlatformContext';
+
+import type { PhotoSourceIssue } from '../hooks/usePhotoSource';
+import type { PhotoUploads } from '../hooks/usePhotoUploads';
+
+interface PhotoNoticesProps {
+  uploads: PhotoUploads;
+  issue: PhotoSourceIssue | null;
+}
+
+export function PhotoNotices({ uploads, issue }: PhotoNoticesProps) {
+  const { t } = useTranslation(['media', 'common']);
+  const { links } = usePlatform();
+  const failedPhoto = uploads.photos.find(photo => photo.status === 'failed');
+  const isDenied = issue === 'cameraDenied' || issue === 'libraryDenied';
+  const settingsAction = {
+    label: t('common:actions.openSettings'),
+    onPress: () => void links.openSettings(),
+  };
+
+  return (
+    <>
+      {uploads.isIncomplete && !failedPhoto && (
+        <Text variant="caption" color="textSecondary" aria-live="polite">
+          {t('photo.uploadingHint')}
+        </Text>
+      )}
+      {failedPhoto && (
+        <Notice
+          tone="error"
+          title={t('photo.uploadFailed')}
+          message={t('photo.uploadFailedHint', { reason: failedPhoto.errorMessage })}
+          action={{ label: t('common:actions.retry'), onPress: uploads.retryFailedPhotos }}
+        />
+      )}
+      {issue && (
+        <Notice
+          tone="warning"
+          message={t(`issue.${issue}`)}
+          action={isDenied ? settingsAction : undefined}
+        />
+      )}
+    </>
+  );
+}
