@@ -53,6 +53,7 @@ export const media: Translation<typeof spanish> = {
       timeout: "We couldn't find you. Try again or set the pin by hand.",
     },
   },
+  pushChannels: { default: 'Updates and messages', newOrders: 'New orders' },
   time: {
     offset: 'In {{duration}}',
     custom: 'Other time',

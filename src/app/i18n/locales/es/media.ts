@@ -49,6 +49,7 @@ export const media = {
       timeout: 'No te encontramos. Inténtalo otra vez o pon el pin a mano.',
     },
   },
+  pushChannels: { default: 'Avisos y mensajes', newOrders: 'Pedidos nuevos' },
   time: {
     offset: 'En {{duration}}',
     custom: 'Otra hora',

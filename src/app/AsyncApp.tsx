@@ -1,0 +1,22 @@
+import { Suspense, use } from 'react';
+
+import type { PlatformServices } from '@platform/types';
+
+import { App } from './App';
+
+interface AsyncAppProps {
+  servicesPromise: Promise<PlatformServices>;
+}
+
+function ResolvedApp({ servicesPromise }: AsyncAppProps) {
+  return <App services={use(servicesPromise)} />;
+}
+
+/** An entry must register its root synchronously, but the storage key loads asynchronously. */
+export function AsyncApp({ servicesPromise }: AsyncAppProps) {
+  return (
+    <Suspense>
+      <ResolvedApp servicesPromise={servicesPromise} />
+    </Suspense>
+  );
+}

@@ -1,0 +1,34 @@
+import type { PlatformServices, SignInService } from '../types';
+import { cameraService } from './camera';
+import { createCrashReporter } from './crashReporter';
+import { dateTimePickerService } from './dateTimePicker';
+import { imageResizerService } from './imageResizer';
+import { linkService } from './links';
+import { locationService } from './location';
+import { mapService } from './map';
+import { createNetworkService } from './network';
+import { photoLibraryService } from './photoLibrary';
+import { createPushService } from './push';
+import { openStorage } from './storage';
+
+export async function createNativeServices(
+  apiUrl: string,
+  signIn: SignInService,
+): Promise<PlatformServices> {
+  return {
+    // First, so that a failure in any other service is reported.
+    crashReporter: createCrashReporter(),
+    config: { apiUrl },
+    signIn,
+    location: locationService,
+    map: mapService,
+    camera: cameraService,
+    photoLibrary: photoLibraryService,
+    imageResizer: imageResizerService,
+    dateTimePicker: dateTimePickerService,
+    network: createNetworkService(apiUrl),
+    push: createPushService(),
+    links: linkService,
+    storage: await openStorage(),
+  };
+}
