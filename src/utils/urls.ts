@@ -10,3 +10,8 @@ export function buildWhatsAppUrl(phone: string, text?: string): string {
   const url = `https://wa.me/${phone.replace(/\D/g, '')}`;
   return text ? `${url}?text=${encodeURIComponent(text)}` : url;
 }
+
+/** The API returns media paths relative to its own address; local file URIs pass through. */
+export function resolveMediaUrl(uri: string, apiUrl: string): string {
+  return uri.startsWith('/') ? `${apiUrl.replace(/\/$/, '')}${uri}` : uri;
+}

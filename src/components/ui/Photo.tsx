@@ -4,6 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles, motion, radii } from '@app/theme';
 import { Logo } from '@components/illustrations';
+import { usePlatform } from '@platform/PlatformContext';
+import { resolveMediaUrl } from '@utils/urls';
 
 interface PhotoProps {
   uri?: string | null;
@@ -27,6 +29,7 @@ export function Photo({
   style,
 }: PhotoProps) {
   const styles = useStyles();
+  const { config } = usePlatform();
   // Stores the URI rather than a flag, because FlashList reuses this instance for other rows.
   const [failedUri, setFailedUri] = useState<string | null>(null);
 
@@ -39,7 +42,7 @@ export function Photo({
     >
       {uri && uri !== failedUri ? (
         <Image
-          source={{ uri }}
+          source={{ uri: resolveMediaUrl(uri, config.apiUrl) }}
           recyclingKey={uri}
           accessibilityLabel=""
           contentFit="cover"
