@@ -13,5 +13,5 @@ export function buildWhatsAppUrl(phone: string, text?: string): string {
 
 /** The API returns media paths relative to its own address; local file URIs pass through. */
 export function resolveMediaUrl(uri: string, apiUrl: string): string {
-  return uri.startsWith('/') ? `${apiUrl.replace(/\/$/, '')}${uri}` : uri;
+  return uri.startsWith('/') ? `${apiUrl}${uri}` : uri;
 }

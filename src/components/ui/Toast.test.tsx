@@ -1,0 +1,35 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { Button, ToastProvider, useToast } from '.';
+
+function ToastTrigger({ options }) {
+  const showToast = useToast();
+  return <Button label="Show" onPress={() => showToast(options)} />;
+}
+
+async function renderToast(options) {
+  await render(<ToastTrigger options={options} />, { wrapper: ToastProvider });
+  await fireEvent.press(screen.getByRole('button', { name: 'Show' }));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('hides itself after its timeout', async () => {
+  await renderToast({ message: 'Saved' });
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTime(5000));
+
+  expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
+});
+
+test('runs its action and hides when pressed', async () => {
+  const onPress = jest.fn();
+  await renderToast({ message: 'New order', onPress });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'New order' }));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('New order')).not.toBeOnTheScreen();
+});
