@@ -1,5 +1,7 @@
+from collections.abc import Sequence
 from uuid import UUID
 
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.core.errors import ForbiddenError, UnauthorizedError
@@ -31,3 +33,15 @@ async def lock_active_user(session: AsyncSession, user_id: UUID) -> User:
     if user.deleted_at or user.suspended_at:
         raise UnauthorizedError(f"User {user_id} is deleted or suspended")
     return user
+
+
+async def lock_users(session: AsyncSession, user_ids: Sequence[UUID]) -> Sequence[User]:
+    """Locks in ID order, so that two transactions on the same users cannot deadlock."""
+    users = await session.exec(
+        select(User)
+        .where(col(User.id).in_(user_ids))
+        .order_by(col(User.id))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return users.all()
