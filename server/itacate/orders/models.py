@@ -63,7 +63,7 @@ class Order(Record, table=True):
         CheckConstraint("customer_id <> cook_id", name="distinct_participants"),
     )
 
-    reference: str
+    reference: str = ""
     customer_id: UUID = Field(foreign_key="users.id")
     kitchen_id: UUID = Field(foreign_key="kitchens.id")
     # The kitchen's owner, copied here so that both roles use the same queries.

@@ -10,6 +10,11 @@ from itacate.users.models import Role
 CHAT_LOCK_DELAY = timedelta(hours=48)
 
 FINAL_STATUSES = {OrderStatus.COMPLETED, OrderStatus.CANCELLED, OrderStatus.DECLINED}
+HANDOVER_STATUSES = {OrderStatus.ON_THE_WAY, OrderStatus.READY_FOR_PICKUP}
+STATUSES_BY_ROLE = {
+    Role.CUSTOMER: {OrderStatus.CANCELLED, OrderStatus.COMPLETED},
+    Role.COOK: set(OrderStatus) - {OrderStatus.REQUESTED, OrderStatus.COMPLETED},
+}
 
 _HANDOVER_STATUS_BY_FULFILMENT = {
     Fulfilment.DELIVERY: OrderStatus.ON_THE_WAY,

@@ -1,0 +1,186 @@
+import secrets
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlmodel import col, func, or_, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from itacate.addresses.usage import record_address_use
+from itacate.core.errors import DomainError, NotFoundError
+from itacate.core.events import queue_resource_change
+from itacate.core.settings import get_settings
+from itacate.dishes.models import Dish
+from itacate.kitchens.hours import get_serving_window
+from itacate.kitchens.models import Kitchen
+from itacate.moderation.blocks import is_blocked
+from itacate.notifications.service import create_notifications
+from itacate.orders import errors, ordering_rules
+from itacate.orders.models import Fulfilment, Order, OrderSource, OrderStatus
+from itacate.orders.schemas import OrderAdvance, OrderCreate
+from itacate.orders.transitions import (
+    apply_transitions,
+    build_status_notification,
+    record_status,
+    validate_transition,
+)
+from itacate.users.guards import lock_active_user, require_complete_profile
+from itacate.users.models import User
+
+REMINDER_DELAY = timedelta(minutes=10)
+RESPONSE_TIMEOUT = timedelta(minutes=30)
+
+# Letters that are hard to mishear in Spanish or to misread as a digit.
+REFERENCE_LETTERS = "ACEFHJKLMRTUXZ"
+
+
+async def generate_reference(session: AsyncSession, cook_id: UUID) -> str:
+    """A reference such as "K482" that none of the cook's unfinished orders has."""
+    result = await session.exec(
+        select(Order.reference).where(Order.cook_id == cook_id, col(Order.finished_at).is_(None))
+    )
+    used_references = set(result)
+    while True:
+        reference = f"{secrets.choice(REFERENCE_LETTERS)}{100 + secrets.randbelow(900)}"
+        if reference not in used_references:
+            return reference
+
+
+async def open_order(session: AsyncSession, order: Order, kitchen: Kitchen) -> None:
+    """Inserts `order` in its first status, with its reference and deadlines. Notifies no one."""
+    order.reference = await generate_reference(session, order.cook_id)
+    session.add(order)
+    await session.flush()
+    record_status(session, order, order.status)
+    if order.status is OrderStatus.REQUESTED:
+        serving_window = get_serving_window(kitchen)
+        opening_time = serving_window.starts_at if serving_window else order.created_at
+        waiting_since = max(order.created_at, opening_time)
+        order.remind_at = waiting_since + REMINDER_DELAY
+        order.deadline_at = waiting_since + RESPONSE_TIMEOUT
+    queue_resource_change(session, [order.customer_id, order.cook_id], "orders", order.id)
+
+
+async def lock_dish_for_order(
+    session: AsyncSession, dish_id: UUID, customer_id: UUID
+) -> tuple[Dish, Kitchen]:
+    """Also locks both users, so that no block, suspension or deletion misses the new order."""
+    owner_id = select(Kitchen.owner_id).join(Dish).where(Dish.id == dish_id).scalar_subquery()
+    await session.exec(
+        select(User.id)
+        .where(or_(User.id == customer_id, User.id == owner_id))
+        .order_by(col(User.id))
+        .with_for_update(key_share=True)
+    )
+    result = await session.exec(
+        select(Dish, Kitchen)
+        .join(Kitchen)
+        .where(Dish.id == dish_id)
+        .with_for_update(of=Dish, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    row = result.first()
+    if row is None or await is_blocked(session, customer_id, row[1].owner_id):
+        raise NotFoundError(f"Dish {dish_id} does not exist or is not visible")
+    return row
+
+
+async def enforce_requested_order_quota(session: AsyncSession, customer_id: UUID) -> None:
+    limit = get_settings().max_requested_orders
+    result = await session.exec(
+        select(func.count()).where(
+            Order.customer_id == customer_id,
+            col(Order.finished_at).is_(None),
+            Order.status == OrderStatus.REQUESTED,
+        )
+    )
+    if result.one() >= limit:
+        detail = f"User {customer_id} already has {limit} requested orders"
+        raise errors.TooManyRequestedOrdersError(detail, limit=limit)
+
+
+def build_dish_order(customer_id: UUID, dish: Dish, kitchen: Kitchen, body: OrderCreate) -> Order:
+    ordering_rules.require_portions(dish, kitchen, body.quantity)
+    items_mxn = dish.price_mxn * body.quantity
+    delivery_mxn = ordering_rules.calculate_delivery_cost(kitchen, body)
+    total_mxn = items_mxn + delivery_mxn
+    if total_mxn != body.expected_total_mxn:
+        raise errors.TotalChangedError(body.expected_total_mxn, total_mxn)
+    if body.scheduled_at:
+        ordering_rules.require_serving_time(kitchen, body.scheduled_at)
+
+    is_delivery = body.fulfilment is Fulfilment.DELIVERY
+    return Order(
+        customer_id=customer_id,
+        kitchen_id=kitchen.id,
+        cook_id=kitchen.owner_id,
+        source=OrderSource.DISH,
+        status=OrderStatus.REQUESTED,
+        dish_id=dish.id,
+        title=dish.title,
+        photo_url=next(iter(dish.photo_urls), None),
+        choices=ordering_rules.resolve_choices(dish, body),
+        quantity=body.quantity,
+        portion_date=dish.available_date,
+        unit_price_mxn=dish.price_mxn,
+        items_mxn=items_mxn,
+        delivery_mxn=delivery_mxn,
+        total_mxn=total_mxn,
+        payment_method=body.payment_method,
+        cash_amount_mxn=ordering_rules.resolve_cash_amount(body, total_mxn),
+        fulfilment=body.fulfilment,
+        lat=body.lat if is_delivery else None,
+        lng=body.lng if is_delivery else None,
+        address_details=(body.address_details or None) if is_delivery else None,
+        customer_note=body.customer_note or None,
+        scheduled_at=body.scheduled_at,
+    )
+
+
+async def create_dish_order(session: AsyncSession, customer_id: UUID, body: OrderCreate) -> Order:
+    dish, kitchen = await lock_dish_for_order(session, body.dish_id, customer_id)
+    require_complete_profile(await lock_active_user(session, customer_id))
+    if kitchen.owner_id == customer_id:
+        raise errors.OwnKitchenOrderError(f"User {customer_id} owns kitchen {kitchen.id}")
+    order = build_dish_order(customer_id, dish, kitchen, body)
+    await enforce_requested_order_quota(session, customer_id)
+
+    dish.portions_left -= order.quantity
+    await open_order(session, order, kitchen)
+    if order.lat is not None and order.lng is not None:
+        await record_address_use(session, customer_id, order.lat, order.lng)
+    await create_notifications(
+        session, [build_status_notification(order, order.cook_id, actor_id=customer_id)]
+    )
+    queue_resource_change(session, [customer_id, order.cook_id], "dishes", dish.id)
+    return order
+
+
+async def advance_orders(
+    session: AsyncSession, cook_id: UUID, updates: Sequence[OrderAdvance]
+) -> dict[UUID, DomainError]:
+    """Applies every update that is still valid, and returns the others' errors by order ID."""
+    statuses_by_order_id = {update.order_id: update.status for update in updates}
+    locked_orders = await session.exec(
+        select(Order)
+        .where(col(Order.id).in_(statuses_by_order_id), Order.cook_id == cook_id)
+        .order_by(col(Order.id))
+        .with_for_update(key_share=True)
+    )
+    orders_by_id = {order.id: order for order in locked_orders}
+    transitions: list[tuple[Order, OrderStatus]] = []
+    errors_by_order_id: dict[UUID, DomainError] = {}
+    for order_id, status in statuses_by_order_id.items():
+        order = orders_by_id.get(order_id)
+        if order is None:
+            errors_by_order_id[order_id] = NotFoundError(f"Order {order_id} is not the cook's")
+            continue
+        try:
+            validate_transition(order, cook_id, status)
+        except DomainError as error:
+            errors_by_order_id[order_id] = error
+        else:
+            if status != order.status:
+                transitions.append((order, status))
+    await apply_transitions(session, transitions, cook_id)
+    return errors_by_order_id
