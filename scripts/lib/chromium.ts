@@ -3,6 +3,8 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+export const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic'];
+
 /** Returns CHROMIUM_PATH, or else the first Chromium executable on PATH. */
 export function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
