@@ -43,7 +43,9 @@ class Settings(BaseSettings):
 
     max_open_cravings: int = 5
     max_requested_orders: int = 5
+    max_saved_addresses: int = 20
     max_daily_pin_changes: int = 3
+    max_dishes_per_kitchen: int = 200
     max_writes_per_minute: int = 300
     max_sign_ins_per_minute: int = 120
 

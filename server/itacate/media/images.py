@@ -6,6 +6,9 @@ from typing import BinaryIO
 
 from PIL import ExifTags, Image, ImageOps
 
+from itacate.core.errors import InvalidInputError, PayloadTooLargeError
+from itacate.core.i18n import LocalizedText
+
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 50_000_000
 MAX_SIDE_PIXELS = 1600
@@ -15,12 +18,20 @@ THUMBNAIL_SIDE_PIXELS = 480
 JPEG_QUALITIES = (82, 70, 55, 40, 20)
 
 
-class UnsupportedImageError(Exception):
-    """The file is not a decodable image in one of ACCEPTED_FORMATS."""
+class UnsupportedImageError(InvalidInputError):
+    code = "unsupported_image"
+    user_message = LocalizedText(
+        es="No pudimos abrir esa foto. Elige una en JPEG, PNG o WebP.",
+        en="We couldn't open that photo. Choose a JPEG, PNG or WebP.",
+    )
 
 
-class ImageDimensionsError(Exception):
-    """The image has more than MAX_PIXEL_COUNT pixels."""
+class ImageDimensionsError(PayloadTooLargeError):
+    code = "image_too_large"
+    user_message = LocalizedText(
+        es="Esa foto es demasiado grande. Elige una de 50 megapixeles o menos.",
+        en="That photo is too large. Choose one of 50 megapixels or fewer.",
+    )
 
 
 @dataclass(frozen=True)
@@ -67,7 +78,7 @@ def _decode_image(file: BinaryIO) -> Image.Image:
 def _get_orientation_exif(source: Image.Image) -> Image.Exif:
     # `exif_transpose` re-serializes every tag and fails on the malformed ones that cameras write.
     exif = Image.Exif()
-    orientation = source.getexif().get(ExifTags.Base.Orientation)
+    orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
     if orientation in range(1, 9):
         exif[ExifTags.Base.Orientation] = int(orientation)
     return exif

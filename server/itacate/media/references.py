@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from datetime import timedelta
+from typing import overload
 from uuid import UUID
 
 from sqlmodel import col, select, update
@@ -23,8 +24,12 @@ class UnknownPhotoError(InvalidFieldError):
     )
 
 
+@overload
+def get_thumbnail_url(photo_url: str) -> str: ...
+@overload
+def get_thumbnail_url(photo_url: None) -> None: ...
 def get_thumbnail_url(photo_url: str | None) -> str | None:
-    return f"{photo_url.removesuffix('.jpg')}.thumb.jpg" if photo_url else None
+    return None if photo_url is None else f"{photo_url.removesuffix('.jpg')}.thumb.jpg"
 
 
 async def require_own_photos(

@@ -2,21 +2,14 @@ import csv
 import math
 from array import array
 from bisect import bisect_left, bisect_right
-from dataclasses import dataclass
 from functools import cache
 from importlib.resources import files
 from io import BytesIO
 
+from itacate.postal_codes.schemas import PostalCodeArea
+
 # About 17 km: a code that is farther away does not describe the point.
 MAX_NEAREST_DISTANCE_DEGREES = 0.15
-
-
-@dataclass(frozen=True)
-class PostalCodeArea:
-    postal_code: str
-    lat: float
-    lng: float
-    area_name: str
 
 
 class PostalCodeTable:
@@ -68,7 +61,9 @@ class PostalCodeTable:
         offset = self._offsets[index]
         line = self._content[offset : self._content.index(b"\n", offset)].decode()
         postal_code, lat, lng, area_name = next(csv.reader([line]))
-        return PostalCodeArea(postal_code, float(lat), float(lng), area_name)
+        return PostalCodeArea(
+            postal_code=postal_code, lat=float(lat), lng=float(lng), area_name=area_name
+        )
 
 
 @cache

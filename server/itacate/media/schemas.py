@@ -1,0 +1,6 @@
+from itacate.core.schemas import ResponseSchema
+
+
+class UploadedPhoto(ResponseSchema):
+    url: str
+    thumbnail_url: str
