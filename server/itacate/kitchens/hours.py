@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from itacate.core.clock import get_local_date
+from itacate.core.clock import get_current_time, get_local_date
 from itacate.kitchens.models import Kitchen
 
 
@@ -21,3 +21,8 @@ def get_serving_window(kitchen: Kitchen) -> ServingWindow | None:
         datetime.combine(today, kitchen.opens_at, time_zone),
         datetime.combine(today, kitchen.closes_at, time_zone),
     )
+
+
+def has_serving_ended(kitchen: Kitchen) -> bool:
+    serving_window = get_serving_window(kitchen)
+    return serving_window is not None and get_current_time() >= serving_window.ends_at

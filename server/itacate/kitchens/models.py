@@ -21,6 +21,8 @@ class Kitchen(Record, table=True):
 
     owner_id: UUID = Field(foreign_key="users.id", unique=True)
     name: str
+    # `name` without case or accents.
+    search_text: str = ""
     bio: str = ""
     lat: float
     lng: float
@@ -42,3 +44,4 @@ class Kitchen(Record, table=True):
     hidden_at: datetime | None = None
     pin_changed_at: list[datetime] = Field(default_factory=list, sa_type=ARRAY(UTCDateTime))
     last_menu_alert_date: date | None = None
+    last_menu_repeat_date: date | None = None

@@ -6,29 +6,26 @@ from decimal import Decimal
 from itacate.core.clock import get_current_time, get_local_date
 from itacate.core.geo import calculate_distance_meters
 from itacate.core.money import format_money
+from itacate.dishes.availability import get_available_portion_count
 from itacate.dishes.models import Dish
-from itacate.kitchens.hours import get_serving_window
+from itacate.kitchens.delivery import is_within_delivery_range
+from itacate.kitchens.hours import get_serving_window, has_serving_ended
 from itacate.kitchens.models import Kitchen
 from itacate.orders import errors
 from itacate.orders.models import Fulfilment, PaymentMethod, StoredChoice
 from itacate.orders.schemas import OrderCreate
 
-# Absorbs floating-point error, so that a destination on the boundary counts as inside.
-BOUNDARY_TOLERANCE_METERS = 1e-6
-
 
 def count_orderable_portions(dish: Dish, kitchen: Kitchen) -> int | None:
     """None when the dish is not on the kitchen's menu right now."""
-    serving_window = get_serving_window(kitchen)
+    today = get_local_date(kitchen.time_zone)
     is_on_menu = (
         kitchen.active
         and not (kitchen.hidden_at or dish.hidden_at or dish.archived_at)
-        and dish.available_date == get_local_date(kitchen.time_zone)
-        and (serving_window is None or get_current_time() < serving_window.ends_at)
+        and dish.available_date == today
+        and not has_serving_ended(kitchen)
     )
-    if not is_on_menu:
-        return None
-    return dish.portions_left if dish.is_available else 0
+    return get_available_portion_count(dish, today) if is_on_menu else None
 
 
 def require_portions(dish: Dish, kitchen: Kitchen, quantity: int) -> None:
@@ -49,7 +46,7 @@ def calculate_delivery_cost(kitchen: Kitchen, body: OrderCreate) -> Decimal:
     if body.lat is None or body.lng is None:
         raise errors.MissingDestinationError("lat", "fulfilment=delivery requires lat and lng")
     distance_meters = calculate_distance_meters(kitchen.lat, kitchen.lng, body.lat, body.lng)
-    if distance_meters > kitchen.delivery_radius_km * 1000 + BOUNDARY_TOLERANCE_METERS:
+    if not is_within_delivery_range(kitchen, distance_meters):
         raise errors.OutsideDeliveryRadiusError(
             "lat",
             f"The destination is outside deliveryRadiusKm={kitchen.delivery_radius_km}",

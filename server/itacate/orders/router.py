@@ -2,16 +2,14 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlmodel import select
 
 from itacate.auth.dependencies import CurrentCaller
-from itacate.core.errors import NotFoundError
 from itacate.core.events import commit_and_publish_events
 from itacate.core.i18n import LanguageDep
 from itacate.core.idempotency import IdempotentRequestDep
 from itacate.core.pagination import Page
 from itacate.core.runtime import SessionDep
-from itacate.kitchens.models import Kitchen
+from itacate.kitchens.queries import get_own_kitchen
 from itacate.orders import queries, service
 from itacate.orders.schemas import (
     KitchenDaySummary,
@@ -83,9 +81,5 @@ async def advance_orders(
 
 @router.get("/me/kitchen/summary")
 async def get_kitchen_day_summary(session: SessionDep, caller: CurrentCaller) -> KitchenDaySummary:
-    kitchen = (
-        await session.exec(select(Kitchen).where(Kitchen.owner_id == caller.user_id))
-    ).first()
-    if kitchen is None:
-        raise NotFoundError(f"User {caller.user_id} has no kitchen")
+    kitchen = await get_own_kitchen(session, caller.user_id)
     return await summarize_kitchen_day(session, kitchen)
