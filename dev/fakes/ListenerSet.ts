@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './types';
+import type { Unsubscribe } from '@platform/types';
 
 export class ListenerSet<Value = void> {
   private readonly listeners = new Set<(value: Value) => void>();

@@ -17,6 +17,8 @@ export const MARKER_TRACKING_MS = 500;
 /** Restaurants and shops would compete with the kitchens' pins. */
 const GOOGLE_MAP_STYLE = [{ featureType: 'poi.business', stylers: [{ visibility: 'off' }] }];
 
+type MapMove = (map: RNMapView) => void;
+
 function convertToLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
 }
@@ -56,16 +58,25 @@ function NativeMapView({
   children,
 }: MapViewProps) {
   const mapRef = useRef<RNMapView>(null);
-  const [isReady, setIsReady] = useState(false);
+  const isReadyRef = useRef(false);
+  const pendingMoveRef = useRef<MapMove>(null);
+  const [region, setRegion] = useState(() => convertToRegion(initialRegion));
+
+  // A map that is not ready ignores moves, so the last one is applied in `onMapReady`.
+  const applyMove = (move: MapMove | null) => {
+    pendingMoveRef.current = isReadyRef.current ? null : move;
+    if (isReadyRef.current && mapRef.current) {
+      move?.(mapRef.current);
+    }
+  };
 
   useImperativeHandle(ref, () => ({
     moveTo: coordinates =>
-      mapRef.current?.animateCamera(
-        { center: convertToLatLng(coordinates) },
-        { duration: MOVE_DURATION_MS },
+      applyMove(map =>
+        map.animateCamera({ center: convertToLatLng(coordinates) }, { duration: MOVE_DURATION_MS }),
       ),
-    moveToRegion: region =>
-      mapRef.current?.animateToRegion(convertToRegion(region), MOVE_DURATION_MS),
+    moveToRegion: target =>
+      applyMove(map => map.animateToRegion(convertToRegion(target), MOVE_DURATION_MS)),
   }));
 
   if (!isMapAvailable()) {
@@ -73,13 +84,17 @@ function NativeMapView({
   }
   return (
     <RNMapView
+      // Android reads `userInterfaceStyle` only on mount. `region` keeps the position meanwhile.
+      key={colorScheme}
       ref={mapRef}
-      initialRegion={convertToRegion(initialRegion)}
+      initialRegion={region}
       userInterfaceStyle={colorScheme}
       accessibilityLabel={accessibilityLabel}
-      // Android's GoogleMap object, which takes the padding, exists only once the map is ready.
-      mapPadding={isReady ? padding : undefined}
-      onMapReady={() => setIsReady(true)}
+      mapPadding={padding}
+      onMapReady={() => {
+        isReadyRef.current = true;
+        applyMove(pendingMoveRef.current);
+      }}
       pointerEvents={isInteractive ? 'auto' : 'none'}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
@@ -90,7 +105,10 @@ function NativeMapView({
       poiClickEnabled={false}
       showsPointsOfInterests={false}
       customMapStyle={GOOGLE_MAP_STYLE}
-      onRegionChangeComplete={region => onRegionChange?.(convertFromRegion(region))}
+      onRegionChangeComplete={newRegion => {
+        setRegion(newRegion);
+        onRegionChange?.(convertFromRegion(newRegion));
+      }}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') {
           onPress?.(convertFromLatLng(nativeEvent.coordinate));

@@ -19,8 +19,8 @@ export function createNetworkService(apiUrl: string): NetworkService {
   });
 
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    // Both values are null until they are known.
-    const isNowOnline = isConnected !== false && isInternetReachable !== false;
+    // `isInternetReachable` is null while the probe runs, which says nothing new.
+    const isNowOnline = isConnected !== false && (isInternetReachable ?? isOnline);
     if (isNowOnline !== isOnline) {
       isOnline = isNowOnline;
       listeners.forEach(listener => listener(isNowOnline));

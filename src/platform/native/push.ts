@@ -47,7 +47,9 @@ async function register(): Promise<string | null> {
 }
 
 async function getPermissionStatus(): Promise<PermissionStatus> {
-  return (await Notifications.getPermissionsAsync()).status;
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android 13 reports `denied` before the first prompt too.
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
 }
 
 export function createPushService(): PushService {

@@ -35,7 +35,7 @@ function decodeDate(_name: string, value: unknown): unknown {
  */
 export function useFormDraft<Values>(formKey: string): FormDraft<Values> {
   const { storage } = usePlatform();
-  const userId = useSessionStore(state => state.session?.userId);
+  const userId = useSessionStore(state => state.session?.user.id);
   const key = `${userId}:${formKey}`;
 
   const [restoredValues] = useState(() => {

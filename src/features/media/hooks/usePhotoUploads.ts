@@ -1,10 +1,10 @@
+import { uuid } from 'expo';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@api/ApiError';
 import { uploadPhoto } from '@api/endpoints/media';
 import { usePlatform } from '@platform/PlatformContext';
-import { createUniqueId } from '@utils/createUniqueId';
 
 import { compressPhoto } from '../compressPhoto';
 
@@ -32,7 +32,7 @@ interface PhotoUploadsOptions {
 }
 
 function createUploadingPhoto(uri: string): PhotoItem {
-  return { id: createUniqueId(), uri, status: 'uploading', progress: 0 };
+  return { id: uuid.v4(), uri, status: 'uploading', progress: 0 };
 }
 
 /** Uploads one photo at a time, which keeps their order and suits a weak signal. */
@@ -47,9 +47,12 @@ export function usePhotoUploads({ urls, onChange, maxCount }: PhotoUploadsOption
   const removePendingPhoto = (id: string) =>
     setPendingPhotos(current => current.filter(photo => photo.id !== id));
 
-  const replacePendingPhoto = useEffectEvent((replacement: PhotoItem) =>
+  // axios throttles progress events, so one can arrive after the upload has failed.
+  const updateUploadingPhoto = useEffectEvent((replacement: PhotoItem) =>
     setPendingPhotos(current =>
-      current.map(photo => (photo.id === replacement.id ? replacement : photo)),
+      current.map(photo =>
+        photo.id === replacement.id && photo.status === 'uploading' ? replacement : photo,
+      ),
     ),
   );
 
@@ -61,7 +64,7 @@ export function usePhotoUploads({ urls, onChange, maxCount }: PhotoUploadsOption
 
   const failUpload = useEffectEvent((id: string, uri: string, error: unknown) => {
     const errorMessage = error instanceof ApiError ? error.message : t('photo.unreadable');
-    replacePendingPhoto({ id, uri, status: 'failed', errorMessage });
+    updateUploadingPhoto({ id, uri, status: 'failed', errorMessage });
   });
 
   const { id, uri } = pendingPhotos.find(photo => photo.status === 'uploading') ?? {};
@@ -71,9 +74,8 @@ export function usePhotoUploads({ urls, onChange, maxCount }: PhotoUploadsOption
     }
     const controller = new AbortController();
     const { signal } = controller;
-    // axios throttles progress events, so one can arrive after the request has ended.
     const onProgress = (progress: number) =>
-      !signal.aborted && replacePendingPhoto({ id, uri, status: 'uploading', progress });
+      updateUploadingPhoto({ id, uri, status: 'uploading', progress });
 
     compressPhoto(imageResizer, uri)
       .then(file => uploadPhoto(file, { signal, onProgress }))
