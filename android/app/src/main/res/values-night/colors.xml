@@ -1,0 +1,3 @@
+<resources>
+  <color name="background">#0A241C</color>
+</resources>
