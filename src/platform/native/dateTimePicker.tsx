@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimePickerProps, DateTimePickerService } from '../types';
 
-function IosPicker(props: DateTimePickerProps) {
+export function IosPicker(props: DateTimePickerProps) {
   const { mode, value, minimumDate, maximumDate, locale, colorScheme, onChange } = props;
 
   return (
@@ -24,7 +24,7 @@ function IosPicker(props: DateTimePickerProps) {
 }
 
 /** Android has no combined mode, so `datetime` opens the date dialog and then the time dialog. */
-function AndroidPicker(props: DateTimePickerProps) {
+export function AndroidPicker(props: DateTimePickerProps) {
   const { mode, value, minimumDate, maximumDate } = props;
   const notifyChange = useEffectEvent((date: Date) => props.onChange(startOfMinute(date)));
   const notifyDismiss = useEffectEvent(() => props.onDismiss());

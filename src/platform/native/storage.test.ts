@@ -1,0 +1,64 @@
+import * as Keychain from 'react-native-keychain';
+import { createMMKV, deleteMMKV } from 'react-native-mmkv';
+
+import { openStorage } from './storage';
+
+jest.mock('expo', () => ({ uuid: { v4: () => '0f8fad5b-d9cb-469f-a165-70867728950e' } }));
+jest.mock('react-native-keychain', () => ({
+  getGenericPassword: jest.fn(),
+  setGenericPassword: jest.fn(),
+  ACCESSIBLE: {},
+  STORAGE_TYPE: {},
+}));
+jest.mock('react-native-mmkv', () => ({
+  createMMKV: jest.fn(() => ({ getString: () => undefined })),
+  deleteMMKV: jest.fn(),
+}));
+
+beforeEach(() => {
+  Keychain.getGenericPassword.mockResolvedValue({ password: 'stored-key' });
+  Keychain.setGenericPassword.mockResolvedValue({ service: 'service' });
+});
+
+test('opens the existing file with the stored key', async () => {
+  await openStorage();
+
+  expect(createMMKV).toHaveBeenCalledWith({
+    id: 'itacate',
+    encryptionKey: 'stored-key',
+    encryptionType: 'AES-256',
+  });
+  expect(deleteMMKV).not.toHaveBeenCalled();
+});
+
+test('stores a new 32-byte key and starts empty when there is none', async () => {
+  Keychain.getGenericPassword.mockResolvedValue(false);
+
+  await openStorage();
+
+  const [, storedKey] = Keychain.setGenericPassword.mock.lastCall;
+  expect(storedKey).toHaveLength(32);
+  expect(createMMKV.mock.lastCall[0].encryptionKey).toBe(storedKey);
+  expect(deleteMMKV).toHaveBeenCalledWith('itacate');
+});
+
+test('keeps the file when the keychain cannot be read', async () => {
+  Keychain.getGenericPassword.mockRejectedValue(new Error('Keychain is locked'));
+
+  await expect(openStorage()).rejects.toThrow('Keychain is locked');
+  expect(deleteMMKV).not.toHaveBeenCalled();
+});
+
+test('opens no file with a key that was not stored', async () => {
+  Keychain.getGenericPassword.mockResolvedValue(false);
+  Keychain.setGenericPassword.mockResolvedValue(false);
+
+  await expect(openStorage()).rejects.toThrow('stored no key');
+  expect(createMMKV).not.toHaveBeenCalled();
+});
+
+test('returns null for a missing item', async () => {
+  const storage = await openStorage();
+
+  expect(storage.getItem('missing')).toBeNull();
+});
