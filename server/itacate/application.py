@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -10,6 +11,7 @@ from itacate.core.errors import ErrorBody
 from itacate.core.logging import RequestLogMiddleware, configure_logging
 from itacate.core.runtime import Runtime
 from itacate.core.settings import get_settings
+from itacate.realtime.server import SocketServer
 from itacate.routers import ROUTERS
 
 MAX_JSON_BODY_BYTES = 64 * 1024
@@ -19,10 +21,13 @@ def create_app(identity_verifiers: IdentityVerifiers) -> FastAPI:
     settings = get_settings()
     configure_logging(settings.log_level)
     runtime = Runtime(settings, serves_sockets=True)
+    socket_server = SocketServer(runtime)
 
     @asynccontextmanager
     async def manage_runtime(_app: FastAPI) -> AsyncIterator[None]:
+        session_monitor = asyncio.create_task(socket_server.monitor_sessions())
         yield
+        session_monitor.cancel()
         await runtime.close()
 
     app = FastAPI(
@@ -35,9 +40,11 @@ def create_app(identity_verifiers: IdentityVerifiers) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.runtime = runtime
+    app.state.socket_server = socket_server
     app.state.identity_verifiers = identity_verifiers
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/socket.io", socket_server.asgi_app)
     return app

@@ -1,3 +1,5 @@
+from functools import partial
+
 from celery import Celery
 
 import itacate.tables  # noqa: F401
@@ -6,6 +8,8 @@ from itacate.core.logging import configure_logging
 from itacate.core.settings import get_settings
 from itacate.core.task_runner import TaskRunner
 from itacate.notifications.push.base import PushSender
+from itacate.notifications.service import SEND_DUE_PUSHES_TASK
+from itacate.notifications.tasks import SWEEP_INTERVAL_SECONDS, send_due_pushes
 
 HOUR_SECONDS = 3600
 
@@ -16,5 +20,8 @@ def create_worker(push_sender: PushSender) -> Celery:
     runner = TaskRunner(settings)
     runner.register_periodic_task(
         "delete_expired_idempotency_keys", delete_expired_idempotency_keys, HOUR_SECONDS
+    )
+    runner.register_periodic_task(
+        SEND_DUE_PUSHES_TASK, partial(send_due_pushes, push_sender), SWEEP_INTERVAL_SECONDS
     )
     return runner.celery

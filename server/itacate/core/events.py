@@ -6,11 +6,12 @@ from dataclasses import dataclass
 from typing import Any, Literal
 from uuid import UUID
 
-import socketio
 import structlog
 from celery import Celery
 from kombu.exceptions import OperationalError
 from sqlmodel.ext.asyncio.session import AsyncSession
+
+from itacate.core.socket_manager import SocketManager
 
 REDIS_TIMEOUT_SECONDS = 0.5
 
@@ -30,13 +31,19 @@ class TaskEvent:
     arguments: tuple[object, ...]
 
 
-Event = SocketEvent | TaskEvent
+@dataclass(frozen=True)
+class DisconnectEvent:
+    room: str
+    name: str = "disconnect"
+
+
+Event = SocketEvent | TaskEvent | DisconnectEvent
 
 
 class EventPublisher:
     """Publishes on a best-effort basis: periodic tasks and client refetches cover any loss."""
 
-    def __init__(self, socket_manager: socketio.AsyncRedisManager, celery: Celery) -> None:
+    def __init__(self, socket_manager: SocketManager, celery: Celery) -> None:
         self.socket_manager = socket_manager
         self.celery = celery
 
@@ -47,10 +54,13 @@ class EventPublisher:
         try:
             # A suspended Redis accepts the connection and never answers.
             async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
-                if isinstance(event, SocketEvent):
-                    await self.socket_manager.emit(event.name, event.payload, room=event.rooms)
-                else:
-                    await asyncio.to_thread(self.celery.send_task, event.name, event.arguments)
+                match event:
+                    case SocketEvent():
+                        await self.socket_manager.emit(event.name, event.payload, room=event.rooms)
+                    case DisconnectEvent():
+                        await self.socket_manager.close_room(event.room, "/")
+                    case TaskEvent():
+                        await asyncio.to_thread(self.celery.send_task, event.name, event.arguments)
         except (TimeoutError, OperationalError) as error:
             logger.warning("event_not_published", name=event.name, error=type(error).__name__)
 
@@ -61,6 +71,10 @@ def get_user_room(user_id: UUID) -> str:
 
 def get_session_room(auth_session_id: UUID) -> str:
     return f"session:{auth_session_id}"
+
+
+def get_chat_room(order_id: UUID) -> str:
+    return f"chat:{order_id}"
 
 
 def queue_event(session: AsyncSession, event: Event) -> None:
@@ -94,7 +108,7 @@ def queue_resource_change(
 
 def queue_session_end(session: AsyncSession, auth_session_ids: Iterable[UUID]) -> None:
     for auth_session_id in auth_session_ids:
-        queue_event(session, SocketEvent([get_session_room(auth_session_id)], "session:ended", {}))
+        queue_event(session, DisconnectEvent(get_session_room(auth_session_id)))
 
 
 async def commit_and_publish_events(session: AsyncSession) -> None:

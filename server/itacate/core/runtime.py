@@ -1,7 +1,6 @@
 from collections.abc import AsyncIterator
 from typing import Annotated, cast
 
-import socketio
 from fastapi import Depends, Request
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -9,6 +8,7 @@ from itacate.core.database import create_database_engine
 from itacate.core.events import EventPublisher
 from itacate.core.rate_limit import RateLimiter
 from itacate.core.settings import Settings
+from itacate.core.socket_manager import SocketManager
 from itacate.core.task_queue import create_celery
 
 
@@ -23,7 +23,7 @@ class Runtime:
         self.engine = create_database_engine(settings)
         self.celery = create_celery(settings)
         self.rate_limiter = RateLimiter(redis_url, settings.redis_key_prefix)
-        self.socket_manager = socketio.AsyncRedisManager(
+        self.socket_manager = SocketManager(
             redis_url,
             channel=f"{settings.redis_key_prefix}:socket.io",
             write_only=not serves_sockets,

@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field
 
 from itacate.core.tables import Record, create_enum_type
@@ -32,12 +33,15 @@ class Notification(Record, table=True):
 
     user_id: UUID = Field(foreign_key="users.id")
     type: NotificationType = Field(sa_type=create_enum_type(NotificationType))
-    ref_id: UUID
+    ref_id: UUID = Field(index=True)
     # The view in which the recipient opens the notification.
     role: Role = Field(sa_type=create_enum_type(Role))
     actor_id: UUID | None = Field(default=None, foreign_key="users.id")
     order_status: OrderStatus | None = Field(default=None, sa_type=create_enum_type(OrderStatus))
     is_reminder: bool = False
     read: bool = False
+    # None once no device is left to push to.
     push_due_at: datetime | None = None
     push_attempt_count: int = 0
+    # The sessions that a retry skips, because their gateway gave a final answer.
+    pushed_session_ids: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
