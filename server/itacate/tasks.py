@@ -3,10 +3,12 @@ from functools import partial
 from celery import Celery
 
 import itacate.tables  # noqa: F401
+from itacate.auth.tasks import delete_expired_sessions
 from itacate.core.idempotency import delete_expired_idempotency_keys
 from itacate.core.logging import configure_logging
 from itacate.core.settings import get_settings
 from itacate.core.task_runner import TaskRunner
+from itacate.media.cleanup import delete_unreferenced_uploads
 from itacate.notifications.push.base import PushSender
 from itacate.notifications.service import SEND_DUE_PUSHES_TASK
 from itacate.notifications.tasks import SWEEP_INTERVAL_SECONDS, send_due_pushes
@@ -23,5 +25,9 @@ def create_worker(push_sender: PushSender) -> Celery:
     )
     runner.register_periodic_task(
         SEND_DUE_PUSHES_TASK, partial(send_due_pushes, push_sender), SWEEP_INTERVAL_SECONDS
+    )
+    runner.register_periodic_task("delete_expired_sessions", delete_expired_sessions, HOUR_SECONDS)
+    runner.register_periodic_task(
+        "delete_unreferenced_uploads", delete_unreferenced_uploads, HOUR_SECONDS
     )
     return runner.celery
