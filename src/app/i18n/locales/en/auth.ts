@@ -1,4 +1,33 @@
 import type { Translation } from '../../translation';
 import type { auth as spanish } from '../es/auth';
 
-export const auth: Translation<typeof spanish> = {};
+export const auth: Translation<typeof spanish> = {
+  signIn: {
+    tagline: 'Home cooking, a few blocks away',
+    title: 'Eat like at home today',
+    message:
+      'Order from kitchens in your neighbourhood or sell what you cook. Direct deals, no fees.',
+    continueWith: 'Continue with {{provider}}',
+    providerError: 'We couldn’t sign you in with {{provider}}. Try again.',
+    sessionExpired: 'Your session ended. Sign in again to continue.',
+    accountDeleted: 'Your account was deleted. Thanks for eating with us.',
+    legal: 'By continuing you accept these documents:',
+  },
+  legal: {
+    terms: 'Terms of use',
+    privacy: 'Privacy notice',
+    openError: 'We couldn’t open the page.',
+  },
+  setup: {
+    title: 'What’s your name?',
+    message: 'This is how your neighbours will know you.',
+    otherAccount: 'Use another account',
+  },
+  fields: {
+    name: 'Name',
+    namePlaceholder: 'Ana García',
+    phone: 'WhatsApp number',
+    phoneHint: 'The other person sees it only once an order is accepted.',
+  },
+  progress: 'Step {{step}} of {{stepCount}}',
+};

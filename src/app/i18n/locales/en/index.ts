@@ -14,6 +14,7 @@ import { notifications } from './notifications';
 import { orders } from './orders';
 import { profile } from './profile';
 import { reviews } from './reviews';
+import { shell } from './shell';
 
 export const en = {
   addresses,
@@ -32,4 +33,5 @@ export const en = {
   orders,
   profile,
   reviews,
+  shell,
 };

@@ -1,4 +1,31 @@
 import type { Translation } from '../../translation';
 import type { location as spanish } from '../es/location';
 
-export const location: Translation<typeof spanish> = {};
+export const location: Translation<typeof spanish> = {
+  gate: {
+    title: 'Where are you?',
+    message: 'With your location we show what’s cooking today within 3 km.',
+    useLocation: 'Use my location',
+    retryLocation: 'Try my location',
+    enterPostalCode: 'Enter my postal code',
+  },
+  failures: {
+    denied: 'We don’t have permission to see your location. Your postal code works too.',
+    approximate:
+      'Your location is approximate. Turn on precise location or enter your postal code.',
+    servicesDisabled: 'Location is off on your phone. Turn it on or enter your postal code.',
+    timeout: 'We couldn’t find you. Try again or enter your postal code.',
+  },
+  postalCode: {
+    label: 'Postal code',
+    invalid: 'Enter the 5 digits of your postal code.',
+    placePin: 'Mark my area on the map',
+    search: 'Search',
+  },
+  pin: {
+    title: 'Mark your area',
+    hint: 'Move the pin to where you want to find food.',
+    confirm: 'Search here',
+  },
+  pickerTitle: 'Change area',
+};

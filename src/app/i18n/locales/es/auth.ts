@@ -1,1 +1,30 @@
-export const auth = {} as const;
+export const auth = {
+  signIn: {
+    tagline: 'Comida casera, a unas cuadras',
+    title: 'Hoy comes como en casa',
+    message:
+      'Pide a las cocinas de tu colonia o vende lo que guisas. Trato directo y sin comisiones.',
+    continueWith: 'Continuar con {{provider}}',
+    providerError: 'No pudimos entrar con {{provider}}. Inténtalo otra vez.',
+    sessionExpired: 'Tu sesión terminó. Vuelve a entrar para seguir.',
+    accountDeleted: 'Eliminamos tu cuenta. Gracias por haber comido con nosotros.',
+    legal: 'Al continuar aceptas estos documentos:',
+  },
+  legal: {
+    terms: 'Términos de uso',
+    privacy: 'Aviso de privacidad',
+    openError: 'No pudimos abrir la página.',
+  },
+  setup: {
+    title: '¿Cómo te llamas?',
+    message: 'Así te van a conocer tus vecinos.',
+    otherAccount: 'Usar otra cuenta',
+  },
+  fields: {
+    name: 'Nombre',
+    namePlaceholder: 'Ana García',
+    phone: 'Número de WhatsApp',
+    phoneHint: 'Solo lo ve la otra persona cuando se acepta un pedido.',
+  },
+  progress: 'Paso {{step}} de {{stepCount}}',
+} as const;

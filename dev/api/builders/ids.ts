@@ -1,0 +1,6 @@
+let idCount = 0;
+
+export function createId(): string {
+  idCount += 1;
+  return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
+}

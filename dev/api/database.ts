@@ -1,0 +1,13 @@
+import type { Schemas } from '@api/types';
+
+import { buildPostalCode, buildUser } from './builders/users';
+
+export function createDatabase() {
+  return {
+    user: buildUser(),
+    postalCodes: [buildPostalCode()],
+    orders: [] as Schemas['OrderDetail'][],
+  };
+}
+
+export type FakeDatabase = ReturnType<typeof createDatabase>;

@@ -1,0 +1,41 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { queryRoots, type QueryRoot } from './queryRoots';
+import type { ChangedResource } from './socketEvents';
+
+// An order takes or restores portions, and a dish edit changes the Map's pins.
+const DISH_ROOTS: QueryRoot[] = ['dishes', 'kitchens', 'menu'];
+
+const ROOTS_BY_RESOURCE: Record<ChangedResource, QueryRoot[]> = {
+  orders: ['orders', ...DISH_ROOTS],
+  cravings: ['cravings'],
+  dishes: DISH_ROOTS,
+};
+
+const ROOTS_BY_NOTIFICATION_TYPE: Record<string, QueryRoot[]> = {
+  new_craving_nearby: ['cravings'],
+  new_proposal: ['cravings'],
+  proposal_accepted: ['cravings', 'orders'],
+  order_status: ['cravings', ...ROOTS_BY_RESOURCE.orders],
+  // Order cards show the unread count. The message itself arrives as `chat:message`.
+  new_message: ['orders'],
+  new_review: ['reviews', 'orders', 'kitchens', 'me'],
+  menu_published: DISH_ROOTS,
+};
+
+export async function invalidateRoots(
+  queryClient: QueryClient,
+  roots: readonly QueryRoot[],
+): Promise<void> {
+  await Promise.all(
+    roots.map(root => queryClient.invalidateQueries({ queryKey: queryRoots[root] })),
+  );
+}
+
+export function getNotificationRoots(notificationType: string): QueryRoot[] {
+  return ['notifications', ...(ROOTS_BY_NOTIFICATION_TYPE[notificationType] ?? [])];
+}
+
+export function getResourceRoots(resource: ChangedResource): QueryRoot[] {
+  return ROOTS_BY_RESOURCE[resource];
+}

@@ -1,0 +1,24 @@
+import { infiniteQueryOptions, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+
+import type { Page } from './types';
+
+export type PageRequest = { cursor: string | undefined; signal: AbortSignal };
+
+type ResponsePage = Partial<Pick<Page<unknown>, 'nextCursor'>>;
+
+/** Options for `useInfiniteQuery` over a keyset-paginated route. */
+export function buildPagedQueryOptions<PageType extends ResponsePage>(
+  queryKey: QueryKey,
+  fetchPage: (request: PageRequest) => Promise<PageType>,
+) {
+  return infiniteQueryOptions({
+    queryKey,
+    queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam ?? undefined, signal }),
+    initialPageParam: null as string | null,
+    getNextPageParam: lastPage => lastPage.nextCursor,
+  });
+}
+
+export function flattenPages<Item>(data: InfiniteData<{ items: Item[] }> | undefined): Item[] {
+  return data?.pages.flatMap(page => page.items) ?? [];
+}

@@ -1,0 +1,26 @@
+export const shell = {
+  tabs: {
+    Map: 'Mapa',
+    Orders: 'Pedidos',
+    Cravings: 'Antojos',
+    Dishes: 'Platillos',
+    Profile: 'Perfil',
+  },
+  errors: {
+    network: 'No pudimos conectarnos. Revisa tu internet e inténtalo otra vez.',
+    timeout: 'Está tardando demasiado. Inténtalo otra vez.',
+    tooLarge: 'Lo que enviaste pesa demasiado.',
+    server: 'Itacate no responde por ahora. Inténtalo en un momento.',
+  },
+  offline: {
+    title: 'No tienes conexión',
+    message: 'Esto se cargará solito en cuanto vuelva tu internet.',
+  },
+  unavailableTitle: 'Esto ya no está disponible',
+  refreshFailed: 'No pudimos actualizar. Te mostramos lo último que guardamos.',
+  crash: {
+    title: 'Se nos quemó el arroz',
+    message: 'Algo falló en la app. Tus pedidos y tu cuenta están a salvo.',
+    restart: 'Volver a empezar',
+  },
+} as const;

@@ -1,0 +1,16 @@
+import { AreaPickerScreen } from '@features/location/screens/AreaPickerScreen';
+import { DeleteAccountScreen } from '@features/profile/screens/DeleteAccountScreen';
+import { EditProfileScreen } from '@features/profile/screens/EditProfileScreen';
+
+import { Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+/** The screens behind sign-in and both gates. The first is the initial route. */
+export const mainScreens = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
+    <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
+    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+  </>
+);

@@ -1,0 +1,141 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '@api/ApiError';
+import { flattenPages } from '@api/pagination';
+import { useIsOffline } from '@api/useIsOffline';
+import { spacing, useTheme } from '@app/theme';
+
+import { QueryRefreshControl } from './QueryRefreshControl';
+import { QueryFallback } from './QueryState';
+import { Notice, useBottomPadding } from './ui';
+
+type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+
+type ListProps<Row> = Omit<
+  FlashListProps<Row>,
+  'data' | 'ListEmptyComponent' | 'ListHeaderComponent' | 'ListFooterComponent'
+> & {
+  empty: ReactNode;
+  header?: ReactNode;
+  skeleton?: ReactNode;
+  /** Turn it off inside a bottom sheet, where pulling down moves the sheet. */
+  isRefreshable?: boolean;
+  ref?: Ref<FlashListRef<Row>>;
+};
+
+type PagedListProps<Row> = ListProps<Row> &
+  (
+    | { query: PagedQuery<Row>; rows?: undefined }
+    /** `rows` replaces the query's items, for a list that is grouped or merged. */
+    | { query: PagedQuery<unknown>; rows: Row[] }
+  );
+
+export function PagedList<Row extends { id: string }>({
+  query,
+  rows,
+  empty,
+  header,
+  skeleton,
+  isRefreshable = true,
+  contentContainerStyle,
+  ...listProps
+}: PagedListProps<Row>) {
+  const paddingBottom = useBottomPadding();
+  const { data } = query;
+  const listRows = useMemo(() => rows ?? (flattenPages(data) as Row[]), [rows, data]);
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+      void query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlashList
+      data={listRows}
+      keyExtractor={getRowId}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponent={
+        <>
+          {header}
+          <RefetchErrorNotice query={query} />
+        </>
+      }
+      ListEmptyComponent={<>{data ? empty : <QueryFallback query={query} skeleton={skeleton} />}</>}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      onEndReached={loadNextPage}
+      // The default keeps the first visible row fixed, which hides rows that arrive above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={isRefreshable ? <QueryRefreshControl refetch={query.refetch} /> : undefined}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={StyleSheet.flatten([
+        styles.content,
+        { paddingBottom },
+        contentContainerStyle,
+      ])}
+      {...listProps}
+    />
+  );
+}
+
+function getRowId(row: { id: string }): string {
+  return row.id;
+}
+
+function RowSeparator() {
+  return <View style={styles.separator} />;
+}
+
+function RefetchErrorNotice({ query }: { query: PagedQuery<unknown> }) {
+  const { t } = useTranslation(['shell', 'common']);
+  const isOffline = useIsOffline();
+  if (!query.isRefetchError || isOffline) {
+    return null;
+  }
+  return (
+    <View style={styles.notice}>
+      <Notice
+        tone="warning"
+        message={t('refreshFailed')}
+        action={{ label: t('common:actions.retry'), onPress: () => void query.refetch() }}
+      />
+    </View>
+  );
+}
+
+function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator
+        accessibilityLabel={t('loading')}
+        color={colors.textAccent}
+        style={styles.footer}
+      />
+    );
+  }
+  if (!query.isFetchNextPageError) {
+    return null;
+  }
+  return (
+    <View style={styles.footer}>
+      <Notice
+        tone="error"
+        message={getErrorMessage(query.error)}
+        action={{ label: t('actions.retry'), onPress: () => void query.fetchNextPage() }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  separator: { height: spacing.md },
+  notice: { paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.lg },
+});

@@ -1,0 +1,71 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage, hasErrorStatus } from '@api/ApiError';
+
+import { OfflineIllustration } from './illustrations';
+import { EmptyState, ErrorState, ListSkeleton } from './ui';
+
+export type QueryStatus = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
+  refetch: () => Promise<unknown>;
+};
+
+/** A 403 or 404 means that the record is gone, so its cached copy must not stay on screen. */
+function isRecordUnavailable(error: unknown): boolean {
+  return hasErrorStatus(error, 404) || hasErrorStatus(error, 403);
+}
+
+interface QueryFallbackProps {
+  query: QueryStatus;
+  skeleton?: ReactNode;
+}
+
+/** The state of a query that has no data to show: unavailable, offline, failed or loading. */
+export function QueryFallback({ query, skeleton = <ListSkeleton /> }: QueryFallbackProps) {
+  const { t } = useTranslation('shell');
+
+  if (isRecordUnavailable(query.error)) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('unavailableTitle')}
+        message={getErrorMessage(query.error)}
+      />
+    );
+  }
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        illustration={<OfflineIllustration />}
+        title={t('offline.title')}
+        message={t('offline.message')}
+      />
+    );
+  }
+  if (query.error && !query.isFetching) {
+    return (
+      <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
+    );
+  }
+  return skeleton;
+}
+
+interface QueryStateProps<Data> extends QueryFallbackProps {
+  query: QueryStatus & { data: Data | undefined };
+  children: (data: Data) => ReactNode;
+  /** Wraps the fallback, for a screen whose content renders its own `Screen` and header. */
+  renderFallback?: (fallback: ReactNode) => ReactNode;
+}
+
+export function QueryState<Data>({
+  query,
+  skeleton,
+  children,
+  renderFallback = fallback => fallback,
+}: QueryStateProps<Data>) {
+  return query.data === undefined || isRecordUnavailable(query.error)
+    ? renderFallback(<QueryFallback query={query} skeleton={skeleton} />)
+    : children(query.data);
+}
