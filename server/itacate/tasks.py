@@ -12,6 +12,7 @@ from itacate.media.cleanup import delete_unreferenced_uploads
 from itacate.notifications.push.base import PushSender
 from itacate.notifications.service import SEND_DUE_PUSHES_TASK
 from itacate.notifications.tasks import SWEEP_INTERVAL_SECONDS, send_due_pushes
+from itacate.orders.tasks import finish_overdue_orders, send_order_reminders
 
 HOUR_SECONDS = 3600
 
@@ -30,4 +31,6 @@ def create_worker(push_sender: PushSender) -> Celery:
     runner.register_periodic_task(
         "delete_unreferenced_uploads", delete_unreferenced_uploads, HOUR_SECONDS
     )
+    runner.register_periodic_task("finish_overdue_orders", finish_overdue_orders, 30)
+    runner.register_periodic_task("send_order_reminders", send_order_reminders, 30)
     return runner.celery

@@ -19,7 +19,7 @@ from itacate.orders.schemas import (
     PickupLocation,
 )
 from itacate.reviews.models import Review
-from itacate.reviews.policy import can_edit_review
+from itacate.reviews.policy import is_review_editable
 from itacate.users.models import Role, User
 
 
@@ -53,7 +53,7 @@ def build_own_review(review: Review) -> OwnReview:
         emoji_score=review.emoji_score,
         comment=review.comment,
         photo_url=review.photo_url,
-        can_edit=can_edit_review(review),
+        can_edit=is_review_editable(review),
     )
 
 
