@@ -28,5 +28,5 @@ export const lightGradients: Gradients = {
 
 export const darkGradients: Gradients = {
   ...lightGradients,
-  page: { colors: ['#0D3227', '#0A241C', '#081C16'], locations: [0, 0.3, 0.7] },
+  page: { colors: ['#0A261E', '#09201A', '#081C16'], locations: [0, 0.3, 0.7] },
 };

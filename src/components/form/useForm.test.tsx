@@ -6,7 +6,9 @@ import { z } from 'zod';
 import { ApiError } from '@api/ApiError';
 import { setLanguagePreference } from '@app/i18n';
 import { AppBar, Button, FormScreen, Text, TextField } from '@components/ui';
+import { PlatformProvider } from '@platform/PlatformContext';
 
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { DiscardChangesDialog, moneyField, useForm } from '.';
 
 const Stack = createNativeStackNavigator();
@@ -36,17 +38,21 @@ function PriceForm({ onSubmit, navigation }) {
 
 async function renderForm(onSubmit = jest.fn()) {
   const navigationRef = createNavigationContainerRef();
+  const services = createFakeServices();
   await render(
-    <NavigationContainer ref={navigationRef}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="List">{() => <Text>Dishes</Text>}</Stack.Screen>
-        <Stack.Screen name="Form">
-          {({ navigation }) => <PriceForm onSubmit={onSubmit} navigation={navigation} />}
-        </Stack.Screen>
-      </Stack.Navigator>
-    </NavigationContainer>,
+    <PlatformProvider services={services}>
+      <NavigationContainer ref={navigationRef}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="List">{() => <Text>Dishes</Text>}</Stack.Screen>
+          <Stack.Screen name="Form">
+            {({ navigation }) => <PriceForm onSubmit={onSubmit} navigation={navigation} />}
+          </Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </PlatformProvider>,
   );
   await act(async () => navigationRef.navigate('Form'));
+  return services;
 }
 
 function enterPrice(text) {
@@ -122,6 +128,15 @@ test('keeps the input when the server refuses it', async () => {
 
   expect(await screen.findByText('The kitchen is closed')).toBeOnTheScreen();
   expect(screen.getByLabelText('Price')).toHaveDisplayValue('80');
+});
+
+test('reports a failure that is not an API error', async () => {
+  const error = new TypeError('dish is undefined');
+  const { crashReporter } = await renderForm(jest.fn().mockRejectedValue(error));
+
+  await submitPrice('80');
+
+  expect(crashReporter.errors).toEqual([error]);
 });
 
 test('leaves without a confirmation after a successful submission', async () => {

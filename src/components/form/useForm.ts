@@ -5,6 +5,7 @@ import type { z } from 'zod';
 
 import { ApiError, getErrorMessage } from '@api/ApiError';
 import { triggerHaptic, type TextFieldRef } from '@components/ui';
+import { usePlatform } from '@platform/PlatformContext';
 
 type FieldName<Values> = keyof Values & string;
 type TextFieldName<Values> = {
@@ -55,9 +56,11 @@ export function useForm<Values extends FormikValues, Parsed>({
   onSubmit,
 }: FormOptions<Values, Parsed>): Form<Values> {
   const { t } = useTranslation();
+  const { crashReporter } = usePlatform();
   const inputs = useRef(new Map<string, TextFieldRef | null>());
   const [serverErrors, setServerErrors] = useState<FieldErrors>({});
   const [submitError, setSubmitError] = useState<string>();
+  const [savedValues, setSavedValues] = useState<Values>();
 
   function focusField(name: string): void {
     inputs.current.get(name)?.focus();
@@ -76,11 +79,12 @@ export function useForm<Values extends FormikValues, Parsed>({
     validateOnChange: false,
     validateOnBlur: false,
     validate: values => getFieldErrors(schema, values) as FormikErrors<Values>,
-    onSubmit: async (values, { resetForm }) => {
+    onSubmit: async values => {
       try {
         await onSubmit(schema.parse(values));
-        resetForm({ values });
+        setSavedValues(values);
       } catch (error) {
+        if (!(error instanceof ApiError)) crashReporter.recordError(error);
         const fieldErrors = error instanceof ApiError ? error.fieldErrors : {};
         setServerErrors(fieldErrors);
         reportFieldErrors(fieldErrors, Object.values(fieldErrors)[0] ?? getErrorMessage(error));
@@ -135,7 +139,7 @@ export function useForm<Values extends FormikValues, Parsed>({
     values: formik.values,
     isSubmitting: formik.isSubmitting,
     // False during submission, so that onSubmit can navigate away without a confirmation.
-    hasUnsavedChanges: formik.dirty && !formik.isSubmitting,
+    hasUnsavedChanges: formik.dirty && formik.values !== savedValues && !formik.isSubmitting,
     submitError,
     getError,
     getFieldProps,

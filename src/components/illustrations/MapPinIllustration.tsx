@@ -12,8 +12,8 @@ export function MapPinIllustration({ size }: IllustrationProps) {
           <Path
             d="M44 116l38-9 38 9 36-9 20 50-50 9-50-10-52 10Z"
             fill={art.cream}
-            stroke={art.cream}
-            strokeWidth={6}
+            stroke={art.corn}
+            strokeWidth={4}
             strokeLinejoin="round"
           />
           <Path d="M82 105l38 9 6 55-50-10Z" fill={art.corn} />

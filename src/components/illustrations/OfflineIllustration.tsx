@@ -19,9 +19,10 @@ export function OfflineIllustration({ size }: IllustrationProps) {
             <Path d="M73 98q6 6 13 0M110 98q6 6 13 0M91 118q7-6 14 0" />
           </G>
           <Circle cx={70} cy={111} r={6} fill={art.tomato} opacity={0.3} />
-          <Circle cx={146} cy={135} r={21} fill={art.tomato} />
+          <Circle cx={126} cy={111} r={6} fill={art.tomato} opacity={0.3} />
+          <Circle cx={150} cy={139} r={21} fill={art.tomato} />
           <Path
-            d="M146 125v11M146 145v0.1"
+            d="M150 129v11M150 149v0.1"
             stroke={art.white}
             strokeWidth={5.5}
             strokeLinecap="round"

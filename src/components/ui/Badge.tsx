@@ -28,12 +28,15 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
   const { colors } = useTheme();
   const { foreground, background } = BADGE_COLORS[tone];
 
+  // The frame follows the parent's alignment, in a row or a column, while the pill fits its label.
   return (
-    <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
-      {icon && <Icon icon={icon} size={13} color={foreground} />}
-      <Text variant="overline" color={foreground} style={styles.label}>
-        {label}
-      </Text>
+    <View style={[styles.frame, style]}>
+      <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+        {icon && <Icon icon={icon} size={13} color={foreground} />}
+        <Text variant="overline" color={foreground} style={styles.label}>
+          {label}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -57,11 +60,11 @@ export function CountBadge({ count, style }: CountBadgeProps) {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  frame: { flexDirection: 'row', alignItems: 'flex-start', maxWidth: '100%' },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
+    flexShrink: 1,
     gap: spacing.xs,
     paddingHorizontal: spacing.sm + 1,
     paddingVertical: spacing.xs,

@@ -25,8 +25,9 @@ export function BrandGradient({ children, style, ...viewProps }: ViewProps) {
       <View style={[StyleSheet.absoluteFill, styles.highlight]}>
         <Svg width="100%" height="100%">
           <Defs>
-            <RadialGradient id={highlightId} cx="100%" cy="100%" r="65%" fx="100%" fy="100%">
+            <RadialGradient id={highlightId} cx="100%" cy="100%" r="100%" fx="100%" fy="100%">
               <Stop offset="0" stopColor={artworkColors.greenLight} stopOpacity={0.42} />
+              <Stop offset="0.55" stopColor={artworkColors.greenLight} stopOpacity={0.13} />
               <Stop offset="1" stopColor={artworkColors.greenLight} stopOpacity={0} />
             </RadialGradient>
           </Defs>

@@ -42,6 +42,6 @@ export function ModalOverlay({ visible, onDismiss, style, children }: ModalOverl
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  scrim: { backgroundColor: colors.scrim },
+  scrim: { backgroundColor: colors.scrim, outlineStyle: 'solid', outlineWidth: 0 },
   container: { flex: 1 },
 }));

@@ -46,6 +46,7 @@ export function Photo({
           recyclingKey={uri}
           accessibilityLabel=""
           contentFit="cover"
+          testID="photo-image"
           transition={motion.durationMs.image}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
