@@ -3,6 +3,9 @@
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
+from sqlmodel import col, or_
+
 from itacate.core.clock import get_current_time
 from itacate.orders.models import Fulfilment, Order, OrderStatus
 from itacate.users.models import Role
@@ -53,3 +56,15 @@ def is_contact_open(order: Order) -> bool:
     if order.accepted_at is None:
         return False
     return order.finished_at is None or get_current_time() < order.finished_at + CHAT_LOCK_DELAY
+
+
+def build_contact_open_condition() -> ColumnElement[bool]:
+    """`is_contact_open` as SQL."""
+    finished_at = col(Order.finished_at)
+    return col(Order.accepted_at).is_not(None) & or_(
+        finished_at.is_(None), finished_at > get_current_time() - CHAT_LOCK_DELAY
+    )
+
+
+def build_participant_condition(user_id: UUID) -> ColumnElement[bool]:
+    return or_(Order.customer_id == user_id, Order.cook_id == user_id)

@@ -19,7 +19,7 @@ from itacate.orders.schemas import (
     PickupLocation,
 )
 from itacate.reviews.models import Review
-from itacate.reviews.policy import is_review_editable
+from itacate.reviews.policy import is_order_reviewable, is_review_editable
 from itacate.users.models import Role, User
 
 
@@ -89,7 +89,7 @@ def build_order_detail(
         unread_message_count=order.customer_unread_count
         if is_customer
         else order.cook_unread_count,
-        can_review=is_reachable and order.status is OrderStatus.COMPLETED and not row.own_review,
+        can_review=is_order_reviewable(order, row.counterpart) and not row.own_review,
         review=build_own_review(row.own_review) if row.own_review else None,
         can_reorder=is_customer and is_reachable and bool(order.finished_at) and has_portions,
     )

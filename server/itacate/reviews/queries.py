@@ -1,0 +1,101 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, case, select
+from sqlmodel import col, or_
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from itacate.core.errors import NotFoundError
+from itacate.core.pagination import PageQuery, paginate_newest_first, split_page
+from itacate.kitchens.models import Kitchen
+from itacate.media.references import get_thumbnail_url
+from itacate.moderation.blocks import build_blocked_condition, is_blocked
+from itacate.orders.models import Order, OrderSource
+from itacate.reviews.models import Review, ReviewTargetType
+from itacate.reviews.ratings import ReviewTarget
+from itacate.reviews.schemas import RatingSummary, ReviewAuthor, ReviewDetail, ReviewPage
+from itacate.users.models import User
+
+_SELECT_REVIEWS = (
+    select(
+        Review,
+        col(Order.customer_id),
+        col(Order.cook_id),
+        # The title of a craving's order is the customer's own text, which is not public.
+        case((col(Order.source) == OrderSource.DISH, col(Order.title))).label("dish_title"),
+        case(
+            (col(Review.target_type) == ReviewTargetType.KITCHEN, col(User.display_name)),
+            else_=col(Kitchen.name),
+        ).label("author_name"),
+        col(User.avatar_url),
+    )
+    .join(Order, col(Order.id) == Review.order_id)
+    .join(Kitchen, col(Kitchen.id) == Order.kitchen_id)
+    .outerjoin(User, col(User.id) == Review.author_id)
+)
+
+
+async def get_review_detail(
+    session: AsyncSession, review_id: UUID, viewer_id: UUID
+) -> ReviewDetail:
+    result = await session.exec(_SELECT_REVIEWS.where(col(Review.id) == review_id))
+    return _build_review_detail(result.one(), viewer_id)
+
+
+async def list_kitchen_reviews(
+    session: AsyncSession, kitchen_id: UUID, viewer_id: UUID, page_query: PageQuery
+) -> ReviewPage:
+    kitchen = await session.get(Kitchen, kitchen_id)
+    if not kitchen or kitchen.hidden_at or await is_blocked(session, viewer_id, kitchen.owner_id):
+        raise NotFoundError(f"Kitchen {kitchen_id} is not visible to user {viewer_id}")
+    return await list_reviews(session, kitchen, viewer_id, page_query)
+
+
+async def list_reviews(
+    session: AsyncSession, target: ReviewTarget, viewer_id: UUID, page_query: PageQuery
+) -> ReviewPage:
+    """Omits blocked and suspended authors, whose scores still count in the summary."""
+    author_id = col(Review.author_id)
+    statement = _SELECT_REVIEWS.where(
+        col(Review.target_id) == target.id,
+        col(Review.hidden_at).is_(None),
+        col(User.suspended_at).is_(None),
+        or_(author_id.is_(None), ~build_blocked_condition(author_id, viewer_id)),
+    )
+    result = await session.exec(
+        paginate_newest_first(statement, page_query, col(Review.created_at), col(Review.id))
+    )
+    rows, next_cursor = split_page(
+        result.all(), page_query.limit, lambda row: (row.Review.created_at, row.Review.id)
+    )
+    return ReviewPage(
+        items=[_build_review_detail(row, viewer_id) for row in rows],
+        next_cursor=next_cursor,
+        summary=RatingSummary.model_validate(target),
+    )
+
+
+def _build_review_detail(row: Row[*tuple[Any, ...]], viewer_id: UUID) -> ReviewDetail:
+    review: Review = row.Review
+    author = None
+    if review.author_id:
+        author = ReviewAuthor(
+            id=review.author_id,
+            name=row.author_name,
+            avatar_thumbnail_url=get_thumbnail_url(row.avatar_url),
+        )
+    return ReviewDetail(
+        id=review.id,
+        target_type=review.target_type,
+        target_id=review.target_id,
+        order_id=review.order_id if viewer_id in {row.customer_id, row.cook_id} else None,
+        author_id=review.author_id,
+        author=author,
+        dish_title=row.dish_title,
+        emoji_score=review.emoji_score,
+        comment=review.comment,
+        photo_url=review.photo_url,
+        thumbnail_url=get_thumbnail_url(review.photo_url),
+        created_at=review.created_at,
+        is_own=review.author_id == viewer_id,
+    )
