@@ -28,6 +28,7 @@ import { createFakeServices, type FakeServices } from '../fakes/createFakeServic
 import { findInaccessibleControls } from './accessibility';
 
 type ScreenParamList = Omit<RootStackParamList, 'Tabs'> & TabParamList;
+type NodeTimer = { unref: () => ReturnType<typeof setTimeout> };
 type ScreenName = keyof ScreenParamList;
 
 export type TestEnvironment = { api: FakeApi; socket: FakeSocket; services: FakeServices };
@@ -50,11 +51,10 @@ configure({ asyncUtilTimeout: 5_000 });
 
 // The cache's garbage collection timers run for days and would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) =>
-    (setTimeout(callback, delay) as unknown as NodeJS.Timeout).unref(),
-  clearTimeout: timer => clearTimeout(timer),
-  setInterval: (callback, delay) => setInterval(callback, delay) as unknown as NodeJS.Timeout,
-  clearInterval: timer => clearInterval(timer),
+  setTimeout: (callback, delay) => (setTimeout(callback, delay) as unknown as NodeTimer).unref(),
+  clearTimeout: timerId => clearTimeout(timerId),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: timerId => clearInterval(timerId),
 });
 
 /** A stack screen opens above the Profile tab, so that it has a screen to go back to. */
