@@ -2,7 +2,12 @@ from itacate.addresses.router import router as addresses_router
 from itacate.auth.router import router as auth_router
 from itacate.chat.router import router as chat_router
 from itacate.core import health
+from itacate.discovery.router import router as discovery_router
+from itacate.dishes.router import router as dishes_router
+from itacate.follows.router import router as follows_router
+from itacate.kitchens.router import router as kitchens_router
 from itacate.media.router import router as media_router
+from itacate.menus.router import router as menus_router
 from itacate.notifications.router import router as notifications_router
 from itacate.orders.router import router as orders_router
 from itacate.postal_codes.router import router as postal_codes_router
@@ -18,4 +23,9 @@ ROUTERS = [
     orders_router,
     chat_router,
     notifications_router,
+    kitchens_router,
+    dishes_router,
+    discovery_router,
+    follows_router,
+    menus_router,
 ]

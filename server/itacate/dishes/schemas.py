@@ -85,9 +85,9 @@ class DishCreate(RequestSchema):
     title: Title
     description: Description = ""
     price_mxn: Price
-    photo_urls: PhotoUrls = []
-    choice_groups: ChoiceGroups = []
-    allergens: Allergens = []
+    photo_urls: PhotoUrls = Field(default_factory=list)
+    choice_groups: ChoiceGroups = Field(default_factory=list)
+    allergens: Allergens = Field(default_factory=list)
     is_vegetarian: bool = False
     spice_level: SpiceLevel = 0
     portions_left: PortionCount | None = Field(
