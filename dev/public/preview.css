@@ -135,3 +135,7 @@ input[role='switch']:checked {
   background-color: #2bbe82;
   background-position: right;
 }
+.hint {
+  margin: 12px 0 0;
+  font-size: 13px;
+}

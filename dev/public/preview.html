@@ -49,9 +49,9 @@
             <option value="denied">Permission denied</option>
           </select>
         </label>
-        <label>Dark mode <input type="checkbox" role="switch" name="isDark" /></label>
         <label>Offline <input type="checkbox" role="switch" name="isOffline" /></label>
       </form>
+      <p class="hint">Scroll to zoom a map. Inside a form, hold Alt too.</p>
 
       <section id="action" aria-live="polite" hidden>
         <h2></h2>

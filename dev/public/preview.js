@@ -38,10 +38,6 @@ function loadApp() {
   frame.src = `/app.html?${parameters}`;
 }
 
-function applyColorScheme() {
-  frame.style.colorScheme = controls.isDark.checked ? 'dark' : 'light';
-}
-
 function applyNetworkStatus() {
   frame.contentWindow.itacate.network.setOnline(!controls.isOffline.checked);
 }
@@ -68,10 +64,7 @@ frame.addEventListener('load', () => {
 controls.screen.addEventListener('change', loadApp);
 controls.location.addEventListener('change', loadApp);
 controls.photoLibrary.addEventListener('change', loadApp);
-controls.isDark.addEventListener('change', applyColorScheme);
 controls.isOffline.addEventListener('change', applyNetworkStatus);
 addEventListener('resize', fitPhone);
 
-controls.isDark.checked = matchMedia('(prefers-color-scheme: dark)').matches;
-applyColorScheme();
 loadApp();

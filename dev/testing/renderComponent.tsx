@@ -20,7 +20,7 @@ export async function renderComponent(
     );
   }
 
-  setLanguagePreference('en');
+  await setLanguagePreference('en');
   await render(element, { wrapper: Providers });
   return services;
 }

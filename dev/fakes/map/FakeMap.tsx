@@ -20,6 +20,8 @@ const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 const DEFAULT_SIZE = { width: 390, height: 844 };
 const REGION_CHANGE_DELAY_MS = 120;
 const ZOOM_PER_WHEEL_PIXEL = 0.002;
+/** A map up to this height sits in a form, which the wheel must still scroll. */
+const MAX_EMBEDDED_HEIGHT = 360;
 
 /** Draws an imaginary city under correctly projected markers. Drag to pan; scroll to zoom. */
 export function FakeMap({
@@ -69,10 +71,13 @@ export function FakeMap({
       onDrag: delta => setViewport(current => panViewport(current, delta)),
       onTap: location => onPress?.(unprojectPoint(location, viewport)),
     }),
-    onWheel: ({ deltaY }: { deltaY: number }) =>
-      setViewport(current =>
-        zoomViewport(current, Math.exp(-deltaY * ZOOM_PER_WHEEL_PIXEL), padding),
-      ),
+    onWheel: ({ deltaY, altKey }: { deltaY: number; altKey: boolean }) => {
+      if (altKey || viewport.height > MAX_EMBEDDED_HEIGHT) {
+        setViewport(current =>
+          zoomViewport(current, Math.exp(-deltaY * ZOOM_PER_WHEEL_PIXEL), padding),
+        );
+      }
+    },
   };
 
   return (

@@ -75,14 +75,14 @@ export function CameraModal({ onConfirm, onError, onClose }: CameraModalProps) {
             position={position}
             onReady={() => setCanCapture(true)}
             onError={onError}
-            style={StyleSheet.absoluteFill}
+            style={[StyleSheet.absoluteFill, photoUri !== undefined && styles.hidden]}
           />
           {photoUri && (
             <Image
               source={{ uri: photoUri }}
               alt={t('camera.preview')}
               resizeMode="contain"
-              style={[StyleSheet.absoluteFill, styles.preview]}
+              style={StyleSheet.absoluteFill}
             />
           )}
         </View>
@@ -123,7 +123,7 @@ const useStyles = createStyles(({ radii }) => ({
   screen: { flex: 1, gap: spacing.md, backgroundColor: artworkColors.ink },
   topBar: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.md },
   frame: { flex: 1, overflow: 'hidden', borderRadius: radii.card },
-  preview: { backgroundColor: artworkColors.ink },
+  hidden: { opacity: 0 },
   bottomBar: {
     flexDirection: 'row',
     alignItems: 'center',

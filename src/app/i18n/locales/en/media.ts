@@ -14,7 +14,7 @@ export const media: Translation<typeof spanish> = {
     uploading: 'Uploading photo',
     uploadingHint: 'Uploading your photo…',
     uploadFailed: 'The photo was not uploaded',
-    uploadFailedHint: '{{reason}} Retry or remove it to continue.',
+    uploadFailedHint: '{{reason}} You can also remove it.',
     unreadable: "We couldn't read that photo.",
   },
   source: {

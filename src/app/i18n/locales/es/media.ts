@@ -11,7 +11,7 @@ export const media = {
     uploading: 'Subiendo foto',
     uploadingHint: 'Estamos subiendo tu foto…',
     uploadFailed: 'No se subió la foto',
-    uploadFailedHint: '{{reason}} Reintenta o quítala para continuar.',
+    uploadFailedHint: '{{reason}} También puedes quitarla.',
     unreadable: 'No pudimos leer esa foto.',
   },
   source: {
