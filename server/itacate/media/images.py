@@ -1,5 +1,7 @@
 """Decoding and re-encoding of uploaded images. Every function blocks."""
 
+import struct
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
@@ -11,6 +13,8 @@ from itacate.core.i18n import LocalizedText
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 50_000_000
+# Each row has a fixed memory cost, so a one-pixel-wide image within MAX_PIXEL_COUNT takes 1 GB.
+MAX_SOURCE_SIDE_PIXELS = 30_000
 MAX_SIDE_PIXELS = 1600
 MAX_OUTPUT_BYTES = 1_000_000
 THUMBNAIL_SIDE_PIXELS = 480
@@ -61,8 +65,9 @@ def _fit_size(image: Image.Image, max_side_pixels: int) -> tuple[int, int]:
 def _decode_image(file: BinaryIO) -> Image.Image:
     with Image.open(file, formats=ACCEPTED_FORMATS) as source:
         # `open` has read only the header.
-        if source.width * source.height > MAX_PIXEL_COUNT:
-            raise ImageDimensionsError(f"Image exceeds {MAX_PIXEL_COUNT} pixels")
+        width, height = source.size
+        if width * height > MAX_PIXEL_COUNT or max(width, height) > MAX_SOURCE_SIDE_PIXELS:
+            raise ImageDimensionsError(f"Image of {width} x {height} pixels is too large")
 
         size = _fit_size(source, MAX_SIDE_PIXELS)
         # A JPEG then decodes at down to 1/8 scale, which bounds its time and memory.
@@ -78,9 +83,11 @@ def _decode_image(file: BinaryIO) -> Image.Image:
 def _get_orientation_exif(source: Image.Image) -> Image.Exif:
     # `exif_transpose` re-serializes every tag and fails on the malformed ones that cameras write.
     exif = Image.Exif()
-    orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
-    if orientation in range(1, 9):
-        exif[ExifTags.Base.Orientation] = int(orientation)
+    # Pillow raises these on a corrupt EXIF block, which leaves the pixels usable.
+    with suppress(IndexError, SyntaxError, ValueError, struct.error):
+        orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
+        if orientation in range(1, 9):
+            exif[ExifTags.Base.Orientation] = int(orientation)
     return exif
 
 

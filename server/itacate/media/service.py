@@ -11,8 +11,8 @@ from itacate.media.models import Upload
 from itacate.media.references import UNREFERENCED_UPLOAD_RETENTION
 from itacate.media.storage import generate_photo_url
 
-# Decoding the largest allowed image takes hundreds of megabytes; further uploads wait their turn.
-MAX_CONCURRENT_DECODES = 2
+# Per process. Decoding the largest allowed WebP takes about 750 MB, so further uploads queue.
+MAX_CONCURRENT_DECODES = 1
 
 _image_executor = ThreadPoolExecutor(MAX_CONCURRENT_DECODES, thread_name_prefix="image")
 

@@ -1,4 +1,5 @@
 import random
+import struct
 from io import BytesIO
 
 import pytest
@@ -44,8 +45,16 @@ def test_strips_all_metadata():
         assert b"secret" not in output
 
 
-def test_ignores_malformed_exif():
-    result = process_content(encode_image(exif=b"Exif\x00\x00malformed"))
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize(
+    "exif_block",
+    [b"malformed", struct.pack(">2sHIHHHIII", b"MM", 42, 8, 1, 0x0112, 3, 0, 0, 0)],
+    ids=["invalid header", "orientation without value"],
+)
+def test_ignores_malformed_exif(image_format, exif_block):
+    content = encode_image(image_format=image_format, exif=b"Exif\x00\x00" + exif_block)
+
+    result = process_content(content)
 
     assert decode_image(result.image).size == (800, 600)
 
@@ -95,7 +104,7 @@ def test_rejects_unsupported_content(content):
         process_content(content)
 
 
-@pytest.mark.parametrize("side", [7_100, 100_000])
-def test_rejects_excessive_dimensions_from_header(side):
+@pytest.mark.parametrize("size", [(7_100, 7_100), (100_000, 100_000), (1, 49_000_000)])
+def test_rejects_excessive_dimensions_from_header(size):
     with pytest.raises(ImageDimensionsError):
-        process_content(build_png_with_declared_size(side, side))
+        process_content(build_png_with_declared_size(*size))
