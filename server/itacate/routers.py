@@ -2,6 +2,7 @@ from itacate.addresses.router import router as addresses_router
 from itacate.auth.router import router as auth_router
 from itacate.chat.router import router as chat_router
 from itacate.core import health
+from itacate.cravings.router import router as cravings_router
 from itacate.discovery.router import router as discovery_router
 from itacate.dishes.router import router as dishes_router
 from itacate.follows.router import router as follows_router
@@ -21,6 +22,7 @@ ROUTERS = [
     media_router,
     postal_codes_router,
     orders_router,
+    cravings_router,
     chat_router,
     notifications_router,
     kitchens_router,

@@ -8,6 +8,7 @@ from itacate.core.idempotency import delete_expired_idempotency_keys
 from itacate.core.logging import configure_logging
 from itacate.core.settings import get_settings
 from itacate.core.task_runner import TaskRunner
+from itacate.cravings.tasks import expire_cravings
 from itacate.media.cleanup import delete_unreferenced_uploads
 from itacate.notifications.push.base import PushSender
 from itacate.notifications.service import SEND_DUE_PUSHES_TASK
@@ -33,4 +34,5 @@ def create_worker(push_sender: PushSender) -> Celery:
     )
     runner.register_periodic_task("finish_overdue_orders", finish_overdue_orders, 30)
     runner.register_periodic_task("send_order_reminders", send_order_reminders, 30)
+    runner.register_periodic_task("expire_cravings", expire_cravings, 30)
     return runner.celery

@@ -38,6 +38,7 @@ class Craving(Record, table=True):
             postgresql_where=_IS_OPEN,
         ),
         Index(None, "expires_at", postgresql_where=_IS_OPEN),
+        Index(None, "customer_id", postgresql_where=_IS_OPEN),
         Index(None, "customer_id", "created_at", "id"),
         CheckConstraint("budget_mxn > 0 AND budget_mxn <= 5000", name="budget"),
     )

@@ -22,7 +22,7 @@ async def order_id(client, dish, customer, time_machine):
 
 
 @pytest.mark.parametrize(
-    ("cook_statuses", "timeout", "final_status"),
+    ("cook_statuses", "duration", "final_status"),
     [
         ([], timedelta(minutes=30), "cancelled"),
         (["accepted"], timedelta(hours=24), "cancelled"),
@@ -31,13 +31,13 @@ async def order_id(client, dish, customer, time_machine):
     ],
 )
 async def test_order_finishes_exactly_at_its_deadline(
-    client, session, kitchen, order_id, time_machine, cook_statuses, timeout, final_status
+    client, session, kitchen, order_id, time_machine, cook_statuses, duration, final_status
 ):
     for status in cook_statuses:
         time_machine.shift(timedelta(minutes=5))
         await patch_order_status(client, order_id, kitchen.owner_id, status)
 
-    time_machine.shift(timeout - timedelta(seconds=1))
+    time_machine.shift(duration - timedelta(seconds=1))
     await finish_overdue_orders(session)
     order_before = await fetch_order(client, order_id, kitchen.owner_id)
     time_machine.shift(timedelta(seconds=1))
