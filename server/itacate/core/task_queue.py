@@ -13,6 +13,8 @@ def create_celery(settings: Settings) -> Celery:
         broker_connection_max_retries=None,
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
+            # By default a publisher tries to connect for 6 s, which exhausts the thread pool.
+            "max_retries": 0,
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
         },

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, case, exists
-from sqlmodel import and_, col, not_, or_
+from sqlmodel import and_, col, func, not_, or_
 
 from itacate.cravings.models import Craving, CravingStatus
 from itacate.kitchens.models import Kitchen
@@ -18,7 +18,8 @@ def build_is_current_condition(now: datetime) -> ColumnElement[bool]:
     user_id, actor_id = col(Notification.user_id), col(Notification.actor_id)
 
     has_same_order_status = exists().where(
-        col(Order.id) == ref_id, col(Order.status) == Notification.order_status
+        col(Order.id) == ref_id,
+        col(Order.status) == func.coalesce(Notification.order_status, Order.status),
     )
     is_order_active = exists().where(col(Order.id) == ref_id, col(Order.finished_at).is_(None))
     is_craving_open = exists().where(
@@ -30,7 +31,7 @@ def build_is_current_condition(now: datetime) -> ColumnElement[bool]:
     is_kitchen_open = exists().where(
         col(Kitchen.id) == ref_id, col(Kitchen.active), col(Kitchen.hidden_at).is_(None)
     )
-    is_not_blocked = not_(
+    is_not_blocked: ColumnElement[bool] = not_(
         exists().where(
             or_(
                 and_(Block.blocker_id == user_id, Block.blocked_id == actor_id),

@@ -6,7 +6,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists
-from sqlmodel import col, select
+from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.auth.models import AuthSession
@@ -25,7 +25,7 @@ class UserProfile(NamedTuple):
     id: UUID
     display_name: str | None
     kitchen_name: str | None
-    is_deleted: bool
+    is_active: bool
     muted_types: list[str]
     # The language of the most recently used session; None without a session.
     language: Language | None
@@ -36,7 +36,7 @@ _USER_PROFILE_COLUMNS = [
     col(User.id),
     col(User.display_name),
     select(Kitchen.name).where(Kitchen.owner_id == User.id).scalar_subquery(),
-    col(User.deleted_at).is_not(None),
+    and_(col(User.deleted_at).is_(None), col(User.suspended_at).is_(None)),
     col(User.muted_notification_types),
     select(AuthSession.language)
     .where(AuthSession.user_id == User.id)

@@ -22,7 +22,7 @@ async def create_notifications(
     context = await load_render_context(session, notifications)
     for notification in notifications:
         recipient = context.users_by_id[notification.user_id]
-        if recipient.is_deleted:
+        if not recipient.is_active:
             continue
         if recipient.has_push_token and notification.type not in recipient.muted_types:
             notification.push_due_at = notification.created_at

@@ -96,6 +96,12 @@ _ORDER_REMINDER = _build_template(
     en=("An order is still waiting", "Accept or decline {order} before it is cancelled."),
 )
 
+# An order_status notification without a status: the order continues unchanged.
+_COUNTERPART_DELETED = _build_template(
+    es=("La otra persona cerró su cuenta", "El pedido sigue en pie: {order}."),
+    en=("The other person closed their account", "The order still stands: {order}."),
+)
+
 _SERVER_CANCELLATION_BY_ROLE = {
     Role.CUSTOMER: _build_template(
         es=("Pedido cancelado", "Se canceló {order}. Mira qué más hay cerca."),
@@ -114,7 +120,7 @@ def get_template(notification: Notification) -> Template:
     if notification.type != NotificationType.ORDER_STATUS:
         return _TEMPLATES_BY_TYPE[notification.type]
     if notification.order_status is None:
-        raise ValueError(f"Notification {notification.id} of type order_status has no order_status")
+        return _COUNTERPART_DELETED
     if notification.order_status == OrderStatus.CANCELLED and notification.actor_id is None:
         return _SERVER_CANCELLATION_BY_ROLE[notification.role]
     return _TEMPLATES_BY_ORDER_STATUS[notification.order_status]
