@@ -3,6 +3,7 @@ from functools import partial
 from celery import Celery
 
 import itacate.tables  # noqa: F401
+from itacate.account_deletion.apple_revocation import REVOKE_APPLE_TOKENS_TASK, revoke_apple_tokens
 from itacate.auth.tasks import delete_expired_sessions
 from itacate.core.idempotency import delete_expired_idempotency_keys
 from itacate.core.logging import configure_logging
@@ -35,4 +36,5 @@ def create_worker(push_sender: PushSender) -> Celery:
     runner.register_periodic_task("finish_overdue_orders", finish_overdue_orders, 30)
     runner.register_periodic_task("send_order_reminders", send_order_reminders, 30)
     runner.register_periodic_task("expire_cravings", expire_cravings, 30)
+    runner.register_periodic_task(REVOKE_APPLE_TOKENS_TASK, revoke_apple_tokens, 300)
     return runner.celery

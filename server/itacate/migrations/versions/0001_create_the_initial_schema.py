@@ -11,6 +11,13 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "prohibited_words",
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("word", sqlmodel.AutoString(), nullable=False),
+        sa.Column("is_prohibited", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("word", name=op.f("pk_prohibited_words")),
+    )
+    op.create_table(
         "users",
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -23,6 +30,7 @@ def upgrade() -> None:
         sa.Column("last_lng", sa.Float(), nullable=True),
         sa.Column("rating_avg", sa.Float(), nullable=True),
         sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("score_counts", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("muted_notification_types", postgresql.ARRAY(sa.String()), nullable=False),
         sa.Column("terms_version", sqlmodel.AutoString(), nullable=True),
         sa.Column("terms_accepted_at", sqlmodel.UTCDateTime(), nullable=True),
@@ -84,6 +92,7 @@ def upgrade() -> None:
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.AutoString(), nullable=True),
         sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
         sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
         sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
@@ -131,6 +140,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_cravings")),
     )
     op.create_index(
+        op.f("ix_cravings_customer_id"),
+        "cravings",
+        ["customer_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
         op.f("ix_cravings_customer_id_created_at_id"),
         "cravings",
         ["customer_id", "created_at", "id"],
@@ -172,6 +188,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("name", sqlmodel.AutoString(), nullable=False),
+        sa.Column("search_text", sqlmodel.AutoString(), nullable=False),
         sa.Column("bio", sqlmodel.AutoString(), nullable=False),
         sa.Column("lat", sa.Float(), nullable=False),
         sa.Column("lng", sa.Float(), nullable=False),
@@ -189,6 +206,7 @@ def upgrade() -> None:
         sa.Column("hidden_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("pin_changed_at", postgresql.ARRAY(sqlmodel.UTCDateTime()), nullable=False),
         sa.Column("last_menu_alert_date", sa.Date(), nullable=True),
+        sa.Column("last_menu_repeat_date", sa.Date(), nullable=True),
         sa.CheckConstraint(
             "(opens_at IS NULL) = (closes_at IS NULL)", name=op.f("ck_kitchens_serving_hours_pair")
         ),
@@ -259,6 +277,7 @@ def upgrade() -> None:
         sa.Column("read", sa.Boolean(), nullable=False),
         sa.Column("push_due_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("push_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("pushed_session_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
@@ -270,6 +289,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("push_due_at IS NOT NULL"),
     )
+    op.create_index(op.f("ix_notifications_ref_id"), "notifications", ["ref_id"], unique=False)
     op.create_index(
         op.f("ix_notifications_user_id"),
         "notifications",
@@ -282,6 +302,62 @@ def upgrade() -> None:
         "notifications",
         ["user_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "reports",
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column("reported_user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "user",
+                "dish",
+                "craving",
+                "review",
+                "message",
+                name="reporttargettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "harassment",
+                "offensive_content",
+                "food_safety",
+                "fraud",
+                "spam",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sqlmodel.AutoString(), nullable=True),
+        sa.Column("resolved_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("resolution", sqlmodel.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"], ["users.id"], name=op.f("fk_reports_reported_user_id")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(
+        "uq_reports_open",
+        "reports",
+        ["target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("resolved_at IS NULL"),
     )
     op.create_table(
         "saved_addresses",
@@ -298,6 +374,22 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_saved_addresses_user_id"), "saved_addresses", ["user_id"], unique=False
+    )
+    op.create_table(
+        "suspended_identities",
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_id_hash", sqlmodel.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_suspended_identities_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_suspended_identities")),
+    )
+    op.create_index(
+        op.f("ix_suspended_identities_auth_id_hash"),
+        "suspended_identities",
+        ["auth_id_hash"],
+        unique=False,
     )
     op.create_table(
         "uploads",
@@ -649,14 +741,23 @@ def downgrade() -> None:
         postgresql_where=sa.text("check_at IS NOT NULL"),
     )
     op.drop_table("uploads")
+    op.drop_index(op.f("ix_suspended_identities_auth_id_hash"), table_name="suspended_identities")
+    op.drop_table("suspended_identities")
     op.drop_index(op.f("ix_saved_addresses_user_id"), table_name="saved_addresses")
     op.drop_table("saved_addresses")
+    op.drop_index(
+        "uq_reports_open", table_name="reports", postgresql_where=sa.text("resolved_at IS NULL")
+    )
+    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reported_user_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_user_id"),
         table_name="notifications",
         postgresql_where=sa.text("NOT read"),
     )
+    op.drop_index(op.f("ix_notifications_ref_id"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_push_due_at"),
         table_name="notifications",
@@ -679,6 +780,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'open'"),
     )
     op.drop_index(op.f("ix_cravings_customer_id_created_at_id"), table_name="cravings")
+    op.drop_index(
+        op.f("ix_cravings_customer_id"),
+        table_name="cravings",
+        postgresql_where=sa.text("status = 'open'"),
+    )
     op.drop_table("cravings")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
@@ -689,3 +795,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_apple_refresh_tokens_revoke_at"), table_name="apple_refresh_tokens")
     op.drop_table("apple_refresh_tokens")
     op.drop_table("users")
+    op.drop_table("prohibited_words")

@@ -1,0 +1,49 @@
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from itacate.account_deletion.apple_revocation import schedule_apple_revocation
+from itacate.account_deletion.erasure import erase_user_data
+from itacate.account_deletion.queries import list_active_orders
+from itacate.core.clock import get_current_time
+from itacate.core.errors import ConflictError
+from itacate.media.cleanup import delete_user_uploads
+from itacate.moderation.models import SuspendedIdentity
+from itacate.moderation.suspended_identities import hash_auth_id
+from itacate.moderation.suspension import deactivate_account, lock_account
+from itacate.notifications.models import Notification, NotificationType
+from itacate.notifications.service import create_notifications
+from itacate.orders.policy import get_counterpart_id, get_role
+
+
+async def delete_account(session: AsyncSession, user_id: UUID) -> None:
+    """Deletes the photo files at once, so commit right after it."""
+    user = await lock_account(session, user_id)
+    if user.deleted_at:
+        raise ConflictError(f"User {user_id} is already deleted")
+    user.deleted_at = get_current_time()
+    if user.suspended_at and user.auth_id:
+        session.add(SuspendedIdentity(user_id=user_id, auth_id_hash=hash_auth_id(user.auth_id)))
+
+    await deactivate_account(session, user)
+    await _notify_counterparts_of_continuing_orders(session, user_id)
+    await schedule_apple_revocation(session, user_id)
+    await erase_user_data(session, user)
+    await delete_user_uploads(session, user_id)
+
+
+async def _notify_counterparts_of_continuing_orders(session: AsyncSession, user_id: UUID) -> None:
+    notifications = []
+    for order in await list_active_orders(session, user_id):
+        recipient_id = get_counterpart_id(order, user_id)
+        # Without `order_status`, the text says that the other side closed their account.
+        notifications.append(
+            Notification(
+                user_id=recipient_id,
+                type=NotificationType.ORDER_STATUS,
+                ref_id=order.id,
+                role=get_role(order, recipient_id),
+                actor_id=user_id,
+            )
+        )
+    await create_notifications(session, notifications)
