@@ -1,1 +1,41 @@
-export const map = {} as const;
+export const map = {
+  mapLabel: 'Mapa de cocinas cercanas',
+  unnamedArea: 'Cerca de ti',
+  changeArea: 'Cambiar zona: {{area}}',
+  areaCenter: 'Tu zona',
+  locate: 'Ir a mi ubicación',
+  craving: 'Se me antoja…',
+  pin: '{{name}}, desde {{price}}',
+  cluster: '{{count}} cocinas. Acercar',
+  pinsError: 'No pudimos mostrar las cocinas en el mapa.',
+  sheet: {
+    title: 'Hoy cerca de ti',
+    dishCount_one: '{{count}} platillo',
+    dishCount_other: '{{count}} platillos',
+    kitchenCount_one: '{{count}} cocina',
+    kitchenCount_other: '{{count}} cocinas',
+    expand: 'Ampliar la lista',
+    collapse: 'Ver el mapa',
+  },
+  search: {
+    label: 'Buscar platillos',
+    placeholder: 'Mole, tacos, pozole…',
+    close: 'Cerrar la búsqueda',
+  },
+  filters: {
+    deliversToMe: 'Me lo traen',
+    vegetarian: 'Vegetariano',
+    maxPrice: 'Hasta {{price}}',
+    clear: 'Quitar filtros',
+  },
+  empty: {
+    title: 'Hoy nadie cocina por aquí',
+    message: 'Cuenta qué se te antoja y deja que las cocinas vecinas te lo ofrezcan.',
+  },
+  noResults: {
+    title: 'Hoy nadie tiene «{{query}}»',
+    filteredTitle: 'Nada con esos filtros',
+    action: 'Pedirlo como antojo',
+    cravingText: 'Se me antoja {{query}}',
+  },
+} as const;

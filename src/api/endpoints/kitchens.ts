@@ -1,0 +1,49 @@
+import { apiClient } from '../client';
+import type { PageRequest } from '../pagination';
+import type { Page, Schemas } from '../types';
+import { NEARBY_PAGE_SIZE, type NearbySearch } from './dishes';
+
+export type FollowedKitchen = Schemas['FollowedKitchen'];
+export type KitchenDetail = Schemas['KitchenDetail'];
+export type KitchenPin = Schemas['KitchenPin'];
+export type PublicKitchen = Schemas['PublicKitchen'];
+
+function buildKitchenPath(kitchenId: string): string {
+  return `/kitchens/${encodeURIComponent(kitchenId)}`;
+}
+
+/** Reads every page, because clusters and the dish count need all the pins. */
+export async function fetchKitchenPins(
+  search: NearbySearch,
+  signal: AbortSignal,
+): Promise<KitchenPin[]> {
+  const pins: KitchenPin[] = [];
+  let cursor: string | undefined;
+  do {
+    const params = { ...search, cursor, limit: NEARBY_PAGE_SIZE };
+    const { data } = await apiClient.get<Page<KitchenPin>>('/kitchens', { params, signal });
+    pins.push(...data.items);
+    cursor = data.nextCursor ?? undefined;
+  } while (cursor);
+  return pins;
+}
+
+export async function fetchKitchen(kitchenId: string, signal: AbortSignal): Promise<KitchenDetail> {
+  return (await apiClient.get<KitchenDetail>(buildKitchenPath(kitchenId), { signal })).data;
+}
+
+export async function fetchFollowedKitchens({
+  cursor,
+  signal,
+}: PageRequest): Promise<Page<FollowedKitchen>> {
+  const config = { params: { cursor }, signal };
+  return (await apiClient.get<Page<FollowedKitchen>>('/me/followed-kitchens', config)).data;
+}
+
+export async function followKitchen(kitchenId: string): Promise<void> {
+  await apiClient.put(`${buildKitchenPath(kitchenId)}/follow`);
+}
+
+export async function unfollowKitchen(kitchenId: string): Promise<void> {
+  await apiClient.delete(`${buildKitchenPath(kitchenId)}/follow`);
+}
