@@ -48,7 +48,7 @@ async def delete_unreferenced_uploads(session: AsyncSession) -> None:
 
 async def delete_user_uploads(session: AsyncSession, user_id: UUID) -> None:
     """Deletes the files at once, so call it last before the commit."""
-    await _delete_uploads(session, user_id == _OWNER_ID)
+    await _delete_uploads(session, col(Upload.owner_id) == user_id)
 
 
 async def _lock_due_uploads(session: AsyncSession) -> Sequence[str]:
