@@ -37,7 +37,7 @@ class CravingEntry:
     fulfilment: Fulfilment
     age: timedelta
     time_left: timedelta
-    budget_mxn: int | None = None
+    budget_mxn: Decimal | None = None
     picture: str | None = None
     proposals: tuple[ProposalEntry, ...] = ()
 
@@ -49,7 +49,7 @@ DAILY_CRAVINGS = [
         Fulfilment.DELIVERY,
         age=timedelta(minutes=18),
         time_left=timedelta(hours=5),
-        budget_mxn=110,
+        budget_mxn=Decimal(110),
         picture="enchiladas-rojas",
         proposals=(
             ProposalEntry(
@@ -75,7 +75,7 @@ DAILY_CRAVINGS = [
         Fulfilment.DELIVERY,
         age=timedelta(minutes=9),
         time_left=timedelta(hours=4),
-        budget_mxn=160,
+        budget_mxn=Decimal(160),
         picture="caldo-de-pollo",
     ),
     CravingEntry(
@@ -91,7 +91,7 @@ DAILY_CRAVINGS = [
         Fulfilment.DELIVERY,
         age=timedelta(minutes=55),
         time_left=timedelta(hours=10),
-        budget_mxn=250,
+        budget_mxn=Decimal(250),
         picture="sopes",
         proposals=(
             ProposalEntry("carmen", 220, timedelta(hours=6), "De tinga, de papa y de frijol."),

@@ -1,6 +1,7 @@
 """The orders in progress, created once per date."""
 
 from datetime import timedelta
+from decimal import Decimal
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -23,7 +24,7 @@ DAILY_ORDERS = [
         timedelta(minutes=24),
         quantity=2,
         note="Con tortillas extra, por favor.",
-        cash_amount_mxn=500,
+        cash_amount_mxn=Decimal(500),
         messages=(
             (Role.COOK, "¡Hola, Lucía! Ya estoy calentando tu mole."),
             (Role.CUSTOMER, "¡Gracias, Doña Carmen! El timbre no sirve, ¿me avisa por aquí?"),
@@ -36,7 +37,7 @@ DAILY_ORDERS = [
         "milanesa",
         OrderStatus.ACCEPTED,
         timedelta(minutes=15),
-        cash_amount_mxn=200,
+        cash_amount_mxn=Decimal(200),
         messages=((Role.CUSTOMER, "Buen día, ¿le puede poner la salsa aparte?"),),
     ),
     OrderEntry(
@@ -54,7 +55,7 @@ DAILY_ORDERS = [
         timedelta(minutes=6),
         quantity=2,
         note="Sin cebolla en la ensalada.",
-        cash_amount_mxn=500,
+        cash_amount_mxn=Decimal(500),
     ),
     OrderEntry(
         "valeria",
@@ -68,7 +69,7 @@ DAILY_ORDERS = [
         "chiles-rellenos",
         OrderStatus.REQUESTED,
         timedelta(minutes=1),
-        cash_amount_mxn=200,
+        cash_amount_mxn=Decimal(200),
     ),
     OrderEntry("diego", "tostadas-de-tinga", OrderStatus.REQUESTED, timedelta(minutes=5)),
 ]

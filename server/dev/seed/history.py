@@ -1,6 +1,7 @@
 """The finished orders and reviews of the last weeks."""
 
 from datetime import timedelta
+from decimal import Decimal
 from itertools import cycle
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -18,7 +19,7 @@ from itacate.users.models import Role
 
 REVIEW_DELAY = timedelta(hours=1)
 
-KITCHEN_COMMENTS_BY_SCORE = {
+KITCHEN_COMMENTS_BY_SCORE: dict[int, list[str | None]] = {
     5: [
         "Sabe a la comida de mi abuela. Ya es mi pedido de cada semana.",
         "Porción muy bien servida y todo recién hecho.",
@@ -45,7 +46,7 @@ UNREVIEWED_ORDERS = [
         OrderStatus.COMPLETED,
         timedelta(hours=22),
         quantity=2,
-        cash_amount_mxn=200,
+        cash_amount_mxn=Decimal(200),
         messages=((Role.COOK, "Ya llegué, estoy en el portón."), (Role.CUSTOMER, "¡Ahorita bajo!")),
     ),
     OrderEntry(

@@ -41,7 +41,7 @@ class OrderEntry:
     quantity: int = 1
     prefers_delivery: bool = True
     note: str | None = None
-    cash_amount_mxn: int | None = None
+    cash_amount_mxn: Decimal | None = None
     cancel_reason: str | None = None
     messages: tuple[tuple[Role, str], ...] = ()
 

@@ -13,7 +13,7 @@ SEED_URL_PREFIX = f"{URL_PREFIX}seed_"
 
 
 async def add_photo(session: AsyncSession, owner_id: UUID, picture: str) -> str:
-    """Returns the URL of `owner_id`'s upload of `picture`; `write_missing_photos` adds its files."""
+    """Returns the URL of `owner_id`'s upload of `picture`, without writing its files."""
     url = f"{SEED_URL_PREFIX}{owner_id.hex}_{picture}.jpg"
     if await session.get(Upload, url) is None:
         session.add(Upload(url=url, owner_id=owner_id))

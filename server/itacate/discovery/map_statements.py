@@ -1,4 +1,4 @@
-"""The map's SQL. Building it per request would halve the throughput, so it is built once.
+"""The map's SQL. It is built once, since building it costs more than running it.
 
 Every filter is always present and has a parameter value that disables it. Kitchens are sorted in
 a subquery and their dishes joined laterally, so PostgreSQL stops reading dishes at the page's end.

@@ -1,4 +1,4 @@
-.hero .overline { color: var(--marigold); }
+.hero .overline { color: #ffe08a; }
 
 .badges { display: flex; flex-wrap: wrap; gap: 0.5rem; margin: 0.875rem 0 0; padding: 0; list-style: none; }
 

@@ -1,0 +1,100 @@
+import asyncio
+from datetime import datetime, time, timedelta
+
+import pytest
+from sqlmodel import select
+
+from itacate.core.clock import get_current_time
+from itacate.follows.models import Follow
+from itacate.notifications.models import Notification
+from tests.support.factories import (
+    create_block,
+    create_dish,
+    create_kitchen,
+    create_user,
+    get_auth_headers,
+    save_record,
+)
+from tests.support.marketplace import get_past_date, post_dish
+
+
+async def create_follower(session, kitchen, **fields):
+    follower = await create_user(session, **fields)
+    await save_record(session, Follow(user_id=follower.id, kitchen_id=kitchen.id))
+    return follower
+
+
+async def list_alerts(session):
+    columns = select(Notification.user_id, Notification.type, Notification.ref_id)
+    return (await session.exec(columns)).all()
+
+
+async def test_concurrent_publications_send_one_alert(client, session):
+    kitchen = await create_kitchen(session)
+    follower = await create_follower(session, kitchen)
+
+    await asyncio.gather(*(post_dish(client, kitchen, portionsLeft=5) for _ in range(3)))
+
+    assert await list_alerts(session) == [(follower.id, "menu_published", kitchen.id)]
+
+
+async def test_next_date_sends_another_alert(client, session, time_machine):
+    kitchen = await create_kitchen(session)
+    await create_follower(session, kitchen)
+    await post_dish(client, kitchen, portionsLeft=5)
+
+    time_machine.move_to(get_current_time() + timedelta(days=1))
+    await post_dish(client, kitchen, portionsLeft=5)
+
+    assert len(await list_alerts(session)) == 2
+
+
+async def test_repeating_last_menu_sends_alert(client, session):
+    kitchen = await create_kitchen(session)
+    await create_follower(session, kitchen)
+    await create_dish(session, kitchen, available_date=get_past_date())
+
+    await client.post("/me/menu/repeat", headers=get_auth_headers(kitchen.owner_id))
+
+    assert len(await list_alerts(session)) == 1
+
+
+@pytest.mark.parametrize(
+    ("kitchen_fields", "portion_count"),
+    [({}, None), ({"active": False}, 5), ({"opens_at": time(8), "closes_at": time(12)}, 5)],
+)
+async def test_dish_not_on_sale_sends_no_alert(
+    client, session, time_machine, kitchen_fields, portion_count
+):
+    time_machine.move_to(datetime.fromisoformat("2027-01-11T14:00-06:00"))
+    kitchen = await create_kitchen(session, **kitchen_fields)
+    await create_follower(session, kitchen)
+
+    response = await post_dish(client, kitchen, portionsLeft=portion_count)
+
+    assert response.status_code == 201
+    assert await list_alerts(session) == []
+
+
+async def test_blocked_and_suspended_followers_get_no_alert(client, session):
+    kitchen = await create_kitchen(session)
+    follower = await create_follower(session, kitchen)
+    await create_follower(session, kitchen, suspended_at=get_current_time())
+    await create_block(session, kitchen.owner_id, (await create_follower(session, kitchen)).id)
+
+    await post_dish(client, kitchen, portionsLeft=5)
+
+    assert [alert.user_id for alert in await list_alerts(session)] == [follower.id]
+
+
+async def test_query_count_is_independent_of_follower_count(client, session, executed_statements):
+    query_counts = []
+    for follower_count in (2, 12):
+        kitchen = await create_kitchen(session)
+        for _ in range(follower_count):
+            await create_follower(session, kitchen)
+        executed_statements.clear()
+        await post_dish(client, kitchen, portionsLeft=5)
+        query_counts.append(len(executed_statements))
+
+    assert query_counts[0] == query_counts[1]
