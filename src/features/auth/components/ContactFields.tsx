@@ -40,7 +40,7 @@ export function ContactFields({ form }: ContactFieldsProps) {
         label={t('fields.phone')}
         hint={t('fields.phoneHint')}
         prefix="+52"
-        placeholder="55 1234 5678"
+        placeholder={t('fields.phonePlaceholder')}
         autoComplete="tel"
         keyboardType="phone-pad"
         returnKeyType="done"

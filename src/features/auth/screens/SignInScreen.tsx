@@ -13,6 +13,7 @@ import { LEGAL_PAGES, useOpenLegalPage } from '../hooks/useOpenLegalPage';
 import { useSignIn, type Provider } from '../hooks/useSignIn';
 
 const PROVIDERS: Provider[] = ['Apple', 'Google'];
+const COMPACT_HEIGHT = 660;
 
 export function SignInScreen() {
   const { t } = useTranslation('auth');
@@ -58,10 +59,11 @@ function Hero() {
   const { t } = useTranslation('auth');
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const isCompact = height < COMPACT_HEIGHT;
   return (
     <FadeInView style={styles.hero}>
-      <Logo size={height * 0.17} />
-      <Wordmark color="onPrimary" size={44} />
+      {!isCompact && <Logo size={height * 0.17} />}
+      <Wordmark color="onPrimary" size={44} withLogo={isCompact} />
       <Text variant="title" color="onPrimary" align="center">
         {t('signIn.tagline')}
       </Text>

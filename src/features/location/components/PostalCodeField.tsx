@@ -20,7 +20,7 @@ export function PostalCodeField({
       error={form.getError('postalCode') ?? form.submitError}
       label={t('postalCode.label')}
       icon={MapPin}
-      placeholder="03100"
+      placeholder={t('postalCode.placeholder')}
       autoComplete="postal-code"
       keyboardType="number-pad"
       returnKeyType="search"

@@ -29,3 +29,15 @@ test('keeps the area when the user goes back without confirming', async () => {
 
   expect(useLocationStore.getState().area).toEqual(TEST_AREA);
 });
+
+test('searches a typed postal code before it accepts a confirmation', async () => {
+  await renderScreen('AreaPicker', {
+    postalCodes: [buildPostalCode({ postalCode: '37000', areaName: 'León' })],
+  });
+  await userEvent.paste(screen.getByLabelText('Postal code'), '37000');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Search here' }));
+
+  expect(await screen.findByText('León')).toBeOnTheScreen();
+  expect(getCurrentRoute().name).toBe('AreaPicker');
+});

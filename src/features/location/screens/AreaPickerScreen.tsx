@@ -6,6 +6,7 @@ import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { setArea, useLocationStore, type Area } from '@app/store/locationStore';
 import { PinPicker } from '@components/PinPicker';
 import { AppBar, Button, FormScreen } from '@components/ui';
+import type { Coordinates } from '@platform/types';
 
 import { PostalCodeField } from '../components/PostalCodeField';
 import { usePostalCodeForm } from '../hooks/usePostalCodeForm';
@@ -24,7 +25,17 @@ export function AreaPickerScreen() {
     setSelectedArea(area);
   });
 
+  function movePin({ lat, lng }: Coordinates): void {
+    form.reset();
+    setSelectedArea({ lat, lng, source: 'pin', name: null });
+  }
+
   function confirmArea(): void {
+    // A postal code that was typed but not searched has not moved the pin yet.
+    if (form.hasUnsavedChanges && form.values.postalCode.trim() !== '') {
+      form.submit();
+      return;
+    }
     // Opened from the location gate, this screen is removed together with the gate.
     if (currentArea) {
       navigation.goBack();
@@ -56,10 +67,10 @@ export function AreaPickerScreen() {
       />
       <PinPicker
         value={selectedArea}
-        onChange={({ lat, lng }) => setSelectedArea({ lat, lng, source: 'pin', name: null })}
+        onChange={movePin}
         radiusMeters={SEARCH_RADIUS_METERS}
         hint={t('pin.hint')}
-        height={Math.max(height - 400, 240)}
+        height={Math.max(height - 360, 240)}
       />
     </FormScreen>
   );

@@ -15,11 +15,11 @@ export function ProfileHeader() {
   const user = useCurrentUser();
 
   return (
-    <GradientCard>
+    <GradientCard style={styles.card}>
       <View style={styles.row}>
-        <Avatar name={user.displayName ?? ''} uri={user.avatarThumbnailUrl} size={68} ringed />
+        <Avatar name={user.displayName ?? ''} uri={user.avatarThumbnailUrl} size={60} ringed />
         <View style={styles.details}>
-          <Text variant="heading2" color="onPrimary" numberOfLines={3}>
+          <Text variant="heading3" color="onPrimary" numberOfLines={3}>
             {user.displayName}
           </Text>
           {user.phoneE164 ? (
@@ -38,6 +38,7 @@ export function ProfileHeader() {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  card: { paddingLeft: spacing.lg, paddingRight: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1, gap: spacing.xxs },
 }));

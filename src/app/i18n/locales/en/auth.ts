@@ -25,7 +25,8 @@ export const auth: Translation<typeof spanish> = {
   },
   fields: {
     name: 'Name',
-    namePlaceholder: 'Ana García',
+    namePlaceholder: 'First and last name',
+    phonePlaceholder: '10 digits',
     phone: 'WhatsApp number',
     phoneHint: 'The other person sees it only once an order is accepted.',
   },

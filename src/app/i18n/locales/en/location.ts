@@ -4,7 +4,7 @@ import type { location as spanish } from '../es/location';
 export const location: Translation<typeof spanish> = {
   gate: {
     title: 'Where are you?',
-    message: 'With your location we show what’s cooking today within 3 km.',
+    message: 'With your location we show what’s cooking today within 3\u00a0km.',
     useLocation: 'Use my location',
     retryLocation: 'Try my location',
     enterPostalCode: 'Enter my postal code',
@@ -18,6 +18,7 @@ export const location: Translation<typeof spanish> = {
   },
   postalCode: {
     label: 'Postal code',
+    placeholder: '5 digits',
     invalid: 'Enter the 5 digits of your postal code.',
     placePin: 'Mark my area on the map',
     search: 'Search',

@@ -22,7 +22,8 @@ export const auth = {
   },
   fields: {
     name: 'Nombre',
-    namePlaceholder: 'Ana García',
+    namePlaceholder: 'Nombre y apellido',
+    phonePlaceholder: '10 dígitos',
     phone: 'Número de WhatsApp',
     phoneHint: 'Solo lo ve la otra persona cuando se acepta un pedido.',
   },

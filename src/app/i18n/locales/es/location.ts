@@ -1,7 +1,7 @@
 export const location = {
   gate: {
     title: '¿Por dónde andas?',
-    message: 'Con tu ubicación te mostramos qué se está cocinando hoy a menos de 3 km.',
+    message: 'Con tu ubicación te mostramos qué se está cocinando hoy a menos de 3\u00a0km.',
     useLocation: 'Usar mi ubicación',
     retryLocation: 'Intentar con mi ubicación',
     enterPostalCode: 'Escribir mi código postal',
@@ -16,6 +16,7 @@ export const location = {
   },
   postalCode: {
     label: 'Código postal',
+    placeholder: '5 dígitos',
     invalid: 'Escribe los 5 dígitos de tu código postal.',
     placePin: 'Marcar mi zona en el mapa',
     search: 'Buscar',
