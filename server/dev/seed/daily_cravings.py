@@ -11,14 +11,13 @@ from dev.seed.catalog import CATALOG, CUSTOMERS_BY_SUBJECT, TIME_ZONE, derive_id
 from dev.seed.participants import can_trade, is_account_active
 from dev.seed.photos import add_photo
 from itacate.core.clock import get_current_time, get_local_date
-from itacate.core.geo import calculate_distance_meters
 from itacate.cravings.models import Craving, Proposal
+from itacate.cravings.policy import is_in_range
 from itacate.kitchens.models import Kitchen
 from itacate.notifications.models import Notification, NotificationType
 from itacate.orders.models import Fulfilment
 from itacate.users.models import Role
 
-CRAVING_RADIUS_METERS = 1000
 PROPOSAL_DELAY = timedelta(minutes=5)
 
 
@@ -154,9 +153,7 @@ async def list_kitchens_in_range(session: AsyncSession, craving: Craving) -> lis
     return [
         kitchen
         for kitchen in kitchens
-        if calculate_distance_meters(craving.lat, craving.lng, kitchen.lat, kitchen.lng)
-        <= CRAVING_RADIUS_METERS
-        and await can_trade(session, craving.customer_id, kitchen)
+        if is_in_range(craving, kitchen) and await can_trade(session, craving.customer_id, kitchen)
     ]
 
 

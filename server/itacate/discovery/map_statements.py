@@ -105,7 +105,9 @@ _dishes = (
 )
 _dish_key = (_dishes.c.price_mxn, _dishes.c.id)
 
-NEARBY_DISHES_STATEMENT = (
+# Ordering by the kitchen alone needs no second sort, which would read every kitchen's dishes.
+# WITH TIES completes the last kitchen, so that the outer query can order its dishes.
+_candidates = (
     select(
         *_dishes.c,
         _kitchens.c.distance,
@@ -124,7 +126,14 @@ NEARBY_DISHES_STATEMENT = (
         tuple_(*_kitchen_key) >= tuple_(*_after_kitchen),
         tuple_(*_kitchen_key, *_dish_key) > tuple_(*_after_kitchen, *_after_dish),
     )
-    .order_by(*_kitchen_key, *_dish_key)
+    .order_by(*_kitchen_key)
+    .fetch(_fetch_count, with_ties=True)
+    .subquery("candidates")
+)
+
+NEARBY_DISHES_STATEMENT = (
+    select(_candidates)
+    .order_by(*_candidates.c["distance", "kitchen_id", "price_mxn", "id"])
     .limit(_fetch_count)
 )
 
