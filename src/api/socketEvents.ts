@@ -1,5 +1,5 @@
 import type { ErrorBody } from './ApiError';
-import type { Role } from './types';
+import type { Role, Schemas } from './types';
 
 // OpenAPI does not describe Socket.IO events, so their payloads are declared here.
 
@@ -14,14 +14,7 @@ export type NotificationEvent = {
   body: string;
 };
 
-export type ChatMessageEvent = {
-  id: string;
-  orderId: string;
-  senderId: string;
-  body: string;
-  sentAt: string;
-  clientId: string;
-};
+export type ChatMessageEvent = Schemas['ChatMessage'];
 
 export type ServerEvents = {
   /** `isReconnection` is true when events may have been missed since the session's data loaded. */
