@@ -9,3 +9,10 @@ export async function fetchOrders(
 ): Promise<Page<Schemas['OrderDetail']>> {
   return (await apiClient.get<Page<Schemas['OrderDetail']>>('/orders', { params, signal })).data;
 }
+
+export async function fetchOrder(
+  orderId: string,
+  signal?: AbortSignal,
+): Promise<Schemas['OrderDetail']> {
+  return (await apiClient.get<Schemas['OrderDetail']>(`/orders/${orderId}`, { signal })).data;
+}

@@ -1,1 +1,32 @@
-export const chat = {} as const;
+export const chat = {
+  title: 'Chat',
+  deletedAccount: 'Cuenta eliminada',
+  subtitle: 'Pedido {{reference}} · {{title}}',
+  viewOrder: 'Ver pedido',
+  composer: {
+    label: 'Mensaje',
+    placeholder: 'Escribe un mensaje',
+    tooLong: 'Usa máximo {{max}} caracteres. Llevas {{characterCount}}.',
+  },
+  empty: {
+    title: 'Aún no hay mensajes',
+    customer: 'Pregúntale a la cocina lo que necesites o dile cómo llegar.',
+    cook: 'Avisa cómo va el pedido o pregunta lo que te falte saber.',
+  },
+  status: { received: 'Recibido', queued: 'Por enviar', sent: 'Enviado', refused: 'No se envió' },
+  locked: {
+    notAccepted: 'El chat se abre cuando la cocina acepta el pedido.',
+    closed: 'Este chat ya se cerró. Todavía puedes leer los mensajes.',
+  },
+  actions: { options: 'Ver opciones', resend: 'Enviar otra vez', discard: 'Borrar mensaje' },
+  quickReplies: {
+    arrived: 'Ya llegué',
+    comingOver: 'Voy para allá',
+    comingOut: 'Ahorita salgo',
+    howLong: '¿Cuánto falta?',
+    thanks: '¡Gracias!',
+    almostReady: 'Ya casi está',
+    readyForPickup: 'Ya puedes pasar',
+    enjoy: '¡Provecho!',
+  },
+} as const;

@@ -1,0 +1,68 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Schemas } from '@api/types';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { QueryState } from '@components/QueryState';
+import { AppBar, Avatar, IconButton, Screen } from '@components/ui';
+import { useOrder } from '@features/orders/hooks/useOrder';
+
+import { ChatSkeleton } from '../components/ChatSkeleton';
+import { Conversation } from '../components/Conversation';
+
+function ChatHeader({ order }: { order: Schemas['OrderDetail'] }) {
+  const { t } = useTranslation('chat');
+  const navigation = useAppNavigation();
+  const name = order.counterpart.name || t('deletedAccount');
+
+  return (
+    <AppBar
+      leading={<Avatar name={name} uri={order.counterpart.avatarUrl} size={40} />}
+      title={name}
+      subtitle={t('subtitle', { reference: order.reference, title: order.title })}
+      actions={
+        <IconButton
+          icon={ReceiptText}
+          label={t('viewOrder')}
+          variant="surface"
+          onPress={() => navigation.popTo('OrderDetail', { orderId: order.id })}
+        />
+      }
+    />
+  );
+}
+
+export function ChatScreen({ route }: ScreenProps<'Chat'>) {
+  const { t } = useTranslation('chat');
+  const insets = useSafeAreaInsets();
+  const orderQuery = useOrder(route.params.orderId);
+
+  return (
+    // The open keyboard covers the home indicator, so the composer gives that inset back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+    >
+      <QueryState
+        query={orderQuery}
+        skeleton={<ChatSkeleton />}
+        renderFallback={fallback => (
+          <Screen header={<AppBar title={t('title')} />}>{fallback}</Screen>
+        )}
+      >
+        {order => (
+          <Screen header={<ChatHeader order={order} />}>
+            <Conversation key={order.id} order={order} />
+          </Screen>
+        )}
+      </QueryState>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

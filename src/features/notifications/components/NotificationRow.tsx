@@ -1,0 +1,90 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Schemas } from '@api/types';
+import { useFormatters } from '@app/i18n';
+import { createStyles, type Tone } from '@app/theme';
+import { Card, IconTile, Text } from '@components/ui';
+
+import { getNotificationIcon } from '../notificationTypes';
+
+type Notification = Schemas['NotificationItem'];
+
+const UNREAD_DOT_SIZE = 12;
+
+interface NotificationRowProps {
+  notification: Notification;
+  onPress: (notification: Notification) => void;
+}
+
+function getTone({ type, orderStatus }: Notification): Tone {
+  if (orderStatus === 'cancelled' || orderStatus === 'declined') {
+    return 'error';
+  }
+  if (orderStatus === 'requested' || type === 'new_craving_nearby' || type === 'new_review') {
+    return 'warning';
+  }
+  return type === 'new_message' ? 'info' : 'primary';
+}
+
+export const NotificationRow = memo(function NotificationRow({
+  notification,
+  onPress,
+}: NotificationRowProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('notifications');
+  const format = useFormatters();
+  const { title, body, read, createdAt } = notification;
+  const age = format.relative(createdAt);
+
+  return (
+    <Card
+      accessibilityLabel={[...(read ? [] : [t('unread')]), title, body, age].join(', ')}
+      onPress={() => onPress(notification)}
+      padding="small"
+      style={styles.card}
+    >
+      <View>
+        <IconTile icon={getNotificationIcon(notification.type)} tone={getTone(notification)} />
+        {!read && <View style={styles.unreadDot} />}
+      </View>
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <Text variant={read ? 'label' : 'buttonSmall'} style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="caption" color={read ? 'textSecondary' : 'textAccent'}>
+            {age}
+          </Text>
+        </View>
+        <Text color={read ? 'textSecondary' : 'textPrimary'} numberOfLines={2}>
+          {body}
+        </Text>
+      </View>
+    </Card>
+  );
+});
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    borderRadius: radii.field,
+  },
+  unreadDot: {
+    position: 'absolute',
+    top: -3,
+    right: -3,
+    width: UNREAD_DOT_SIZE,
+    height: UNREAD_DOT_SIZE,
+    borderWidth: 2,
+    borderColor: colors.surfaceRaised,
+    borderRadius: radii.pill,
+    backgroundColor: colors.textAccent,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,63 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { spacing } from '@app/theme';
+import { Button, Card, IconTile, Text } from '@components/ui';
+import { usePlatform } from '@platform/PlatformContext';
+
+import { usePushPermissionStatus, useRequestPushPermission } from '../hooks/usePushPermission';
+import type { PushPromptReason } from '../store/pushPromptStore';
+
+interface PushPermissionPromptProps {
+  reason: PushPromptReason | 'settings';
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PushPermissionPrompt({ reason, onDismiss, style }: PushPermissionPromptProps) {
+  const { t } = useTranslation(['notifications', 'common']);
+  const { links } = usePlatform();
+  const status = usePushPermissionStatus();
+  const request = useRequestPushPermission();
+
+  if (status === undefined || status === 'granted') {
+    return null;
+  }
+  const isDenied = status === 'denied';
+  return (
+    <Card style={[styles.card, style]}>
+      <View style={styles.row}>
+        <IconTile icon={isDenied ? BellOff : BellRing} tone="warning" size={44} />
+        <View style={styles.texts}>
+          <Text variant="heading4">
+            {t(isDenied ? 'permission.deniedTitle' : `permission.${reason}.title`)}
+          </Text>
+          <Text color="textSecondary">
+            {t(isDenied ? 'permission.deniedMessage' : `permission.${reason}.message`)}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.actions}>
+        {onDismiss ? (
+          <Button label={t('permission.dismiss')} variant="text" size="small" onPress={onDismiss} />
+        ) : null}
+        <Button
+          label={t(isDenied ? 'common:actions.openSettings' : 'permission.enable')}
+          variant="secondary"
+          size="small"
+          loading={request.isPending}
+          onPress={() => (isDenied ? void links.openSettings() : request.mutate())}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+});
