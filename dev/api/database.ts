@@ -7,6 +7,8 @@ export function createDatabase() {
     user: buildUser(),
     postalCodes: [buildPostalCode()],
     orders: [] as Schemas['OrderDetail'][],
+    messages: [] as Schemas['ChatMessage'][],
+    notifications: [] as Schemas['NotificationItem'][],
   };
 }
 

@@ -33,7 +33,7 @@ export type ClientEvents = {
 };
 
 export type Acknowledgement =
-  { ok: true; chatMessage?: ChatMessageEvent } | { ok: false; error: ErrorBody };
+  { ok: true; chatMessage?: ChatMessageEvent } | { ok: false; status: number; error: ErrorBody };
 
 export type SessionSocket = {
   connect: () => void;

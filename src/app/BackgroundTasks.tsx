@@ -4,7 +4,10 @@ import { useCurrentUser } from '@api/useCurrentUser';
 import { useLiveInvalidation } from '@api/useLiveInvalidation';
 import { useProviderSignOut } from '@features/auth/hooks/useProviderSignOut';
 import { useSessionRevocation } from '@features/auth/signOut';
+import { useChatSync } from '@features/chat/hooks/useChatSync';
 import { useAreaSync } from '@features/location/hooks/useAreaSync';
+import { useIncomingNotifications } from '@features/notifications/hooks/useIncomingNotifications';
+import { usePushRegistration } from '@features/notifications/hooks/usePushRegistration';
 
 import { useDeepLinks } from './navigation/deepLinks';
 import { storeSessionUser } from './store/sessionStore';
@@ -23,5 +26,8 @@ export function SessionTasks() {
   useEffect(() => storeSessionUser(user), [user]);
   useLiveInvalidation();
   useAreaSync();
+  useChatSync();
+  useIncomingNotifications();
+  usePushRegistration();
   return null;
 }

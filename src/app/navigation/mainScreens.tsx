@@ -1,4 +1,7 @@
+import { ChatScreen } from '@features/chat/screens/ChatScreen';
 import { AreaPickerScreen } from '@features/location/screens/AreaPickerScreen';
+import { NotificationSettingsScreen } from '@features/notifications/screens/NotificationSettingsScreen';
+import { NotificationsScreen } from '@features/notifications/screens/NotificationsScreen';
 import { DeleteAccountScreen } from '@features/profile/screens/DeleteAccountScreen';
 import { EditProfileScreen } from '@features/profile/screens/EditProfileScreen';
 
@@ -12,5 +15,8 @@ export const mainScreens = (
     <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="Chat" component={ChatScreen} />
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
   </>
 );

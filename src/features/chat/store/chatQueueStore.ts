@@ -1,6 +1,4 @@
 import { uuid } from 'expo';
-
-import { uuid } from 'expo';
 import { createPersistedStore } from '@app/store/createPersistedStore';
 
 export type QueuedMessage = {
