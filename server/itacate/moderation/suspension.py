@@ -33,8 +33,16 @@ async def deactivate_account(session: AsyncSession, user: User) -> None:
     await cancel_cravings_by_server(session, col(Craving.customer_id) == user.id)
     kitchen_ids = select(Kitchen.id).where(Kitchen.owner_id == user.id).correlate(None)
     await withdraw_proposals_by_server(session, col(Proposal.kitchen_id).in_(kitchen_ids))
+    is_participant = build_participant_condition(user.id)
+    # Deletion goes on to update the orders that continue, so all are locked together in ID order.
+    await session.exec(
+        select(Order.id)
+        .where(is_participant, col(Order.finished_at).is_(None))
+        .order_by(col(Order.id))
+        .with_for_update(key_share=True)
+    )
     await cancel_orders_by_server(
-        session, build_participant_condition(user.id), col(Order.status).in_(CANCELLABLE_STATUSES)
+        session, is_participant, col(Order.status).in_(CANCELLABLE_STATUSES)
     )
     await session.exec(
         update(Kitchen).where(col(Kitchen.owner_id) == user.id).values(hidden_at=get_current_time())

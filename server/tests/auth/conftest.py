@@ -1,10 +1,9 @@
 from threading import Thread
 
 import pytest
-from cryptography.hazmat.primitives import serialization
-from cryptography.hazmat.primitives.asymmetric import ec
 
 from tests.auth.provider import KeyServer, SigningKey
+from tests.support.keys import generate_es256_private_key
 
 
 @pytest.fixture(scope="session")
@@ -22,7 +21,4 @@ def key_server(signing_key):
 
 @pytest.fixture(scope="session")
 def apple_private_key():
-    private_bytes = ec.generate_private_key(ec.SECP256R1()).private_bytes(
-        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    )
-    return private_bytes.decode()
+    return generate_es256_private_key()

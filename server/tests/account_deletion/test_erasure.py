@@ -1,0 +1,246 @@
+"""An account with every kind of record is deleted, then every table and file is searched."""
+
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import pytest
+from sqlalchemy import text
+from sqlmodel import select
+
+from itacate.core.clock import get_current_time
+from itacate.moderation.models import Report
+from itacate.orders.models import Order
+from itacate.tables import metadata
+from tests.media.images import encode_image
+from tests.support.chat import post_message
+from tests.support.factories import create_dish, create_kitchen, create_user, get_auth_headers
+from tests.support.locations import CENTER
+from tests.support.moderation import fetch_items
+
+# Everything that the deleted user writes or pins contains one of these values.
+SECRET = "zqsecreto"
+PHONE_NUMBER = "5599887766"
+PIN = {"lat": 19.3951234, "lng": -99.1554321}
+ERASED_VALUES = [SECRET, PHONE_NUMBER, "19.3951234", "99.1554321"]
+
+# The tables in which an account's ID may remain. A new table must be classified here or erased.
+TABLES_THAT_KEEP_THE_USER_ID = {
+    "users",
+    "kitchens",
+    "cravings",
+    "orders",
+    "reports",
+    "reviews",
+    "notifications",
+}
+
+
+class Account:
+    def __init__(self, client, user):
+        self.client = client
+        self.id = user.id
+        self.photo_urls = []
+
+    async def call(self, method, path, **body):
+        headers = get_auth_headers(self.id) | {"Idempotency-Key": uuid4().hex}
+        response = await self.client.request(method, path, json=body or None, headers=headers)
+        assert response.is_success, response.text
+        return response.json() if response.content else None
+
+    async def upload_photo(self):
+        files = {"file": ("photo.jpg", encode_image(), "image/jpeg")}
+        response = await self.client.post("/media", files=files, headers=get_auth_headers(self.id))
+        self.photo_urls.append(response.json()["url"])
+        return self.photo_urls[-1]
+
+    async def place_order(self, dish_id, **fields):
+        body = {"quantity": 1, "fulfilment": "pickup", "expectedTotalMxn": 80} | fields
+        return await self.call("POST", "/orders", dishId=str(dish_id), **body)
+
+    async def set_statuses(self, order, *statuses, **fields):
+        for status in statuses:
+            await self.call("PATCH", f"/orders/{order['id']}/status", status=status, **fields)
+
+    async def post_craving(self, **fields):
+        wanted_by = (get_current_time() + timedelta(hours=3)).isoformat()
+        return await self.call(
+            "POST", "/cravings", fulfilment="delivery", wantedBy=wanted_by, **fields
+        )
+
+    async def send_proposal(self, craving, message):
+        ready_at = (get_current_time() + timedelta(hours=1)).isoformat()
+        body = {"priceMxn": 90, "deliveryMxn": 10, "readyAt": ready_at, "message": message}
+        return await self.call("POST", f"/cravings/{craving['id']}/proposals", **body)
+
+
+async def chat_and_review(session, order, account, neighbour):
+    stored_order = await session.get_one(Order, UUID(order["id"]))
+    await post_message(session, stored_order, account.id, SECRET)
+    await post_message(session, stored_order, neighbour.id, "Mensaje del vecino")
+    photo_url = await account.upload_photo()
+    review = {"orderId": order["id"], "emojiScore": 4}
+    await account.call("POST", "/reviews", **review, comment=SECRET, photoUrl=photo_url)
+    await neighbour.call("POST", "/reviews", **review, comment="Reseña del vecino")
+
+
+async def create_customer_records(session, account, neighbour, dish):
+    destination = {"addressDetails": SECRET, **PIN}
+    await account.call("POST", "/me/addresses", label=SECRET, **destination)
+    await account.call("PUT", f"/kitchens/{dish.kitchen_id}/follow")
+
+    delivery = {"fulfilment": "delivery", "customerNote": SECRET, **destination}
+    order = await account.place_order(dish.id, **delivery)
+    await neighbour.set_statuses(order, "accepted", "preparing", "on_the_way")
+    await account.set_statuses(order, "completed")
+    await chat_and_review(session, order, account, neighbour)
+    await account.set_statuses(await account.place_order(dish.id), "cancelled", cancelReason=SECRET)
+    await account.place_order(dish.id, **delivery)
+
+    craving_fields = {"text": f"Antojo {SECRET}", **destination}
+    await account.post_craving(**craving_fields)
+    craving = await account.post_craving(**craving_fields, photoUrl=await account.upload_photo())
+    proposal = await neighbour.send_proposal(craving, "Propuesta del vecino")
+    craving_order = await account.call("POST", f"/proposals/{proposal['id']}/accept")
+    await neighbour.set_statuses(craving_order, "preparing")
+
+
+async def create_cook_records(session, account, neighbour):
+    delivery = {"offersDelivery": True, "defaultDeliveryMxn": 0, "deliveryRadiusKm": 1}
+    kitchen = await account.call(
+        "PUT", "/me/kitchen", name=SECRET, bio=SECRET, addressDetails=SECRET, **PIN, **delivery
+    )
+    photo_urls = [await account.upload_photo()]
+    dish = await account.call(
+        "POST", "/dishes", title="Tinga", description=SECRET, priceMxn=80, photoUrls=photo_urls
+    )
+    await neighbour.call("PUT", f"/kitchens/{kitchen['id']}/follow")
+    await account.call("PUT", f"/dishes/{dish['id']}/availability", portionsLeft=5)
+
+    order = await neighbour.place_order(dish["id"], customerNote="Nota del vecino")
+    await account.set_statuses(order, "accepted", "preparing", "ready_for_pickup")
+    await neighbour.set_statuses(order, "completed")
+    await chat_and_review(session, order, account, neighbour)
+    declined_order = await neighbour.place_order(dish["id"])
+    await account.set_statuses(declined_order, "declined", cancelReason=SECRET)
+
+    await account.send_proposal(await neighbour.post_craving(text="Pozole rojo", **CENTER), SECRET)
+    craving = await neighbour.post_craving(text="Pozole verde", **CENTER)
+    proposal = await account.send_proposal(craving, SECRET)
+    await neighbour.call("POST", f"/proposals/{proposal['id']}/accept")
+
+
+async def create_account_records(client, session, account):
+    profile = {"displayName": SECRET, "phoneE164": PHONE_NUMBER}
+    location = {"lastLat": PIN["lat"], "lastLng": PIN["lng"]}
+    await account.call(
+        "PATCH", "/me", avatarUrl=await account.upload_photo(), **profile, **location
+    )
+    await account.call("PUT", "/me/push-token", token=SECRET, platform="android")
+    await account.upload_photo()
+
+    stranger = Account(client, await create_user(session))
+    for blocker, blocked in [(account, stranger), (stranger, account)]:
+        await blocker.call("POST", "/me/blocks", userId=str(blocked.id), name=SECRET)
+        await blocker.call(
+            "POST", "/reports", targetType="user", targetId=str(blocked.id), reason="spam"
+        )
+
+
+@pytest.fixture
+async def neighbour_user(session):
+    return await create_user(session, is_cook=True)
+
+
+@pytest.fixture
+async def neighbour(client, neighbour_user):
+    return Account(client, neighbour_user)
+
+
+@pytest.fixture
+async def account(client, session, neighbour, neighbour_user, settings, monkeypatch, tmp_path):
+    monkeypatch.setattr(settings, "media_directory", tmp_path)
+    account = Account(client, await create_user(session, auth_id=f"google:{SECRET}"))
+    kitchen = await create_kitchen(session, neighbour_user, offers_delivery=True)
+    dish = await create_dish(session, kitchen, photo_urls=[await neighbour.upload_photo()])
+    await create_account_records(client, session, account)
+    await create_customer_records(session, account, neighbour, dish)
+    await create_cook_records(session, account, neighbour)
+    return account
+
+
+async def find_tables_containing(session, values):
+    table_names = set()
+    for table_name in metadata.tables:
+        rows = await session.exec(text(f"SELECT record::text FROM {table_name} AS record"))
+        if any(value in row.lower() for row in rows.scalars() for value in values):
+            table_names.add(table_name)
+    return table_names
+
+
+async def test_no_table_holds_an_erased_value(session, account):
+    erased_values = ERASED_VALUES + account.photo_urls
+    assert await find_tables_containing(session, erased_values) == {
+        *["users", "auth_sessions", "saved_addresses", "uploads", "blocks", "kitchens", "dishes"],
+        *["cravings", "proposals", "orders", "messages", "reviews"],
+    }
+
+    await account.call("DELETE", "/me")
+
+    assert await find_tables_containing(session, erased_values) == set()
+
+
+async def test_only_shared_records_name_the_account(session, account):
+    await account.call("DELETE", "/me")
+
+    assert await find_tables_containing(session, [str(account.id)]) == TABLES_THAT_KEEP_THE_USER_ID
+    assert account.id not in set(await session.exec(select(Report.reporter_id)))
+
+
+async def test_media_directory_keeps_only_other_users_files(settings, account, neighbour):
+    await account.call("DELETE", "/me")
+
+    file_urls = {f"/media/{path.name}" for path in settings.media_directory.iterdir()}
+    [photo_url] = neighbour.photo_urls
+    assert file_urls == {photo_url, photo_url.replace(".jpg", ".thumb.jpg")}
+
+
+async def test_counterpart_history_still_opens(client, account, neighbour):
+    await account.call("DELETE", "/me")
+
+    orders = [
+        await neighbour.call("GET", f"/orders/{order['id']}")
+        for role in ["customer", "cook"]
+        for order in await fetch_items(client, "/orders", neighbour.id, role=role, state="history")
+    ]
+    assert sorted((order["title"], order["status"]) for order in orders) == [
+        ("Mole", "cancelled"),
+        ("Mole", "cancelled"),
+        ("Mole", "completed"),
+        ("Pozole verde", "cancelled"),
+        ("Tinga", "completed"),
+        ("Tinga", "declined"),
+    ]
+    assert {order["counterpart"]["name"] for order in orders} == {None}
+
+
+async def test_counterpart_keeps_own_text(client, session, account, neighbour):
+    await account.call("DELETE", "/me")
+
+    assert await find_tables_containing(session, ["del vecino"]) == {
+        "messages",
+        "orders",
+        "proposals",
+        "reviews",
+    }
+    for craving in await fetch_items(client, "/cravings", neighbour.id, state="active"):
+        assert (await neighbour.call("GET", f"/cravings/{craving['id']}"))["status"] == "open"
+
+
+async def test_review_score_stays_without_author(client, account, neighbour):
+    await account.call("DELETE", "/me")
+
+    kitchen_id = (await neighbour.call("GET", "/me"))["kitchenId"]
+    page = await neighbour.call("GET", f"/kitchens/{kitchen_id}/reviews")
+    [review] = page["items"]
+    assert (review["emojiScore"], review["author"], review["comment"]) == (4, None, None)
+    assert page["summary"]["ratingAvg"] == 4
