@@ -9,6 +9,8 @@ export function createDatabase() {
     orders: [] as Schemas['OrderDetail'][],
     messages: [] as Schemas['ChatMessage'][],
     notifications: [] as Schemas['NotificationItem'][],
+    reviews: [] as Schemas['ReviewDetail'][],
+    blockedUsers: [] as Schemas['BlockedUser'][],
   };
 }
 

@@ -2,8 +2,10 @@ import type { FakeRoute } from '../routes';
 import { accountRoutes } from './accounts';
 import { chatRoutes } from './chat';
 import { mediaRoutes } from './media';
+import { moderationRoutes } from './moderation';
 import { notificationRoutes } from './notifications';
 import { orderRoutes } from './orders';
+import { reviewRoutes } from './reviews';
 
 export const allRoutes: FakeRoute[] = [
   ...accountRoutes,
@@ -11,4 +13,6 @@ export const allRoutes: FakeRoute[] = [
   ...mediaRoutes,
   ...notificationRoutes,
   ...orderRoutes,
+  ...reviewRoutes,
+  ...moderationRoutes,
 ];

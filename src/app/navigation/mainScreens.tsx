@@ -1,9 +1,13 @@
 import { ChatScreen } from '@features/chat/screens/ChatScreen';
 import { AreaPickerScreen } from '@features/location/screens/AreaPickerScreen';
+import { BlockedUsersScreen } from '@features/moderation/screens/BlockedUsersScreen';
+import { ReportScreen } from '@features/moderation/screens/ReportScreen';
 import { NotificationSettingsScreen } from '@features/notifications/screens/NotificationSettingsScreen';
 import { NotificationsScreen } from '@features/notifications/screens/NotificationsScreen';
 import { DeleteAccountScreen } from '@features/profile/screens/DeleteAccountScreen';
 import { EditProfileScreen } from '@features/profile/screens/EditProfileScreen';
+import { ReceivedReviewsScreen } from '@features/reviews/screens/ReceivedReviewsScreen';
+import { ReviewFormScreen } from '@features/reviews/screens/ReviewFormScreen';
 
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -18,5 +22,9 @@ export const mainScreens = (
     <Stack.Screen name="Chat" component={ChatScreen} />
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+    <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Stack.Screen name="Report" component={ReportScreen} />
+    <Stack.Screen name="ReceivedReviews" component={ReceivedReviewsScreen} />
+    <Stack.Screen name="ReviewForm" component={ReviewFormScreen} />
   </>
 );

@@ -19,7 +19,7 @@ export type RootStackParamList = {
   KitchenDetail: { kitchenId: string };
   OrderDetail: { orderId: string };
   Chat: { orderId: string };
-  ReviewForm: { orderId: string };
+  ReviewForm: { orderId: string; score?: number };
   CravingForm: { repostCravingId?: string; text?: string } | undefined;
   CravingDetail: { cravingId: string };
   ProposalForm: { cravingId: string };

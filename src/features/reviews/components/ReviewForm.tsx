@@ -1,0 +1,131 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import type { Schemas } from '@api/types';
+import { useIsOffline } from '@api/useIsOffline';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { spacing } from '@app/theme';
+import { DiscardChangesDialog, optionalText, useForm } from '@components/form';
+import { AppBar, Button, Card, FormScreen, Photo, Text, TextField, useToast } from '@components/ui';
+import { PhotoField } from '@features/media/components/PhotoField';
+import { useDraftAutosave, useFormDraft } from '@features/media/hooks/useFormDraft';
+import { usePhotoUploads } from '@features/media/hooks/usePhotoUploads';
+
+import { useSaveReview } from '../hooks/useSaveReview';
+import type { Score } from '../scores';
+import { ScorePicker } from './ScorePicker';
+
+const MAX_COMMENT_LENGTH = 300;
+
+const reviewSchema = z.object({
+  emojiScore: z.number().nullable().pipe(z.number()),
+  comment: optionalText(MAX_COMMENT_LENGTH),
+  photoUrl: z.string().nullable(),
+});
+
+type ReviewValues = z.input<typeof reviewSchema>;
+type Order = Schemas['OrderDetail'];
+
+export function ReviewForm({ order, initialScore }: { order: Order; initialScore?: number }) {
+  const { t } = useTranslation('reviews');
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const isOffline = useIsOffline();
+  const saveReview = useSaveReview(order);
+  const draft = useFormDraft<ReviewValues>(`review:${order.id}`);
+  const { review } = order;
+  const targetType = order.role === 'customer' ? 'kitchen' : 'customer';
+
+  const form = useForm({
+    schema: reviewSchema,
+    initialValues: draft.restoredValues ?? {
+      emojiScore: review?.emojiScore ?? initialScore ?? null,
+      comment: review?.comment ?? '',
+      photoUrl: review?.photoUrl ?? null,
+    },
+    onSubmit: async content => {
+      await saveReview.mutateAsync(content);
+      showToast({ tone: 'success', message: t(review ? 'form.updated' : 'form.created') });
+      navigation.goBack();
+    },
+  });
+  useDraftAutosave(draft, form.values);
+  const { emojiScore, photoUrl } = form.values;
+  const photos = usePhotoUploads({
+    urls: photoUrl ? [photoUrl] : [],
+    onChange: urls => form.setValue('photoUrl', urls[0] ?? null),
+    maxCount: 1,
+  });
+  const question = t(`form.question.${targetType}`);
+
+  return (
+    <FormScreen
+      header={<AppBar title={t(review ? 'form.editTitle' : 'form.title')} />}
+      error={form.submitError}
+      footer={
+        <Button
+          label={t(review ? 'form.save' : 'form.submit')}
+          loading={form.isSubmitting}
+          disabled={emojiScore === null || photos.isIncomplete || isOffline}
+          onPress={form.submit}
+        />
+      }
+    >
+      <OrderSummary order={order} />
+      <Card padding="none" style={styles.scoreCard}>
+        <Text variant="heading3" align="center">
+          {question}
+        </Text>
+        <ScorePicker
+          label={question}
+          targetType={targetType}
+          value={emojiScore}
+          onChange={score => form.setValue('emojiScore', score)}
+        />
+        <Text variant="title" align="center" color={emojiScore ? 'textAccent' : 'textSecondary'}>
+          {emojiScore ? t(`scores.${targetType}.${emojiScore as Score}`) : t('form.scoreHint')}
+        </Text>
+      </Card>
+      <TextField
+        label={t('form.comment')}
+        placeholder={t(`form.commentPlaceholder.${targetType}`)}
+        multiline
+        maxCharacters={MAX_COMMENT_LENGTH}
+        {...form.getFieldProps('comment')}
+      />
+      <PhotoField label={t('form.photo')} uploads={photos} />
+      <Text variant="bodySmall" color="textSecondary">
+        {t(`form.audience.${targetType}`)}
+      </Text>
+      <DiscardChangesDialog when={form.hasUnsavedChanges} />
+    </FormScreen>
+  );
+}
+
+function OrderSummary({ order }: { order: Order }) {
+  const { t } = useTranslation('reviews');
+
+  return (
+    <Card tone="primary" padding="small" style={styles.summary}>
+      <Photo uri={order.thumbnailUrl} size={54} />
+      <View style={styles.summaryTexts}>
+        <Text variant="overline" color="textAccent">
+          {t('form.orderLabel', { reference: order.reference })}
+        </Text>
+        <Text variant="title" numberOfLines={2}>
+          {order.title || t('cravingOrder')}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {order.counterpart.name ?? t('deletedAuthor')}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summaryTexts: { flex: 1 },
+  scoreCard: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: spacing.gutter },
+});
