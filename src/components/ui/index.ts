@@ -33,7 +33,7 @@ export { Stepper } from './Stepper';
 export { StickyBar } from './StickyBar';
 export { SummaryRow } from './SummaryRow';
 export { Switch, SwitchRow } from './Switch';
-export { Text, type TextProps } from './Text';
+export { MAX_FONT_SCALE, Text, type TextProps } from './Text';
 export { TextField, type TextFieldProps, type TextFieldRef } from './TextField';
 export { Timeline, type TimelineStep } from './Timeline';
 export { ToastProvider, useToast, type ToastOptions } from './Toast';

@@ -2,8 +2,8 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { createStyles, MAX_FONT_SCALE, useTheme } from '@app/theme';
-import { FieldError, IconButton } from '@components/ui';
+import { createStyles, useTheme } from '@app/theme';
+import { FieldError, IconButton, MAX_FONT_SCALE } from '@components/ui';
 import { countCharacters } from '@utils/text';
 
 import { setDraft, useChatDraftStore } from '../store/chatDraftStore';

@@ -1,4 +1,5 @@
 import { uuid } from 'expo';
+
 import { createPersistedStore } from '@app/store/createPersistedStore';
 
 export type QueuedMessage = {
