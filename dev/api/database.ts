@@ -1,11 +1,14 @@
 import type { Schemas } from '@api/types';
 
+import { buildOwnKitchen } from './builders/menu';
 import { buildPostalCode, buildUser } from './builders/users';
 
 export function createDatabase() {
   return {
     user: buildUser(),
     postalCodes: [buildPostalCode()],
+    ownKitchen: buildOwnKitchen(),
+    menuDishes: [] as Schemas['MenuDish'][],
     orders: [] as Schemas['OrderDetail'][],
     messages: [] as Schemas['ChatMessage'][],
     notifications: [] as Schemas['NotificationItem'][],

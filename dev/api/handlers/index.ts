@@ -2,6 +2,7 @@ import type { FakeRoute } from '../routes';
 import { accountRoutes } from './accounts';
 import { chatRoutes } from './chat';
 import { mediaRoutes } from './media';
+import { menuRoutes } from './menu';
 import { moderationRoutes } from './moderation';
 import { notificationRoutes } from './notifications';
 import { orderRoutes } from './orders';
@@ -11,6 +12,7 @@ export const allRoutes: FakeRoute[] = [
   ...accountRoutes,
   ...chatRoutes,
   ...mediaRoutes,
+  ...menuRoutes,
   ...notificationRoutes,
   ...orderRoutes,
   ...reviewRoutes,
