@@ -1,9 +1,9 @@
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row, case, select
-from sqlmodel import col, or_
+from sqlmodel import case, col, or_
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from itacate.core.errors import NotFoundError
 from itacate.core.pagination import PageQuery, paginate_newest_first, split_page
@@ -16,17 +16,28 @@ from itacate.reviews.ratings import ReviewTarget
 from itacate.reviews.schemas import RatingSummary, ReviewAuthor, ReviewDetail, ReviewPage
 from itacate.users.models import User
 
-_SELECT_REVIEWS = (
-    select(
+
+class ReviewRow(NamedTuple):
+    review: Review
+    customer_id: UUID
+    cook_id: UUID
+    dish_title: str | None
+    author_name: str
+    avatar_url: str | None
+
+
+# The columns are `ReviewRow`'s fields, in order.
+_SELECT_REVIEWS: Select[*tuple[Any, ...]] = (
+    Select(
         Review,
         col(Order.customer_id),
         col(Order.cook_id),
         # The title of a craving's order is the customer's own text, which is not public.
-        case((col(Order.source) == OrderSource.DISH, col(Order.title))).label("dish_title"),
+        case((col(Order.source) == OrderSource.DISH, col(Order.title))),
         case(
             (col(Review.target_type) == ReviewTargetType.KITCHEN, col(User.display_name)),
             else_=col(Kitchen.name),
-        ).label("author_name"),
+        ),
         col(User.avatar_url),
     )
     .join(Order, col(Order.id) == Review.order_id)
@@ -39,7 +50,7 @@ async def get_review_detail(
     session: AsyncSession, review_id: UUID, viewer_id: UUID
 ) -> ReviewDetail:
     result = await session.exec(_SELECT_REVIEWS.where(col(Review.id) == review_id))
-    return _build_review_detail(result.one(), viewer_id)
+    return _build_review_detail(ReviewRow(*result.one()), viewer_id)
 
 
 async def list_kitchen_reviews(
@@ -66,7 +77,9 @@ async def list_reviews(
         paginate_newest_first(statement, page_query, col(Review.created_at), col(Review.id))
     )
     rows, next_cursor = split_page(
-        result.all(), page_query.limit, lambda row: (row.Review.created_at, row.Review.id)
+        [ReviewRow(*columns) for columns in result],
+        page_query.limit,
+        lambda row: (row.review.created_at, row.review.id),
     )
     return ReviewPage(
         items=[_build_review_detail(row, viewer_id) for row in rows],
@@ -75,8 +88,8 @@ async def list_reviews(
     )
 
 
-def _build_review_detail(row: Row[*tuple[Any, ...]], viewer_id: UUID) -> ReviewDetail:
-    review: Review = row.Review
+def _build_review_detail(row: ReviewRow, viewer_id: UUID) -> ReviewDetail:
+    review = row.review
     author = None
     if review.author_id:
         author = ReviewAuthor(
