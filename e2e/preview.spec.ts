@@ -10,7 +10,7 @@ test('the framed preview signs in with a seeded test account', async ({ page }) 
   await app.getByRole('button', { name: 'Continue with Google' }).click();
   await app.getByRole('button', { name: 'Lucía Hernández' }).click();
 
-  await expect(app.getByRole('button', { name: 'Continue', exact: true })).toBeVisible();
+  await expect(app.getByText('Where are you?')).toBeVisible();
 });
 
 test('two previews hold two accounts', async ({ createCustomer, createCook, openApp }) => {
