@@ -9,6 +9,8 @@ export function createDatabase() {
     postalCodes: [buildPostalCode()],
     ownKitchen: buildOwnKitchen(),
     menuDishes: [] as Schemas['MenuDish'][],
+    dishes: [] as Schemas['DishDetail'][],
+    addresses: [] as Schemas['SavedAddressDetail'][],
     orders: [] as Schemas['OrderDetail'][],
     messages: [] as Schemas['ChatMessage'][],
     notifications: [] as Schemas['NotificationItem'][],

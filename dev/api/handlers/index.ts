@@ -1,6 +1,8 @@
 import type { FakeRoute } from '../routes';
 import { accountRoutes } from './accounts';
+import { addressRoutes } from './addresses';
 import { chatRoutes } from './chat';
+import { discoveryRoutes } from './discovery';
 import { mediaRoutes } from './media';
 import { menuRoutes } from './menu';
 import { moderationRoutes } from './moderation';
@@ -10,6 +12,8 @@ import { reviewRoutes } from './reviews';
 
 export const allRoutes: FakeRoute[] = [
   ...accountRoutes,
+  ...addressRoutes,
+  ...discoveryRoutes,
   ...chatRoutes,
   ...mediaRoutes,
   ...menuRoutes,

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Role } from '@api/types';
 import { FloatingTabBar, type IconComponent } from '@components/ui';
+import { MapScreen } from '@features/map/screens/MapScreen';
 import { ProfileScreen } from '@features/profile/screens/ProfileScreen';
 
 import { useRole } from '../store/roleStore';
@@ -27,7 +28,10 @@ const TAB_ICONS: Record<TabName, IconComponent> = {
 };
 
 const TABS_BY_ROLE: Record<Role, { name: TabName; component: ComponentType }[]> = {
-  customer: [{ name: 'Profile', component: ProfileScreen }],
+  customer: [
+    { name: 'Map', component: MapScreen },
+    { name: 'Profile', component: ProfileScreen },
+  ],
   cook: [{ name: 'Profile', component: ProfileScreen }],
 };
 

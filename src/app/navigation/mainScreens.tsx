@@ -1,4 +1,9 @@
+import { AddressFormScreen } from '@features/addresses/screens/AddressFormScreen';
+import { SavedAddressesScreen } from '@features/addresses/screens/SavedAddressesScreen';
 import { ChatScreen } from '@features/chat/screens/ChatScreen';
+import { DishDetailScreen } from '@features/dishes/screens/DishDetailScreen';
+import { FollowedKitchensScreen } from '@features/kitchens/screens/FollowedKitchensScreen';
+import { KitchenDetailScreen } from '@features/kitchens/screens/KitchenDetailScreen';
 import { AreaPickerScreen } from '@features/location/screens/AreaPickerScreen';
 import { BlockedUsersScreen } from '@features/moderation/screens/BlockedUsersScreen';
 import { ReportScreen } from '@features/moderation/screens/ReportScreen';
@@ -26,5 +31,10 @@ export const mainScreens = (
     <Stack.Screen name="Report" component={ReportScreen} />
     <Stack.Screen name="ReceivedReviews" component={ReceivedReviewsScreen} />
     <Stack.Screen name="ReviewForm" component={ReviewFormScreen} />
+    <Stack.Screen name="DishDetail" component={DishDetailScreen} />
+    <Stack.Screen name="KitchenDetail" component={KitchenDetailScreen} />
+    <Stack.Screen name="FollowedKitchens" component={FollowedKitchensScreen} />
+    <Stack.Screen name="SavedAddresses" component={SavedAddressesScreen} />
+    <Stack.Screen name="AddressForm" component={AddressFormScreen} />
   </>
 );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +12,7 @@ import { StickyBar } from './StickyBar';
 interface FormScreenProps extends Omit<ScreenProps, 'scroll' | 'refreshControl'> {
   /** Shown above the footer, where it is visible at any scroll position. */
   error?: string | null;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 export function FormScreen({
@@ -18,6 +20,7 @@ export function FormScreen({
   footer,
   error,
   contentStyle,
+  onScroll,
   ...screenProps
 }: FormScreenProps) {
   const insets = useSafeAreaInsets();
@@ -29,6 +32,8 @@ export function FormScreen({
         bottomOffset={footerHeight + spacing.xl}
         contentContainerStyle={[scrollContentStyle, contentStyle]}
         keyboardShouldPersistTaps="handled"
+        onScroll={onScroll}
+        scrollEventThrottle={16}
       >
         {children}
       </KeyboardAwareScrollView>

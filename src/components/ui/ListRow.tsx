@@ -22,6 +22,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
+  /** For a row that shows and hides the content under it. */
+  isExpanded?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,6 +37,7 @@ export function ListRow({
   trailing,
   onPress,
   disabled = false,
+  isExpanded,
   style,
 }: ListRowProps) {
   const styles = useStyles();
@@ -62,6 +65,7 @@ export function ListRow({
     <PressableScale
       accessibilityLabel={value ? `${title}, ${value}` : title}
       accessibilityHint={subtitle}
+      aria-expanded={isExpanded}
       disabled={disabled}
       onPress={() => onPress()}
       pressedScale={motion.pressedScale.row}

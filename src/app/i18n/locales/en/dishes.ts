@@ -61,8 +61,7 @@ export const dishes: Translation<typeof spanish> = {
   schedule: {
     title: 'When',
     asap: 'As soon as possible',
-    later: 'At a set time',
-    time: 'Time, {{start}} to {{end}}',
+    time: 'Or pick a time, {{start}} to {{end}}',
   },
   payment: {
     title: "How I'll pay",
@@ -78,6 +77,7 @@ export const dishes: Translation<typeof spanish> = {
     placeholder: 'No onion, salsa on the side…',
   },
   total: {
+    deliveryTo: 'Total, delivered to {{address}}',
     pickup: 'Total for pickup',
     delivery: 'Total with delivery',
   },

@@ -58,8 +58,7 @@ export const dishes = {
   schedule: {
     title: 'Para cuándo',
     asap: 'Lo antes posible',
-    later: 'A cierta hora',
-    time: 'Hora, de {{start}} a {{end}}',
+    time: 'O elige una hora, de {{start}} a {{end}}',
   },
   payment: {
     title: 'Cómo voy a pagar',
@@ -75,6 +74,7 @@ export const dishes = {
     placeholder: 'Sin cebolla, salsa aparte…',
   },
   total: {
+    deliveryTo: 'Total con envío a {{address}}',
     pickup: 'Total para recoger',
     delivery: 'Total con envío',
   },

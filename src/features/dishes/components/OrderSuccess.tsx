@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { Celebration, Screen } from '@components/ui';
+
+const DISPLAY_DURATION_MS = 1600;
+
+interface OrderSuccessProps {
+  orderId: string;
+  kitchenName: string;
+}
+
+export function OrderSuccess({ orderId, kitchenName }: OrderSuccessProps) {
+  const { t } = useTranslation('dishes');
+  const navigation = useAppNavigation();
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => navigation.replace('OrderDetail', { orderId }),
+      DISPLAY_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [navigation, orderId]);
+
+  return (
+    <Screen edges={['top', 'bottom']}>
+      <Celebration
+        title={t('success.title')}
+        message={t('success.message', { kitchen: kitchenName })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import Check from 'lucide-react-native/icons/check';
+import Heart from 'lucide-react-native/icons/heart';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@api/ApiError';
+import type { PublicKitchen } from '@api/endpoints/kitchens';
+import { useIsOffline } from '@api/useIsOffline';
+import { Button, useToast } from '@components/ui';
+
+import { useSetFollowed } from '../hooks/useFollows';
+
+export function FollowButton({ kitchen: { id, isFollowed } }: { kitchen: PublicKitchen }) {
+  const { t } = useTranslation('kitchens');
+  const isOffline = useIsOffline();
+  const showToast = useToast();
+  const { mutate: setFollowed, isPending } = useSetFollowed(id);
+
+  function toggleFollow(): void {
+    setFollowed(!isFollowed, {
+      onSuccess: () => {
+        if (!isFollowed) showToast({ message: t('follow.confirmation'), tone: 'success' });
+      },
+      onError: error => showToast({ message: getErrorMessage(error), tone: 'error' }),
+    });
+  }
+
+  return (
+    <Button
+      label={t(isFollowed ? 'follow.following' : 'follow.action')}
+      icon={isFollowed ? Check : Heart}
+      variant={isFollowed ? 'secondary' : 'primary'}
+      size="medium"
+      loading={isPending}
+      disabled={isOffline}
+      onPress={toggleFollow}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+
+import { spacing } from '@app/theme';
+import { PagedList } from '@components/PagedList';
+import { QueryRefreshControl } from '@components/QueryRefreshControl';
+import { Notice, useBottomPadding } from '@components/ui';
+import { DishCard } from '@features/dishes/components/DishCard';
+
+import { hasActiveFilter } from '../filters';
+import type { DishFiltersState } from '../hooks/useDishFilters';
+import type { Nearby } from '../hooks/useNearby';
+import { useScrollToKitchen, type KitchenSelection } from '../hooks/useScrollToKitchen';
+import { ActiveOrderStrip } from './ActiveOrderStrip';
+import { FilterChips } from './FilterChips';
+import { NoDishes } from './NoDishes';
+
+interface DishListProps extends Pick<ScrollViewProps, 'onScrollEndDrag'> {
+  nearby: Nearby;
+  filtersState: DishFiltersState;
+  selection: KitchenSelection | null;
+  /** How much of the list lies below the screen at the current snap point. */
+  hiddenHeight: number;
+}
+
+export function DishList({
+  nearby,
+  filtersState,
+  selection,
+  hiddenHeight,
+  onScrollEndDrag,
+}: DishListProps) {
+  const { t } = useTranslation(['map', 'common']);
+  const { dishes, dishesQuery, pinsQuery } = nearby;
+  const { filters, searchText, updateFilters, clearFilters } = filtersState;
+  const listRef = useScrollToKitchen(selection, nearby);
+  const paddingBottom = useBottomPadding() + hiddenHeight;
+  const hasPinsError = pinsQuery.isLoadingError && dishesQuery.isSuccess;
+
+  return (
+    <PagedList
+      ref={listRef}
+      query={dishesQuery}
+      rows={dishes}
+      renderItem={({ item }) => (
+        <DishCard dish={item} isHighlighted={item.kitchen.id === selection?.kitchenId} />
+      )}
+      header={
+        <View style={styles.header}>
+          {(dishes.length > 0 || hasActiveFilter(filters)) && (
+            <FilterChips filters={filters} onChange={updateFilters} />
+          )}
+          {searchText === null && <ActiveOrderStrip />}
+          {hasPinsError && (
+            <Notice
+              tone="warning"
+              message={t('pinsError')}
+              action={{ label: t('common:actions.retry'), onPress: () => void pinsQuery.refetch() }}
+            />
+          )}
+        </View>
+      }
+      empty={<NoDishes filters={filters} onClearFilters={clearFilters} />}
+      refreshControl={
+        <QueryRefreshControl
+          refetch={() => Promise.all([dishesQuery.refetch(), pinsQuery.refetch()])}
+        />
+      }
+      keyboardDismissMode="on-drag"
+      onScrollEndDrag={onScrollEndDrag}
+      contentContainerStyle={{ paddingTop: spacing.xs, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.md } });

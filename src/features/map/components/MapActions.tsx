@@ -1,0 +1,93 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { useIsOffline } from '@api/useIsOffline';
+import { createStyles } from '@app/theme';
+import { IconButton, useToast } from '@components/ui';
+import { useLocateDevice } from '@features/location/hooks/useLocateDevice';
+import { usePlatform } from '@platform/PlatformContext';
+
+import { CravingButton } from './CravingButton';
+
+interface MapActionsProps {
+  /** The distance from the top of the screen to the top of the sheet. */
+  sheetPosition: SharedValue<number>;
+  /** The buttons stop at this position, and a higher sheet covers them. */
+  minPosition: number;
+  hasCravingButton: boolean;
+  onRecenter: () => void;
+}
+
+export function MapActions({
+  sheetPosition,
+  minPosition,
+  hasCravingButton,
+  onRecenter,
+}: MapActionsProps) {
+  const { t } = useTranslation(['map', 'common']);
+  const styles = useStyles();
+  const { links } = usePlatform();
+  const isOffline = useIsOffline();
+  const showToast = useToast();
+  const { mutate: locateDevice, isPending, failure, failureMessage } = useLocateDevice();
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(sheetPosition.get(), minPosition) }],
+  }));
+
+  const showFailure = useEffectEvent((message: string) => {
+    const settingsLink = {
+      title: t('common:actions.openSettings'),
+      onPress: () => void links.openSettings(),
+    };
+    showToast({ message, tone: 'info', ...(failure !== 'timeout' && settingsLink) });
+  });
+  useEffect(() => {
+    if (failureMessage) showFailure(failureMessage);
+  }, [failureMessage]);
+
+  function locate(): void {
+    onRecenter();
+    // Offline, a new area would replace the cached dishes with nothing.
+    if (!isOffline) locateDevice();
+  }
+
+  return (
+    <Animated.View style={[styles.actions, positionStyle]}>
+      <IconButton
+        icon={LocateFixed}
+        label={t('locate')}
+        variant="surface"
+        disabled={isPending}
+        onPress={locate}
+        style={styles.locate}
+      />
+      {hasCravingButton && (
+        <View style={styles.craving}>
+          <CravingButton />
+        </View>
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  actions: {
+    position: 'absolute',
+    right: 0,
+    bottom: '100%',
+    left: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  locate: shadows.elevation3,
+  // The disabled button is translucent, and the map must not show through its label.
+  craving: { flexShrink: 1, borderRadius: radii.pill, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,40 @@
+import { useMemo, useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTabBarHeight } from '@components/ui';
+
+export const SNAP_INDEX = { collapsed: 0, half: 1, expanded: 2 } as const;
+
+const HEADER_HEIGHT = 64;
+const MIN_TITLE_HEIGHT = 84;
+const MIN_LIST_HEIGHT = 250;
+const MIN_EMPTY_STATE_HEIGHT = 350;
+
+export type SheetLayout = ReturnType<typeof useSheetLayout>;
+
+/** Snap points at 25% and 50% of the screen and under the header, raised to clear the tab bar. */
+export function useSheetLayout(isEmpty: boolean) {
+  const windowHeight = useWindowDimensions().height;
+  const tabBarHeight = useTabBarHeight();
+  const [measuredHeight, setMeasuredHeight] = useState(0);
+  const [measuredHeaderHeight, setHeaderHeight] = useState(0);
+  const topInset = useSafeAreaInsets().top;
+  const screenHeight = measuredHeight || windowHeight;
+  const headerHeight = measuredHeaderHeight || topInset + HEADER_HEIGHT;
+
+  const expanded = screenHeight - headerHeight;
+  const minHalf = tabBarHeight + (isEmpty ? MIN_EMPTY_STATE_HEIGHT : MIN_LIST_HEIGHT);
+  const half = Math.min(Math.max(screenHeight * 0.5, minHalf), expanded - 1);
+  const collapsed = Math.max(screenHeight * 0.25, tabBarHeight + MIN_TITLE_HEIGHT);
+  const snapPoints = useMemo(() => [collapsed, half, expanded], [collapsed, half, expanded]);
+
+  return {
+    screenHeight,
+    headerHeight,
+    heights: { collapsed, half, expanded },
+    snapPoints,
+    measureScreen: (event: LayoutChangeEvent) => setMeasuredHeight(event.nativeEvent.layout.height),
+    measureHeader: (event: LayoutChangeEvent) => setHeaderHeight(event.nativeEvent.layout.height),
+  };
+}

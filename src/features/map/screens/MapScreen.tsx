@@ -1,0 +1,116 @@
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { useCallback, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { KitchenPin } from '@api/endpoints/kitchens';
+import { useArea } from '@app/store/locationStore';
+import { triggerHaptic } from '@components/ui';
+import type { MapHandle } from '@platform/types';
+
+import { DishList } from '../components/DishList';
+import { KitchenMap } from '../components/KitchenMap';
+import { MapActions } from '../components/MapActions';
+import { MapHeader } from '../components/MapHeader';
+import { SheetFrame } from '../components/SheetFrame';
+import { SheetHeader } from '../components/SheetHeader';
+import { hasActiveFilter } from '../filters';
+import { useDishFilters } from '../hooks/useDishFilters';
+import { useNearby } from '../hooks/useNearby';
+import type { KitchenSelection } from '../hooks/useScrollToKitchen';
+import { SNAP_INDEX, useSheetLayout } from '../hooks/useSheetLayout';
+
+/** A marker is drawn above its coordinates, so the fitted region needs this much room on top. */
+const MARKER_HEIGHT = 60;
+
+export function MapScreen() {
+  const area = useArea();
+  const filtersState = useDishFilters();
+  const { filters, searchText, setSearchText } = filtersState;
+  const nearby = useNearby(area, filters);
+  const pins = nearby.pinsQuery.data;
+  const hasNoResults = nearby.dishesQuery.data !== undefined && nearby.dishes.length === 0;
+  const isAreaEmpty = hasNoResults && !hasActiveFilter(filters) && searchText === null;
+
+  const mapRef = useRef<MapHandle>(null);
+  const sheetRef = useRef<BottomSheet>(null);
+  const [selection, setSelection] = useState<KitchenSelection | null>(null);
+  const [snapIndex, setSnapIndex] = useState<number>(SNAP_INDEX.half);
+  const layout = useSheetLayout(nearby.dishes.length === 0 && !nearby.dishesQuery.isLoading);
+  const { heights } = layout;
+  const halfPosition = layout.screenHeight - heights.half;
+  const sheetPosition = useSharedValue(halfPosition);
+  const isExpanded = snapIndex === SNAP_INDEX.expanded;
+  const mapBottomInset = snapIndex === SNAP_INDEX.collapsed ? heights.collapsed : heights.half;
+
+  const selectPin = useCallback((pin: KitchenPin) => {
+    triggerHaptic('selection');
+    Keyboard.dismiss();
+    setSelection({ kitchenId: pin.id });
+    mapRef.current?.moveTo(pin);
+    sheetRef.current?.snapToIndex(SNAP_INDEX.half);
+  }, []);
+
+  function setExpanded(shouldExpand: boolean): void {
+    sheetRef.current?.snapToIndex(shouldExpand ? SNAP_INDEX.expanded : SNAP_INDEX.half);
+  }
+
+  return (
+    <View onLayout={layout.measureScreen} style={styles.screen}>
+      <KitchenMap
+        mapRef={mapRef}
+        center={area}
+        pins={pins}
+        selectedKitchenId={selection?.kitchenId}
+        padding={{
+          top: layout.headerHeight + MARKER_HEIGHT,
+          right: 0,
+          bottom: mapBottomInset,
+          left: 0,
+        }}
+        onSelectPin={selectPin}
+        onPress={() => setSelection(null)}
+      />
+      <MapHeader onLayout={layout.measureHeader} />
+      {!isExpanded && (
+        <MapActions
+          sheetPosition={sheetPosition}
+          minPosition={halfPosition}
+          hasCravingButton={!hasNoResults}
+          onRecenter={() => mapRef.current?.moveTo(area)}
+        />
+      )}
+      <SheetFrame
+        ref={sheetRef}
+        index={SNAP_INDEX.half}
+        snapPoints={layout.snapPoints}
+        animatedPosition={sheetPosition}
+        onChange={setSnapIndex}
+        header={
+          !isAreaEmpty && (
+            <SheetHeader
+              pins={pins}
+              searchText={searchText}
+              isExpanded={isExpanded}
+              onSearchTextChange={setSearchText}
+              onExpandedChange={setExpanded}
+            />
+          )
+        }
+      >
+        <DishList
+          nearby={nearby}
+          filtersState={filtersState}
+          selection={selection}
+          hiddenHeight={isExpanded ? 0 : heights.expanded - mapBottomInset}
+          onScrollEndDrag={({ nativeEvent }) => {
+            // Browsing needs the room, unless the user is looking at one kitchen on the map.
+            if (nativeEvent.contentOffset.y > 0 && !selection) setExpanded(true);
+          }}
+        />
+      </SheetFrame>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });
