@@ -63,7 +63,7 @@ function BlockedUserCard({ user, onUnblock }: BlockedUserCardProps) {
   const isOffline = useIsOffline();
 
   return (
-    <Card padding="none" style={styles.card}>
+    <Card padding="small" style={styles.card}>
       <ListRow
         leading={<Avatar name={user.name} size={44} />}
         title={user.name ?? t('blocked.unnamedAccount')}
@@ -114,9 +114,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    gap: spacing.sm,
   },
-  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: 0 },
 });

@@ -73,8 +73,8 @@ export function ReviewForm({ order, initialScore }: { order: Order; initialScore
       }
     >
       <OrderSummary order={order} />
-      <Card padding="none" style={styles.scoreCard}>
-        <Text variant="heading3" align="center">
+      <Card padding="small" style={styles.scoreCard}>
+        <Text variant="heading3" align="center" style={styles.question}>
           {question}
         </Text>
         <ScorePicker
@@ -127,5 +127,6 @@ function OrderSummary({ order }: { order: Order }) {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   summaryTexts: { flex: 1 },
-  scoreCard: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: spacing.gutter },
+  scoreCard: { gap: spacing.md },
+  question: { marginTop: spacing.xs },
 });
