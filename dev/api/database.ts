@@ -12,6 +12,7 @@ export function createDatabase() {
     dishes: [] as Schemas['DishDetail'][],
     addresses: [] as Schemas['SavedAddressDetail'][],
     orders: [] as Schemas['OrderDetail'][],
+    cravings: [] as Schemas['CravingDetail'][],
     messages: [] as Schemas['ChatMessage'][],
     notifications: [] as Schemas['NotificationItem'][],
     reviews: [] as Schemas['ReviewDetail'][],

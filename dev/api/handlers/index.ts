@@ -2,6 +2,7 @@ import type { FakeRoute } from '../routes';
 import { accountRoutes } from './accounts';
 import { addressRoutes } from './addresses';
 import { chatRoutes } from './chat';
+import { cravingRoutes } from './cravings';
 import { discoveryRoutes } from './discovery';
 import { mediaRoutes } from './media';
 import { menuRoutes } from './menu';
@@ -15,6 +16,7 @@ export const allRoutes: FakeRoute[] = [
   ...addressRoutes,
   ...discoveryRoutes,
   ...chatRoutes,
+  ...cravingRoutes,
   ...mediaRoutes,
   ...menuRoutes,
   ...notificationRoutes,

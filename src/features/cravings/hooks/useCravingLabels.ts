@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Craving } from '@api/endpoints/cravings';
+import { useFormatters } from '@app/i18n';
+import { formatDistance } from '@utils/distance';
+import { formatMoney } from '@utils/money';
+
+export function useCravingLabels(craving: Craving) {
+  const { t } = useTranslation('cravings');
+  const format = useFormatters();
+  const { budgetMxn, distanceMeters } = craving;
+
+  return {
+    budget: budgetMxn === null ? t('noBudget') : t('budget', { amount: formatMoney(budgetMxn) }),
+    customerName: craving.customer.displayName ?? t('anonymousCustomer'),
+    distance:
+      distanceMeters === null ? '' : t('distance', { distance: formatDistance(distanceMeters) }),
+    fulfilment: t(`fulfilment.${craving.fulfilment}`),
+    wantedBy: format.dateTime(craving.wantedBy),
+  };
+}
