@@ -6,11 +6,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@api/ApiError';
 import { flattenPages } from '@api/pagination';
-import { useIsOffline } from '@api/useIsOffline';
 import { spacing, useTheme } from '@app/theme';
 
 import { QueryRefreshControl } from './QueryRefreshControl';
 import { QueryFallback } from './QueryState';
+import { RefetchErrorNotice } from './RefetchErrorNotice';
 import { Notice, useBottomPadding } from './ui';
 
 type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
@@ -24,6 +24,8 @@ type ListProps<Row> = Omit<
   skeleton?: ReactNode;
   /** Turn it off inside a bottom sheet, where pulling down moves the sheet. */
   isRefreshable?: boolean;
+  /** Replaces `query.refetch` on pull to refresh, for a list that shows several queries. */
+  refetch?: () => Promise<unknown>;
   ref?: Ref<FlashListRef<Row>>;
 };
 
@@ -41,6 +43,7 @@ export function PagedList<Row extends { id: string }>({
   header,
   skeleton,
   isRefreshable = true,
+  refetch = query.refetch,
   contentContainerStyle,
   ...listProps
 }: PagedListProps<Row>) {
@@ -62,7 +65,7 @@ export function PagedList<Row extends { id: string }>({
       ListHeaderComponent={
         <>
           {header}
-          <RefetchErrorNotice query={query} />
+          <RefetchErrorNotice query={query} style={styles.notice} />
         </>
       }
       ListEmptyComponent={<>{data ? empty : <QueryFallback query={query} skeleton={skeleton} />}</>}
@@ -70,7 +73,7 @@ export function PagedList<Row extends { id: string }>({
       onEndReached={loadNextPage}
       // The default keeps the first visible row fixed, which hides rows that arrive above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={isRefreshable ? <QueryRefreshControl refetch={query.refetch} /> : undefined}
+      refreshControl={isRefreshable ? <QueryRefreshControl refetch={refetch} /> : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={StyleSheet.flatten([
         styles.content,
@@ -88,23 +91,6 @@ function getRowId(row: { id: string }): string {
 
 function RowSeparator() {
   return <View style={styles.separator} />;
-}
-
-function RefetchErrorNotice({ query }: { query: PagedQuery<unknown> }) {
-  const { t } = useTranslation(['shell', 'common']);
-  const isOffline = useIsOffline();
-  if (!query.isRefetchError || isOffline) {
-    return null;
-  }
-  return (
-    <View style={styles.notice}>
-      <Notice
-        tone="warning"
-        message={t('refreshFailed')}
-        action={{ label: t('common:actions.retry'), onPress: () => void query.refetch() }}
-      />
-    </View>
-  );
 }
 
 function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
@@ -136,6 +122,6 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
   separator: { height: spacing.md },
-  notice: { paddingBottom: spacing.md },
+  notice: { marginBottom: spacing.md },
   footer: { paddingTop: spacing.lg },
 });
