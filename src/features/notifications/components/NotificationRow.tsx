@@ -1,3 +1,10 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Bike from 'lucide-react-native/icons/bike';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Utensils from 'lucide-react-native/icons/utensils';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,13 +12,24 @@ import { View } from 'react-native';
 import type { Schemas } from '@api/types';
 import { useFormatters } from '@app/i18n';
 import { createStyles, type Tone } from '@app/theme';
-import { Card, IconTile, Text } from '@components/ui';
+import { Card, IconTile, Text, type IconComponent } from '@components/ui';
 
 import { getNotificationIcon } from '../notificationTypes';
 
 type Notification = Schemas['NotificationItem'];
 
 const UNREAD_DOT_SIZE = 12;
+
+const ICONS_BY_ORDER_STATUS: Record<Schemas['OrderStatus'], IconComponent> = {
+  requested: BellRing,
+  accepted: CircleCheck,
+  preparing: CookingPot,
+  on_the_way: Bike,
+  ready_for_pickup: ShoppingBag,
+  completed: Utensils,
+  cancelled: CircleX,
+  declined: CircleX,
+};
 
 interface NotificationRowProps {
   notification: Notification;
@@ -35,7 +53,8 @@ export const NotificationRow = memo(function NotificationRow({
   const styles = useStyles();
   const { t } = useTranslation('notifications');
   const format = useFormatters();
-  const { title, body, read, createdAt } = notification;
+  const { type, orderStatus, title, body, read, createdAt } = notification;
+  const icon = orderStatus ? ICONS_BY_ORDER_STATUS[orderStatus] : getNotificationIcon(type);
   const age = format.relative(createdAt);
 
   return (
@@ -46,7 +65,7 @@ export const NotificationRow = memo(function NotificationRow({
       style={styles.card}
     >
       <View>
-        <IconTile icon={getNotificationIcon(notification.type)} tone={getTone(notification)} />
+        <IconTile icon={icon} tone={getTone(notification)} />
         {!read && <View style={styles.unreadDot} />}
       </View>
       <View style={styles.texts}>

@@ -19,7 +19,7 @@ export const chat: Translation<typeof spanish> = {
   status: { received: 'Received', queued: 'Waiting to send', sent: 'Sent', refused: 'Not sent' },
   locked: {
     notAccepted: 'The chat opens when the kitchen accepts the order.',
-    closed: 'This chat is closed. You can still read the messages.',
+    closed: 'This chat is closed to new messages.',
   },
   actions: { options: 'Show options', resend: 'Send again', discard: 'Delete message' },
   quickReplies: {

@@ -16,7 +16,7 @@ export const chat = {
   status: { received: 'Recibido', queued: 'Por enviar', sent: 'Enviado', refused: 'No se envió' },
   locked: {
     notAccepted: 'El chat se abre cuando la cocina acepta el pedido.',
-    closed: 'Este chat ya se cerró. Todavía puedes leer los mensajes.',
+    closed: 'Este chat ya se cerró y no recibe más mensajes.',
   },
   actions: { options: 'Ver opciones', resend: 'Enviar otra vez', discard: 'Borrar mensaje' },
   quickReplies: {

@@ -1,0 +1,188 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { endSession } from '@app/store/sessionStore';
+
+import { getRenderedMessages, renderChat, sendMessage } from '../../../dev/testing/renderChat';
+import { useChatQueueStore } from './store/chatQueueStore';
+
+const MESSAGES_PATH = '/orders/{order_id}/messages';
+
+function buildRefusal(status: number, message = 'The chat is closed.') {
+  return { ok: false, status, error: { code: 'refused', message } };
+}
+
+function getBodies(messages) {
+  return messages.map(({ body }) => body);
+}
+
+function getSentBodies(socket) {
+  return socket.sentEvents
+    .filter(({ event }) => event === 'chat:send')
+    .map(({ payload }) => payload.body);
+}
+
+async function expectMessages(expected: string[]) {
+  await waitFor(() => expect(getRenderedMessages()).toEqual(expected));
+}
+
+test('keeps queued messages across a restart and sends them in order', async () => {
+  const { messages, setOnline, restartApp } = await renderChat();
+  await screen.findByText('No messages yet');
+  await setOnline(false);
+  await sendMessage('Uno');
+  await sendMessage('Dos');
+  await expectMessages(['Uno, Waiting to send', 'Dos, Waiting to send']);
+
+  await restartApp();
+  await setOnline(true);
+
+  await expectMessages(['Uno, Sent', 'Dos, Sent']);
+  expect(getBodies(messages)).toEqual(['Uno', 'Dos']);
+});
+
+test('sends the queue while another screen is open', async () => {
+  const { messages, setOnline } = await renderChat();
+  await screen.findByText('No messages yet');
+  await setOnline(false);
+  await sendMessage('Uno');
+  await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  await setOnline(true);
+
+  await waitFor(() => expect(getBodies(messages)).toEqual(['Uno']));
+});
+
+test('waits for an acknowledgement before it sends the next message', async () => {
+  const { socket } = await renderChat();
+  socket.acknowledge = () => new Promise(() => {});
+
+  await sendMessage('Uno');
+  await sendMessage('Dos');
+
+  expect(getSentBodies(socket)).toEqual(['Uno']);
+});
+
+test('shows each message once after drops before the send, the acknowledgement and the catch-up', async () => {
+  const chat = await renderChat({ bodies: ['Hola'] });
+  const { api, socket, setOnline, storeMessage, acknowledge } = chat;
+  await expectMessages(['Hola, Received']);
+
+  await setOnline(false);
+  await sendMessage('Uno');
+  storeMessage({ body: 'Missed 1' });
+
+  socket.acknowledge = clientEvent => {
+    const acknowledgement = acknowledge(clientEvent);
+    if (clientEvent.event === 'chat:send') {
+      chat.services.network.setOnline(false);
+      throw new Error('Disconnected before the acknowledgement');
+    }
+    return acknowledgement;
+  };
+  await setOnline(true);
+  await waitFor(() => expect(getSentBodies(socket)).toEqual(['Uno']));
+  storeMessage({ body: 'Missed 2' });
+  await sendMessage('Dos');
+
+  socket.acknowledge = acknowledge;
+  const releaseCatchUp = api.delay('get', MESSAGES_PATH);
+  await setOnline(true);
+  await waitFor(() => expect(getSentBodies(socket)).toEqual(['Uno', 'Uno', 'Dos']));
+  await setOnline(false);
+  storeMessage({ body: 'Missed 3' });
+  await act(releaseCatchUp);
+  await setOnline(true);
+
+  await expectMessages([
+    'Hola, Received',
+    'Missed 1, Received',
+    'Uno, Sent',
+    'Missed 2, Received',
+    'Dos, Sent',
+    'Missed 3, Received',
+  ]);
+  expect(getBodies(chat.messages)).toEqual([
+    'Hola',
+    'Missed 1',
+    'Uno',
+    'Missed 2',
+    'Dos',
+    'Missed 3',
+  ]);
+});
+
+test('joins the room again after a reconnection', async () => {
+  const { socket, setOnline } = await renderChat();
+  await screen.findByText('No messages yet');
+
+  await setOnline(false);
+  await setOnline(true);
+
+  expect(socket.sentEvents.map(({ event }) => event)).toEqual(['chat:join', 'chat:join']);
+});
+
+test('fetches a message that an event skipped', async () => {
+  const { storeMessage, emitSocketEvent } = await renderChat({ bodies: ['Uno'] });
+  await expectMessages(['Uno, Received']);
+
+  storeMessage({ body: 'Dos' });
+  await emitSocketEvent('chat:message', storeMessage({ body: 'Tres' }));
+
+  await expectMessages(['Uno, Received', 'Dos, Received', 'Tres, Received']);
+});
+
+test.each([429, 500])('sends again after status %d', async status => {
+  const { socket, acknowledge } = await renderChat();
+  await screen.findByText('No messages yet');
+  socket.acknowledge = jest.fn(acknowledge).mockReturnValueOnce(buildRefusal(status));
+
+  await sendMessage('Uno');
+
+  await expectMessages(['Uno, Sent']);
+});
+
+describe('after a refusal', () => {
+  async function renderRefusedMessage() {
+    const { socket, acknowledge } = await renderChat();
+    await screen.findByText('No messages yet');
+    socket.acknowledge = jest.fn(acknowledge).mockReturnValueOnce(buildRefusal(409));
+    await sendMessage('Uno');
+    return screen.findByRole('button', { name: /^Uno, Not sent/ });
+  }
+
+  test('sends later messages', async () => {
+    await renderRefusedMessage();
+
+    await sendMessage('Dos');
+
+    await expectMessages(['Dos, Sent', 'Uno, Not sent']);
+  });
+
+  test("shows the server's reason and sends again on request", async () => {
+    await fireEvent.press(await renderRefusedMessage());
+    expect(screen.getByText('The chat is closed.')).toBeOnTheScreen();
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Send again' }));
+
+    await expectMessages(['Uno, Sent']);
+  });
+
+  test('deletes the message on request', async () => {
+    await fireEvent.press(await renderRefusedMessage());
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Delete message' }));
+
+    await expectMessages([]);
+  });
+});
+
+test('clears the queue at sign-out', async () => {
+  const { setOnline } = await renderChat();
+  await screen.findByText('No messages yet');
+  await setOnline(false);
+  await sendMessage('Uno');
+
+  await act(() => endSession('signedOut'));
+
+  expect(useChatQueueStore.getState().messages).toEqual([]);
+});
