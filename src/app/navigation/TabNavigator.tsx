@@ -10,6 +10,9 @@ import { useTranslation } from 'react-i18next';
 import type { Role } from '@api/types';
 import { FloatingTabBar, type IconComponent } from '@components/ui';
 import { MapScreen } from '@features/map/screens/MapScreen';
+import { useWaitingOrderCount } from '@features/orders/hooks/useKitchenDaySummary';
+import { CookOrdersScreen } from '@features/orders/screens/CookOrdersScreen';
+import { MyOrdersScreen } from '@features/orders/screens/MyOrdersScreen';
 import { ProfileScreen } from '@features/profile/screens/ProfileScreen';
 
 import { useRole } from '../store/roleStore';
@@ -30,14 +33,19 @@ const TAB_ICONS: Record<TabName, IconComponent> = {
 const TABS_BY_ROLE: Record<Role, { name: TabName; component: ComponentType }[]> = {
   customer: [
     { name: 'Map', component: MapScreen },
+    { name: 'Orders', component: MyOrdersScreen },
     { name: 'Profile', component: ProfileScreen },
   ],
-  cook: [{ name: 'Profile', component: ProfileScreen }],
+  cook: [
+    { name: 'Orders', component: CookOrdersScreen },
+    { name: 'Profile', component: ProfileScreen },
+  ],
 };
 
 export function TabNavigator() {
   const { t } = useTranslation('shell');
   const role = useRole();
+  const waitingOrderCount = useWaitingOrderCount();
 
   return (
     <Tab.Navigator
@@ -48,6 +56,7 @@ export function TabNavigator() {
           headerShown: false,
           animation: 'fade',
           title: t(`tabs.${route.name}`),
+          tabBarBadge: route.name === 'Orders' ? waitingOrderCount : undefined,
           tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} strokeWidth={2.2} />,
         };
       }}

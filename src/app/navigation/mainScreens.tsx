@@ -9,6 +9,7 @@ import { BlockedUsersScreen } from '@features/moderation/screens/BlockedUsersScr
 import { ReportScreen } from '@features/moderation/screens/ReportScreen';
 import { NotificationSettingsScreen } from '@features/notifications/screens/NotificationSettingsScreen';
 import { NotificationsScreen } from '@features/notifications/screens/NotificationsScreen';
+import { OrderDetailScreen } from '@features/orders/screens/OrderDetailScreen';
 import { DeleteAccountScreen } from '@features/profile/screens/DeleteAccountScreen';
 import { EditProfileScreen } from '@features/profile/screens/EditProfileScreen';
 import { ReceivedReviewsScreen } from '@features/reviews/screens/ReceivedReviewsScreen';
@@ -24,6 +25,7 @@ export const mainScreens = (
     <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
     <Stack.Screen name="Chat" component={ChatScreen} />
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

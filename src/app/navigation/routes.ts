@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Map: undefined;
-  Orders: undefined;
+  Orders: { listState: 'active' | 'history' } | undefined;
   Cravings: undefined;
   Dishes: undefined;
   Profile: undefined;

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { KitchenDaySummary } from '@api/endpoints/orders';
+import { createStyles } from '@app/theme';
+import { Card, Sheet, SummaryRow, Text } from '@components/ui';
+
+interface PreparationSheetProps {
+  items: KitchenDaySummary['preparationItems'];
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function PreparationSheet({ items, isVisible, onClose }: PreparationSheetProps) {
+  const { t } = useTranslation('orders');
+  const styles = useStyles();
+  const portionCount = items.reduce((count, item) => count + item.quantity, 0);
+
+  return (
+    <Sheet
+      visible={isVisible}
+      onClose={onClose}
+      overline={t('summary.portionCount', { count: portionCount })}
+      title={t('summary.toPrepare')}
+    >
+      {items.map(({ title, quantity, choices }) => (
+        <Card key={title} tone="primary" style={styles.item}>
+          <View accessible style={styles.heading}>
+            <Text variant="heading3" style={styles.title}>
+              {title}
+            </Text>
+            <Text variant="display3" color="textAccent">
+              {quantity}
+            </Text>
+          </View>
+          {choices.map(choice => (
+            <SummaryRow
+              key={`${choice.name}:${choice.option}`}
+              label={`${choice.name}: ${choice.option}`}
+              value={String(choice.quantity)}
+            />
+          ))}
+        </Card>
+      ))}
+      <Text variant="bodySmall" color="textSecondary" align="center">
+        {t('summary.preparationHint')}
+      </Text>
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  item: { gap: spacing.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+}));
