@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Role } from '@api/types';
 import { FloatingTabBar, type IconComponent } from '@components/ui';
+import { CookCravingsScreen } from '@features/cravings/screens/CookCravingsScreen';
 import { MapScreen } from '@features/map/screens/MapScreen';
 import { useWaitingOrderCount } from '@features/orders/hooks/useKitchenDaySummary';
 import { CookOrdersScreen } from '@features/orders/screens/CookOrdersScreen';
@@ -38,6 +39,7 @@ const TABS_BY_ROLE: Record<Role, { name: TabName; component: ComponentType }[]> 
   ],
   cook: [
     { name: 'Orders', component: CookOrdersScreen },
+    { name: 'Cravings', component: CookCravingsScreen },
     { name: 'Profile', component: ProfileScreen },
   ],
 };

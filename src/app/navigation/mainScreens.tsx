@@ -1,6 +1,9 @@
 import { AddressFormScreen } from '@features/addresses/screens/AddressFormScreen';
 import { SavedAddressesScreen } from '@features/addresses/screens/SavedAddressesScreen';
 import { ChatScreen } from '@features/chat/screens/ChatScreen';
+import { CravingDetailScreen } from '@features/cravings/screens/CravingDetailScreen';
+import { CravingFormScreen } from '@features/cravings/screens/CravingFormScreen';
+import { ProposalFormScreen } from '@features/cravings/screens/ProposalFormScreen';
 import { DishDetailScreen } from '@features/dishes/screens/DishDetailScreen';
 import { FollowedKitchensScreen } from '@features/kitchens/screens/FollowedKitchensScreen';
 import { KitchenDetailScreen } from '@features/kitchens/screens/KitchenDetailScreen';
@@ -38,5 +41,8 @@ export const mainScreens = (
     <Stack.Screen name="FollowedKitchens" component={FollowedKitchensScreen} />
     <Stack.Screen name="SavedAddresses" component={SavedAddressesScreen} />
     <Stack.Screen name="AddressForm" component={AddressFormScreen} />
+    <Stack.Screen name="CravingDetail" component={CravingDetailScreen} />
+    <Stack.Screen name="CravingForm" component={CravingFormScreen} />
+    <Stack.Screen name="ProposalForm" component={ProposalFormScreen} />
   </>
 );

@@ -9,6 +9,8 @@ export const cravings: Translation<typeof spanish> = {
   timeLeft: '{{duration}} left',
   distance: 'About {{distance}} away',
   anonymousCustomer: 'A neighbour',
+  deletedKitchen: 'Deleted kitchen',
+  deletedCraving: 'Deleted craving',
   photoLabel: 'Reference photo',
   ownCard: {
     overline: 'Craving',
@@ -58,9 +60,6 @@ export const cravings: Translation<typeof spanish> = {
     title: 'Your craving',
     postedAt: 'Posted: {{time}}',
     timeLeft: 'left to choose',
-    wantedBy: 'Wanted by',
-    budget: 'Budget',
-    fulfilment: 'Fulfilment',
     closed: {
       matched: { title: 'You have a kitchen!', message: 'Follow your craving from its order.' },
       expired: { title: 'Time ran out', message: 'Still craving it? Post it again.' },
@@ -151,7 +150,7 @@ export const cravings: Translation<typeof spanish> = {
     late: 'Later than they asked for ({{time}}). You can still send it.',
     privacy: 'You see the exact pin once you send it.',
     submit: 'Send proposal',
-    submitAtBudget: 'Offer for {{total}}',
+    submitAtBudget: 'Offer at their budget',
     sentTitle: 'Proposal sent!',
     sentMessage: "We'll tell you if it is accepted.",
     pin: 'Exact location',

@@ -6,6 +6,8 @@ export const cravings = {
   timeLeft: 'Vence en {{duration}}',
   distance: 'A unos {{distance}}',
   anonymousCustomer: 'Alguien de la colonia',
+  deletedKitchen: 'Cocina eliminada',
+  deletedCraving: 'Antojo eliminado',
   photoLabel: 'Foto de referencia',
   ownCard: {
     overline: 'Antojo',
@@ -58,9 +60,6 @@ export const cravings = {
     title: 'Tu antojo',
     postedAt: 'Publicado: {{time}}',
     timeLeft: 'para elegir',
-    wantedBy: 'Para cuándo',
-    budget: 'Presupuesto',
-    fulfilment: 'Entrega',
     closed: {
       matched: { title: '¡Ya tienes cocina!', message: 'Sigue tu antojo desde el pedido.' },
       expired: {
@@ -151,7 +150,7 @@ export const cravings = {
     late: 'Es más tarde de lo que pidió ({{time}}). Puedes mandarla así.',
     privacy: 'Al mandarla verás el pin exacto.',
     submit: 'Mandar propuesta',
-    submitAtBudget: 'Ofrecer por {{total}}',
+    submitAtBudget: 'Ofrecer su presupuesto',
     sentTitle: '¡Propuesta enviada!',
     sentMessage: 'Te avisamos si la acepta.',
     pin: 'Ubicación exacta',

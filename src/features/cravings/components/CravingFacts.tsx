@@ -1,0 +1,29 @@
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { View } from 'react-native';
+
+import type { Craving } from '@api/endpoints/cravings';
+import { createStyles } from '@app/theme';
+import { Badge } from '@components/ui';
+
+import { FULFILMENT_ICONS } from '../cravingAppearance';
+import { useCravingLabels } from '../hooks/useCravingLabels';
+
+export function CravingFacts({ craving }: { craving: Craving }) {
+  const styles = useStyles();
+  const labels = useCravingLabels(craving);
+
+  return (
+    <View style={styles.facts}>
+      <Badge tone="primary" icon={Wallet} label={labels.budget} />
+      {!craving.isOwn && <Badge icon={MapPin} label={labels.distance} />}
+      <Badge icon={Clock} label={labels.wantedBy} />
+      <Badge icon={FULFILMENT_ICONS[craving.fulfilment]} label={labels.fulfilment} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
+}));

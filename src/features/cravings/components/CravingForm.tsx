@@ -1,0 +1,124 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsOffline } from '@api/useIsOffline';
+import { createStyles } from '@app/theme';
+import { DiscardChangesDialog, useForm } from '@components/form';
+import { TimeField } from '@components/TimeField';
+import { Button, FormScreen, SegmentedControl, Text, TextField } from '@components/ui';
+import { PhotoField } from '@features/media/components/PhotoField';
+import { useDraftAutosave, useFormDraft } from '@features/media/hooks/useFormDraft';
+import { usePhotoUploads } from '@features/media/hooks/usePhotoUploads';
+
+import { FULFILMENT_ICONS } from '../cravingAppearance';
+import {
+  cravingSchema,
+  MAX_TEXT_LENGTH,
+  WANTED_BY_OFFSET_MINUTES,
+  type CravingFormValues,
+} from '../cravingForm';
+import { useCreateCraving } from '../hooks/useCravingMutations';
+import { CravingFormHeader } from './CravingFormHeader';
+import { CravingIdeas } from './CravingIdeas';
+import { CravingLocationFields } from './CravingLocationFields';
+import { ExpiryNote } from './ExpiryNote';
+
+const FULFILMENTS = ['delivery', 'pickup'] as const;
+
+interface CravingFormProps {
+  defaultValues: CravingFormValues;
+  draftKey: string;
+  onPosted: () => void;
+}
+
+export function CravingForm({ defaultValues, draftKey, onPosted }: CravingFormProps) {
+  const { t } = useTranslation('cravings');
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+  const createCraving = useCreateCraving();
+  const draft = useFormDraft<CravingFormValues>(draftKey);
+  const form = useForm({
+    schema: cravingSchema,
+    initialValues: draft.restoredValues ?? defaultValues,
+    onSubmit: async craving => {
+      await createCraving.mutateAsync(craving);
+      onPosted();
+    },
+  });
+  useDraftAutosave(draft, form.values);
+  const { text, photoUrl, wantedBy, fulfilment } = form.values;
+  const photos = usePhotoUploads({
+    urls: photoUrl ? [photoUrl] : [],
+    onChange: urls => form.setValue('photoUrl', urls[0] ?? null),
+    maxCount: 1,
+  });
+
+  return (
+    <FormScreen
+      header={<CravingFormHeader />}
+      error={form.submitError}
+      contentStyle={styles.content}
+      footer={
+        <Button
+          label={t('form.submit')}
+          icon={Sparkles}
+          loading={form.isSubmitting}
+          disabled={isOffline || photos.isIncomplete}
+          onPress={form.submit}
+        />
+      }
+    >
+      <View style={styles.group}>
+        <TextField
+          label={t('form.text')}
+          placeholder={t('form.textPlaceholder')}
+          maxCharacters={MAX_TEXT_LENGTH}
+          multiline
+          {...form.getFieldProps('text')}
+        />
+        <CravingIdeas text={text} onSelect={idea => form.setValue('text', idea)} />
+      </View>
+      <PhotoField label={t('form.photo')} uploads={photos} error={form.getError('photoUrl')} />
+      <TextField
+        label={t('form.budget')}
+        hint={t('form.budgetHint')}
+        prefix="$"
+        inputMode="decimal"
+        returnKeyType="done"
+        {...form.getFieldProps('budgetMxn')}
+      />
+      <View style={styles.group}>
+        <TimeField
+          label={t('form.wantedBy')}
+          value={wantedBy}
+          offsetMinutes={WANTED_BY_OFFSET_MINUTES}
+          minimumDate={new Date()}
+          error={form.getError('wantedBy')}
+          onChange={time => form.setValue('wantedBy', time)}
+        />
+        <ExpiryNote wantedBy={wantedBy} />
+      </View>
+      <View style={styles.group}>
+        <Text variant="label">{t('form.fulfilment')}</Text>
+        <SegmentedControl
+          accessibilityLabel={t('form.fulfilment')}
+          options={FULFILMENTS.map(value => ({
+            value,
+            label: t(`fulfilment.${value}`),
+            icon: FULFILMENT_ICONS[value],
+          }))}
+          value={fulfilment}
+          onChange={value => form.setValue('fulfilment', value)}
+        />
+      </View>
+      <CravingLocationFields form={form} />
+      <DiscardChangesDialog when={form.hasUnsavedChanges} />
+    </FormScreen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { gap: spacing.xl },
+  group: { gap: spacing.sm },
+}));

@@ -1,0 +1,31 @@
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { Celebration, Screen } from '@components/ui';
+
+const DISPLAY_DURATION_MS = 2000;
+
+export function CravingPosted() {
+  const { t } = useTranslation('cravings');
+  const navigation = useAppNavigation();
+  const openOrders = useCallback(
+    () => navigation.popTo('Tabs', { screen: 'Orders' }),
+    [navigation],
+  );
+
+  useEffect(() => {
+    const timeout = setTimeout(openOrders, DISPLAY_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [openOrders]);
+
+  return (
+    <Screen edges={['top', 'bottom']}>
+      <Celebration
+        title={t('form.postedTitle')}
+        message={t('form.postedMessage')}
+        action={{ label: t('form.openOrders'), variant: 'secondary', onPress: openOrders }}
+      />
+    </Screen>
+  );
+}

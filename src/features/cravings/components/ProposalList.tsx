@@ -1,0 +1,85 @@
+import Radar from 'lucide-react-native/icons/radar';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
+
+import type { Craving, Proposal } from '@api/endpoints/cravings';
+import { createStyles, motion } from '@app/theme';
+import {
+  EmptyState,
+  FadeInView,
+  Icon,
+  PulsingHalo,
+  SectionHeader,
+  SegmentedControl,
+} from '@components/ui';
+
+import { getPendingProposals } from '../cravingRules';
+import { useProposalArrival } from '../hooks/useProposalArrival';
+import { CRITERIA, findLeadingCriteria, sortProposals, type Criterion } from '../proposalRanking';
+import { ProposalCard } from './ProposalCard';
+
+const REORDER_TRANSITION = LinearTransition.duration(motion.durationMs.slide);
+
+interface ProposalListProps {
+  craving: Craving;
+  onAccept: (proposal: Proposal) => void;
+}
+
+export function ProposalList({ craving, onAccept }: ProposalListProps) {
+  const { t } = useTranslation('cravings');
+  const styles = useStyles();
+  const [criterion, setCriterion] = useState<Criterion>('total');
+  const proposals = sortProposals(getPendingProposals(craving), criterion);
+  useProposalArrival(craving.proposals);
+
+  if (proposals.length === 0) {
+    return (
+      <EmptyState
+        illustration={
+          <View style={styles.halo}>
+            <PulsingHalo>
+              <Icon icon={Radar} size={32} color="textAccent" />
+            </PulsingHalo>
+          </View>
+        }
+        title={t('detail.waitingTitle')}
+        message={t('detail.waitingMessage')}
+        style={styles.waiting}
+      />
+    );
+  }
+  return (
+    <View style={styles.list}>
+      <SectionHeader title={t('proposal.count', { count: proposals.length })} />
+      {proposals.length > 1 && (
+        <SegmentedControl
+          accessibilityLabel={t('proposal.sortLabel')}
+          options={CRITERIA.map(value => ({ value, label: t(`proposal.sort.${value}`) }))}
+          value={criterion}
+          onChange={setCriterion}
+        />
+      )}
+      {proposals.map((proposal, index) => (
+        <Animated.View key={proposal.id} layout={REORDER_TRANSITION} exiting={FadeOut}>
+          <FadeInView index={index}>
+            <ProposalCard
+              craving={craving}
+              proposal={proposal}
+              leadingCriteria={findLeadingCriteria(proposal, proposals)}
+              isFirst={index === 0}
+              onAccept={() => onAccept(proposal)}
+            />
+          </FadeInView>
+        </Animated.View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  list: { gap: spacing.md },
+  waiting: { paddingVertical: spacing.sm },
+  halo: { padding: spacing.lg },
+}));

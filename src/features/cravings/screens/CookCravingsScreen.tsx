@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Craving } from '@api/endpoints/cravings';
+import { createStyles } from '@app/theme';
+import { ComalIllustration, TacosIllustration } from '@components/illustrations';
+import { PagedList } from '@components/PagedList';
+import { EmptyState, Screen, SegmentedControl, TabHeader } from '@components/ui';
+import { useOwnKitchen } from '@features/menu/hooks/useOwnKitchen';
+import { NotificationBell } from '@features/notifications/components/NotificationBell';
+
+import { CookCravingCard } from '../components/CookCravingCard';
+import { CookGreetingCard } from '../components/CookGreetingCard';
+import { KitchenPausedNotice } from '../components/KitchenPausedNotice';
+import { useAppliedCravings, useNearbyCravings } from '../hooks/useCookCravings';
+
+const LIST_NAMES = ['nearby', 'applied'] as const;
+
+function renderCraving({ item }: { item: Craving }) {
+  return <CookCravingCard craving={item} />;
+}
+
+export function CookCravingsScreen() {
+  const { t } = useTranslation('cravings');
+  const styles = useStyles();
+  const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('nearby');
+  const { data: kitchen } = useOwnKitchen();
+  const { query: nearbyQuery, openCravings } = useNearbyCravings();
+  const appliedQuery = useAppliedCravings();
+
+  const header = (
+    <View style={styles.header}>
+      {kitchen?.active === false && <KitchenPausedNotice />}
+      {kitchen?.active && (
+        <CookGreetingCard
+          kitchenName={kitchen.name}
+          openCount={openCravings.length}
+          isCountPartial={nearbyQuery.hasNextPage}
+        />
+      )}
+      <SegmentedControl
+        options={LIST_NAMES.map(value => ({ value, label: t(`cook.${value}`) }))}
+        value={listName}
+        onChange={setListName}
+      />
+    </View>
+  );
+
+  return (
+    <Screen header={<TabHeader title={t('cook.title')} actions={<NotificationBell />} />}>
+      {listName === 'nearby' ? (
+        <PagedList
+          query={nearbyQuery}
+          rows={openCravings}
+          header={header}
+          renderItem={renderCraving}
+          empty={
+            <EmptyState
+              illustration={<ComalIllustration />}
+              title={t('cook.emptyNearbyTitle')}
+              message={kitchen?.active === false ? undefined : t('cook.emptyNearbyMessage')}
+            />
+          }
+        />
+      ) : (
+        <PagedList
+          query={appliedQuery}
+          header={header}
+          renderItem={renderCraving}
+          empty={
+            <EmptyState
+              illustration={<TacosIllustration />}
+              title={t('cook.emptyAppliedTitle')}
+              message={t('cook.emptyAppliedMessage')}
+              action={{
+                label: t('cook.showNearby'),
+                variant: 'secondary',
+                onPress: () => setListName('nearby'),
+              }}
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { gap: spacing.lg, paddingBottom: spacing.lg },
+}));
