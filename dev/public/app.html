@@ -23,6 +23,10 @@
       textarea {
         outline: none;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* A page cannot set env(safe-area-inset-*), so override the element that measures it. */
       body > div[style*='safe-area-inset'] {
         padding-top: var(--inset-top) !important;
