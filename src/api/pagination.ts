@@ -22,3 +22,16 @@ export function buildPagedQueryOptions<PageType extends ResponsePage>(
 export function flattenPages<Item>(data: InfiniteData<{ items: Item[] }> | undefined): Item[] {
   return data?.pages.flatMap(page => page.items) ?? [];
 }
+
+export async function fetchAllPages<Item>(
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage(cursor);
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}
