@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Clock from 'lucide-react-native/icons/clock';
@@ -20,6 +21,7 @@ import {
   ListGroup,
   ListRow,
   TextField,
+  useNow,
   type IconComponent,
 } from '@components/ui';
 import { formatMoney } from '@utils/money';
@@ -73,12 +75,16 @@ function ScheduleRow({
   const { scheduledAt } = form.values;
   const { startsAt, endsAt } = servingWindow;
   const error = form.getError('scheduledAt');
+  const hasOpened = useNow(millisecondsInMinute) >= Date.parse(startsAt);
+  const asapSummary = hasOpened
+    ? t('schedule.asap')
+    : t('schedule.asapFrom', { start: format.time(startsAt) });
 
   return (
     <CollapsibleRow
       icon={Clock}
       title={t('schedule.title')}
-      summary={scheduledAt ? format.time(scheduledAt) : t('schedule.asap')}
+      summary={scheduledAt ? format.time(scheduledAt) : asapSummary}
       hasError={Boolean(error)}
     >
       <ChipGroup>

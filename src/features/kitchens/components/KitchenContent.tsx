@@ -35,7 +35,7 @@ export function KitchenContent({ kitchen, refetchKitchen }: KitchenContentProps)
   ];
 
   return (
-    <PagedList
+    <PagedList<(typeof rows)[number]>
       query={reviewsQuery}
       rows={rows}
       getItemType={row => row.type}

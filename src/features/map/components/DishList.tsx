@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
@@ -36,6 +37,11 @@ export function DishList({
   const listRef = useScrollToKitchen(selection, nearby);
   const paddingBottom = useBottomPadding() + hiddenHeight;
   const hasPinsError = pinsQuery.isLoadingError && dishesQuery.isSuccess;
+  const isSearching = searchText !== null;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listRef, filters, isSearching]);
 
   return (
     <PagedList
@@ -50,7 +56,7 @@ export function DishList({
           {(dishes.length > 0 || hasActiveFilter(filters)) && (
             <FilterChips filters={filters} onChange={updateFilters} />
           )}
-          {searchText === null && <ActiveOrderStrip />}
+          {!isSearching && <ActiveOrderStrip />}
           {hasPinsError && (
             <Notice
               tone="warning"

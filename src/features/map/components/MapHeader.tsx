@@ -22,7 +22,8 @@ export function MapHeader({ onLayout }: Pick<ViewProps, 'onLayout'>) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
-  const areaName = useArea().name ?? t('unnamedArea');
+  // The name is "neighbourhood, city", and only the neighbourhood fits.
+  const areaName = useArea().name?.split(',')[0] ?? t('unnamedArea');
 
   return (
     <View onLayout={onLayout} style={[styles.header, { paddingTop: insets.top }]}>

@@ -51,6 +51,11 @@ export function MapScreen() {
     sheetRef.current?.snapToIndex(SNAP_INDEX.half);
   }, []);
 
+  function changeSearchText(text: string | null): void {
+    setSelection(null);
+    setSearchText(text);
+  }
+
   function setExpanded(shouldExpand: boolean): void {
     sheetRef.current?.snapToIndex(shouldExpand ? SNAP_INDEX.expanded : SNAP_INDEX.half);
   }
@@ -92,7 +97,7 @@ export function MapScreen() {
               pins={pins}
               searchText={searchText}
               isExpanded={isExpanded}
-              onSearchTextChange={setSearchText}
+              onSearchTextChange={changeSearchText}
               onExpandedChange={setExpanded}
             />
           )

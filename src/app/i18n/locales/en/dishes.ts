@@ -60,6 +60,7 @@ export const dishes: Translation<typeof spanish> = {
   },
   schedule: {
     title: 'When',
+    asapFrom: 'As soon as possible, from {{start}}',
     asap: 'As soon as possible',
     time: 'Or pick a time, {{start}} to {{end}}',
   },

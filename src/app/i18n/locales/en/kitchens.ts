@@ -3,7 +3,7 @@ import type { kitchens as spanish } from '../es/kitchens';
 
 export const kitchens: Translation<typeof spanish> = {
   title: 'Kitchen',
-  hours: 'Serves {{start}} to {{end}}',
+  hours: '{{start}} to {{end}}',
   distance: '{{distance}} away',
   delivery: {
     cost: '{{cost}} delivery',

@@ -41,7 +41,7 @@ export const dishes = {
   tooFewPortions_other: 'Solo quedan {{count}}',
   fulfilment: {
     title: '¿Cómo lo quieres?',
-    pickup: 'Paso por él',
+    pickup: 'Para recoger',
     delivery: 'A domicilio',
     free: 'Sin costo',
     outOfRange: 'Entrega hasta {{radius}}',
@@ -57,6 +57,7 @@ export const dishes = {
   },
   schedule: {
     title: 'Para cuándo',
+    asapFrom: 'Lo antes posible, desde {{start}}',
     asap: 'Lo antes posible',
     time: 'O elige una hora, de {{start}} a {{end}}',
   },

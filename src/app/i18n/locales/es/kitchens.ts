@@ -1,6 +1,6 @@
 export const kitchens = {
   title: 'Cocina',
-  hours: 'Sirve de {{start}} a {{end}}',
+  hours: '{{start}} a {{end}}',
   distance: 'A {{distance}}',
   delivery: {
     cost: 'Envío {{cost}}',
