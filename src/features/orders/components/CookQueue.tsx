@@ -72,4 +72,4 @@ export function CookQueue() {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.xs } });

@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +14,23 @@ import { SalesChart } from './SalesChart';
 
 const SKELETON_HEIGHT = 156;
 
-function PreparationRow({ items }: { items: KitchenDaySummary['preparationItems'] }) {
+function WaitingTile({ count }: { count: number }) {
+  const { t } = useTranslation('orders');
+  const styles = useStyles();
+
+  return (
+    <View accessible style={[styles.tile, styles.waiting]}>
+      <Text variant="price" color="onAccent">
+        {count}
+      </Text>
+      <Text variant="caption" color="onAccent">
+        {t('summary.waiting')}
+      </Text>
+    </View>
+  );
+}
+
+function PreparationTile({ items }: { items: KitchenDaySummary['preparationItems'] }) {
   const { t } = useTranslation('orders');
   const styles = useStyles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -31,9 +46,8 @@ function PreparationRow({ items }: { items: KitchenDaySummary['preparationItems'
         disabled={!hasItems}
         pressedScale={motion.pressedScale.row}
         onPress={() => setIsSheetVisible(true)}
-        style={styles.preparation}
+        style={[styles.tile, styles.preparation]}
       >
-        <Icon icon={CookingPot} color="onPrimary" />
         <View style={styles.fill}>
           {hasItems && (
             <Text variant="caption" color="onPrimaryMuted">
@@ -85,7 +99,10 @@ export function DaySummaryCard() {
         </View>
         <SalesChart dailySales={summary.dailySales} />
       </View>
-      <PreparationRow items={summary.preparationItems} />
+      <View style={styles.tiles}>
+        {summary.waitingOrderCount > 0 && <WaitingTile count={summary.waitingOrderCount} />}
+        <PreparationTile items={summary.preparationItems} />
+      </View>
     </GradientCard>
   );
 }
@@ -100,14 +117,19 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingTop: spacing.xs,
   },
   fill: { flex: 1 },
-  preparation: {
-    flexDirection: 'row',
+  tiles: { flexDirection: 'row', gap: spacing.sm },
+  tile: {
     alignItems: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    gap: spacing.md,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.sm - 2,
     borderRadius: radii.field,
+  },
+  waiting: { justifyContent: 'center', backgroundColor: colors.accent },
+  preparation: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.xs,
     backgroundColor: colors.onPrimaryOverlay,
   },
 }));

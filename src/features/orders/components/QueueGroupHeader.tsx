@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Order } from '@api/endpoints/orders';
+import { MIN_TOUCH_SIZE, spacing } from '@app/theme';
 import { SectionHeader } from '@components/ui';
 
 import type { OrderSelection } from '../hooks/useOrderSelection';
@@ -25,6 +27,11 @@ export function QueueGroupHeader({ name, orders, selection }: QueueGroupHeaderPr
     <SectionHeader
       title={`${t(`queue.groups.${name}`)} · ${orders.length}`}
       action={orders.filter(getAdvanceStatus).length > 1 ? selectAction : undefined}
+      style={styles.header}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm },
+});

@@ -8,7 +8,7 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { QueryRefreshControl } from '@components/QueryRefreshControl';
 import { QueryState } from '@components/QueryState';
 import { RefetchErrorNotice } from '@components/RefetchErrorNotice';
-import { AppBar, Button, DetailSkeleton, Screen } from '@components/ui';
+import { AppBar, Button, DetailSkeleton, Screen, useBottomPadding } from '@components/ui';
 import { SafetyMenuButton } from '@features/moderation/components/SafetyMenuButton';
 import { PushPermissionCard } from '@features/notifications/components/PushPermissionCard';
 
@@ -46,6 +46,8 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
   const { t } = useTranslation('orders');
   const query = useOrder(route.params.orderId);
   const isOffline = useIsOffline();
+  // `Screen` omits this padding above a footer, but some statuses have no action bar.
+  const paddingBottom = useBottomPadding();
   const [cancellation, setCancellation] = useState<CancellationRequest | null>(null);
   const [isCelebrating, setIsCelebrating] = useState(false);
 
@@ -70,6 +72,7 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
               onReceived={() => setIsCelebrating(true)}
             />
           }
+          contentStyle={{ paddingBottom }}
           refreshControl={<QueryRefreshControl refetch={query.refetch} />}
         >
           <RefetchErrorNotice query={query} />

@@ -82,6 +82,7 @@ export const orders: Translation<typeof spanish> = {
     salesLastSevenDays: '{{amount}} in 7 days',
     chart: 'Sales by day: {{days}}',
     weekdayInitials: 'SMTWTFS',
+    waiting: 'waiting',
     toPrepare: 'To prepare',
     nothingToPrepare: 'Nothing to prepare',
     portionCount_one: '{{count}} portion',

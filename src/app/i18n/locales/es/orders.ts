@@ -80,6 +80,7 @@ export const orders = {
     salesLastSevenDays: '{{amount}} en 7 días',
     chart: 'Ventas por día: {{days}}',
     weekdayInitials: 'DLMMJVS',
+    waiting: 'por aceptar',
     toPrepare: 'Por preparar',
     nothingToPrepare: 'Nada por preparar',
     portionCount_one: '{{count}} porción',
