@@ -1,6 +1,9 @@
 export type MoneyParseError = 'invalid' | 'ambiguous' | 'tooManyDecimals';
 export type MoneyParseResult = { ok: true; amount: number } | { ok: false; error: MoneyParseError };
 
+/** The limit of a price and of a delivery cost. */
+export const MAX_PRICE_MXN = 5000;
+
 const wholeFormat = new Intl.NumberFormat('es-MX', { maximumFractionDigits: 0 });
 const centsFormat = new Intl.NumberFormat('es-MX', {
   minimumFractionDigits: 2,

@@ -1,5 +1,5 @@
 import { apiClient } from '../client';
-import type { PageRequest } from '../pagination';
+import { fetchAllPages } from '../pagination';
 import type { Page, Schemas } from '../types';
 import { buildIdempotencyHeader } from '../useIdempotencyKey';
 
@@ -7,6 +7,8 @@ export type LastMenu = Schemas['LastMenu'];
 export type MenuDish = Schemas['MenuDish'];
 export type OwnKitchen = Schemas['OwnKitchen'];
 export type OwnMenu = Schemas['OwnMenu'];
+
+const MAX_PAGE_SIZE = 100;
 
 function buildDishPath(dishId: string): string {
   return `/dishes/${encodeURIComponent(dishId)}`;
@@ -32,8 +34,12 @@ export async function repeatLastMenu(): Promise<OwnMenu> {
   return (await apiClient.post<OwnMenu>('/me/menu/repeat')).data;
 }
 
-export async function fetchOwnDishes({ cursor, signal }: PageRequest): Promise<Page<MenuDish>> {
-  return (await apiClient.get<Page<MenuDish>>('/me/dishes', { params: { cursor }, signal })).data;
+/** Reads every page. The server limits the number of dishes in a kitchen. */
+export function fetchOwnDishes(signal: AbortSignal): Promise<MenuDish[]> {
+  return fetchAllPages(async cursor => {
+    const params = { cursor, limit: MAX_PAGE_SIZE };
+    return (await apiClient.get<Page<MenuDish>>('/me/dishes', { params, signal })).data;
+  });
 }
 
 export async function createDish(

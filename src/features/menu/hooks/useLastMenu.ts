@@ -1,0 +1,21 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { fetchOwnMenu, repeatLastMenu, type LastMenu } from '@api/endpoints/menu';
+
+import { cacheDishes, ownMenuKey } from '../menuCache';
+
+export function useLastMenu(): LastMenu | null {
+  const query = useQuery({ queryKey: ownMenuKey, queryFn: ({ signal }) => fetchOwnMenu(signal) });
+  return query.data?.lastMenu ?? null;
+}
+
+export function useRepeatLastMenu() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: repeatLastMenu,
+    onSuccess: async menu => {
+      queryClient.setQueryData(ownMenuKey, menu);
+      await cacheDishes(queryClient, menu.dishes);
+    },
+  });
+}

@@ -1,0 +1,92 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { MenuDish } from '@api/endpoints/menu';
+import { useIsOffline } from '@api/useIsOffline';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { spacing } from '@app/theme';
+import { CazuelaIllustration } from '@components/illustrations';
+import { PagedList } from '@components/PagedList';
+import { EmptyState, IconButton, Screen, SectionHeader, TabHeader } from '@components/ui';
+import { NotificationBell } from '@features/notifications/components/NotificationBell';
+
+import { DeleteDishDialog } from '../components/DeleteDishDialog';
+import { MenuDishRow } from '../components/MenuDishRow';
+import { MenuOverview } from '../components/MenuOverview';
+import { PublishDishSheet } from '../components/PublishDishSheet';
+import { useOwnDishes } from '../hooks/useOwnDishes';
+import { buildMenuRows, type MenuListRow } from '../menuSections';
+
+export function MyDishesScreen() {
+  const { t } = useTranslation('menu');
+  const navigation = useAppNavigation();
+  const isOffline = useIsOffline();
+  const { query, dishes } = useOwnDishes();
+  const rows = useMemo(() => buildMenuRows(dishes), [dishes]);
+  const [dishToPublish, setDishToPublish] = useState<MenuDish | null>(null);
+  const [dishToDelete, setDishToDelete] = useState<MenuDish | null>(null);
+  const addAction = {
+    label: t('addDish'),
+    icon: Plus,
+    disabled: isOffline,
+    onPress: () => navigation.navigate('DishForm'),
+  };
+
+  function renderRow({ item: row }: { item: MenuListRow }) {
+    return row.type === 'dish' ? (
+      <MenuDishRow dish={row.dish} onPublish={setDishToPublish} onDelete={setDishToDelete} />
+    ) : (
+      <SectionHeader
+        title={t(`sections.${row.id}`)}
+        subtitle={row.id === 'today' ? undefined : t('sections.otherHint')}
+        style={styles.heading}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={t('title')}
+          actions={
+            <>
+              <IconButton {...addAction} variant="primary" />
+              <NotificationBell />
+            </>
+          }
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        rows={rows}
+        renderItem={renderRow}
+        getItemType={row => row.type}
+        header={query.data && <MenuOverview dishes={dishes} />}
+        empty={
+          <EmptyState
+            illustration={<CazuelaIllustration />}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={addAction}
+          />
+        }
+      />
+      {dishToPublish && (
+        <PublishDishSheet dish={dishToPublish} onClose={() => setDishToPublish(null)} />
+      )}
+      {dishToDelete && (
+        <DeleteDishDialog
+          dish={dishToDelete}
+          onDeleted={() => setDishToDelete(null)}
+          onCancel={() => setDishToDelete(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingTop: spacing.sm } });
