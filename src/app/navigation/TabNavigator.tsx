@@ -11,6 +11,7 @@ import type { Role } from '@api/types';
 import { FloatingTabBar, type IconComponent } from '@components/ui';
 import { CookCravingsScreen } from '@features/cravings/screens/CookCravingsScreen';
 import { MapScreen } from '@features/map/screens/MapScreen';
+import { MyDishesScreen } from '@features/menu/screens/MyDishesScreen';
 import { useWaitingOrderCount } from '@features/orders/hooks/useKitchenDaySummary';
 import { CookOrdersScreen } from '@features/orders/screens/CookOrdersScreen';
 import { MyOrdersScreen } from '@features/orders/screens/MyOrdersScreen';
@@ -40,6 +41,7 @@ const TABS_BY_ROLE: Record<Role, { name: TabName; component: ComponentType }[]> 
   cook: [
     { name: 'Orders', component: CookOrdersScreen },
     { name: 'Cravings', component: CookCravingsScreen },
+    { name: 'Dishes', component: MyDishesScreen },
     { name: 'Profile', component: ProfileScreen },
   ],
 };

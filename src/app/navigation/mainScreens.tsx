@@ -8,6 +8,8 @@ import { DishDetailScreen } from '@features/dishes/screens/DishDetailScreen';
 import { FollowedKitchensScreen } from '@features/kitchens/screens/FollowedKitchensScreen';
 import { KitchenDetailScreen } from '@features/kitchens/screens/KitchenDetailScreen';
 import { AreaPickerScreen } from '@features/location/screens/AreaPickerScreen';
+import { DishFormScreen } from '@features/menu/screens/DishFormScreen';
+import { KitchenFormScreen } from '@features/menu/screens/KitchenFormScreen';
 import { BlockedUsersScreen } from '@features/moderation/screens/BlockedUsersScreen';
 import { ReportScreen } from '@features/moderation/screens/ReportScreen';
 import { NotificationSettingsScreen } from '@features/notifications/screens/NotificationSettingsScreen';
@@ -44,5 +46,11 @@ export const mainScreens = (
     <Stack.Screen name="CravingDetail" component={CravingDetailScreen} />
     <Stack.Screen name="CravingForm" component={CravingFormScreen} />
     <Stack.Screen name="ProposalForm" component={ProposalFormScreen} />
+    <Stack.Screen name="KitchenForm" component={KitchenFormScreen} />
+    <Stack.Screen
+      name="DishForm"
+      component={DishFormScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
   </>
 );
