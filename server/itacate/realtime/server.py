@@ -13,6 +13,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from itacate.auth.models import AuthSession
 from itacate.auth.sessions import SESSION_IDLE_TIMEOUT, Caller, authenticate_token
 from itacate.chat import service as chat_service
+from itacate.chat.queries import get_chat
 from itacate.chat.schemas import ChatJoin, ChatSend
 from itacate.core.clock import get_current_time
 from itacate.core.errors import UnauthorizedError
@@ -25,7 +26,6 @@ from itacate.core.events import (
 from itacate.core.i18n import Language, parse_accept_language
 from itacate.core.runtime import Runtime
 from itacate.core.settings import get_settings
-from itacate.orders.queries import get_participant_order
 from itacate.realtime.errors import render_refusal
 
 MAX_MESSAGE_BYTES = 16 * 1024
@@ -106,9 +106,8 @@ class SocketServer:
         self, session: AsyncSession, caller: Caller, socket_id: str, payload: object
     ) -> JsonObject:
         request = ChatJoin.model_validate(payload)
-        order = await get_participant_order(session, request.order_id, caller.user_id)
-        await chat_service.require_open_chat(session, order, caller.user_id)
-        await self.server.enter_room(socket_id, get_chat_room(order.id))
+        chat_service.require_open_chat(await get_chat(session, request.order_id, caller.user_id))
+        await self.server.enter_room(socket_id, get_chat_room(request.order_id))
         return {}
 
     async def send_chat_message(
