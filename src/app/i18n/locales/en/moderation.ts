@@ -51,7 +51,7 @@ export const moderation: Translation<typeof spanish> = {
     done: 'You blocked {{name}}.',
   },
   blocked: {
-    title: 'Blocked accounts',
+    title: 'Blocked people',
     unnamedAccount: 'Unnamed account',
     since: 'Since {{date}}',
     emptyTitle: 'You haven’t blocked anyone',

@@ -52,7 +52,7 @@ export const moderation = {
     done: 'Bloqueaste a {{name}}.',
   },
   blocked: {
-    title: 'Cuentas bloqueadas',
+    title: 'Personas bloqueadas',
     unnamedAccount: 'Cuenta sin nombre',
     since: 'Desde el {{date}}',
     emptyTitle: 'No has bloqueado a nadie',
