@@ -1,6 +1,10 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@app/theme';
@@ -13,6 +17,7 @@ interface FormScreenProps extends Omit<ScreenProps, 'scroll' | 'refreshControl'>
   /** Shown above the footer, where it is visible at any scroll position. */
   error?: string | null;
   onScroll?: ScrollViewProps['onScroll'];
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 export function FormScreen({
@@ -21,6 +26,7 @@ export function FormScreen({
   error,
   contentStyle,
   onScroll,
+  scrollRef,
   ...screenProps
 }: FormScreenProps) {
   const insets = useSafeAreaInsets();
@@ -29,6 +35,7 @@ export function FormScreen({
   return (
     <Screen {...screenProps}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xl}
         contentContainerStyle={[scrollContentStyle, contentStyle]}
         keyboardShouldPersistTaps="handled"

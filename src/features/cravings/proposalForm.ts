@@ -8,8 +8,7 @@ import { calculateTotal } from '@utils/money';
 import { futureTimeField, PRICE_RANGE } from './fields';
 
 export const MAX_MESSAGE_LENGTH = 200;
-export const READY_AT_OFFSET_MINUTES = [30, 60, 120];
-const DEFAULT_OFFSET_MINUTES = [60, 30];
+export const READY_AT_OFFSET_MINUTES = [30, 60];
 /** For a craving wanted later than this, food that is ready in an hour would go cold. */
 const MAX_IMMEDIATE_LEAD_MINUTES = 180;
 
@@ -44,7 +43,7 @@ export function splitBudget(budgetMxn: number, deliveryText: string): AmountValu
 function suggestReadyTime(wantedBy: Date): Date {
   const now = new Date();
   const leadMinutes = differenceInMinutes(wantedBy, now);
-  const offsetMinutes = DEFAULT_OFFSET_MINUTES.find(offset => offset <= leadMinutes);
+  const offsetMinutes = READY_AT_OFFSET_MINUTES.filter(offset => offset <= leadMinutes).at(-1);
   return offsetMinutes === undefined || leadMinutes > MAX_IMMEDIATE_LEAD_MINUTES
     ? wantedBy
     : addMinutes(now, offsetMinutes);

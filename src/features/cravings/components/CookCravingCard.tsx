@@ -5,15 +5,15 @@ import { View } from 'react-native';
 import type { Craving } from '@api/endpoints/cravings';
 import { useIsOffline } from '@api/useIsOffline';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { createStyles, radii } from '@app/theme';
-import { Badge, Button, Card, Divider, Photo, PressableScale, Text } from '@components/ui';
+import { createStyles } from '@app/theme';
+import { Badge, Button, Card, Divider, PressableScale, Text } from '@components/ui';
 import { formatMoney } from '@utils/money';
 
 import { OUTCOME_APPEARANCES } from '../cravingAppearance';
 import { getCookOutcome } from '../cravingRules';
 import { useCravingLabels } from '../hooks/useCravingLabels';
 import { CravingFacts } from './CravingFacts';
-import { CRAVING_PHOTO_SIZE, CravingPhotoFallback } from './CravingPhotoFallback';
+import { CravingThumbnail } from './CravingThumbnail';
 import { CustomerLine } from './CustomerLine';
 import { TimeLeftBadge } from './TimeLeftBadge';
 
@@ -41,12 +41,7 @@ export const CookCravingCard = memo(function CookCravingCard({ craving }: { crav
         style={styles.stack}
       >
         <View style={styles.row}>
-          <Photo
-            uri={craving.thumbnailUrl}
-            size={CRAVING_PHOTO_SIZE}
-            radius={radii.field}
-            fallback={<CravingPhotoFallback />}
-          />
+          <CravingThumbnail craving={craving} />
           <View style={styles.texts}>
             <Text variant="title" numberOfLines={3}>
               {craving.text || t('deletedCraving')}

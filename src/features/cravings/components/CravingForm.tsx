@@ -1,3 +1,4 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,6 +20,7 @@ import {
   type CravingFormValues,
 } from '../cravingForm';
 import { useCreateCraving } from '../hooks/useCravingMutations';
+import { usePinReview } from '../hooks/usePinReview';
 import { CravingFormHeader } from './CravingFormHeader';
 import { CravingIdeas } from './CravingIdeas';
 import { CravingLocationFields } from './CravingLocationFields';
@@ -37,6 +39,7 @@ export function CravingForm({ defaultValues, draftKey, onPosted }: CravingFormPr
   const styles = useStyles();
   const isOffline = useIsOffline();
   const createCraving = useCreateCraving();
+  const { isReviewed, scrollRef, handleSectionLayout, handleScroll, scrollToPin } = usePinReview();
   const draft = useFormDraft<CravingFormValues>(draftKey);
   const form = useForm({
     schema: cravingSchema,
@@ -58,15 +61,26 @@ export function CravingForm({ defaultValues, draftKey, onPosted }: CravingFormPr
     <FormScreen
       header={<CravingFormHeader />}
       error={form.submitError}
+      scrollRef={scrollRef}
+      onScroll={handleScroll}
       contentStyle={styles.content}
       footer={
-        <Button
-          label={t('form.submit')}
-          icon={Sparkles}
-          loading={form.isSubmitting}
-          disabled={isOffline || photos.isIncomplete}
-          onPress={form.submit}
-        />
+        isReviewed ? (
+          <Button
+            label={t('form.submit')}
+            icon={Sparkles}
+            loading={form.isSubmitting}
+            disabled={isOffline || photos.isIncomplete}
+            onPress={form.submit}
+          />
+        ) : (
+          <Button
+            label={t('form.reviewPin')}
+            icon={MapPin}
+            disabled={isOffline}
+            onPress={scrollToPin}
+          />
+        )
       }
     >
       <View style={styles.group}>
@@ -112,7 +126,9 @@ export function CravingForm({ defaultValues, draftKey, onPosted }: CravingFormPr
           onChange={value => form.setValue('fulfilment', value)}
         />
       </View>
-      <CravingLocationFields form={form} />
+      <View onLayout={handleSectionLayout}>
+        <CravingLocationFields form={form} />
+      </View>
       <DiscardChangesDialog when={form.hasUnsavedChanges} />
     </FormScreen>
   );

@@ -7,8 +7,9 @@ import type { Craving } from '@api/endpoints/cravings';
 import { createStyles, radii } from '@app/theme';
 import { Card, Photo, PressableScale, Sheet, Text } from '@components/ui';
 
+import { useCravingLabels } from '../hooks/useCravingLabels';
 import { CravingFacts } from './CravingFacts';
-import { CRAVING_PHOTO_SIZE } from './CravingPhotoFallback';
+import { CravingThumbnail } from './CravingThumbnail';
 import { CustomerLine } from './CustomerLine';
 import { IconNote } from './IconNote';
 
@@ -16,21 +17,37 @@ export function CravingSummary({ craving }: { craving: Craving }) {
   const { t } = useTranslation('cravings');
   const styles = useStyles();
   const [isPhotoOpen, setIsPhotoOpen] = useState(false);
+  const labels = useCravingLabels(craving);
+  const thumbnail = <CravingThumbnail craving={craving} />;
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        {craving.photoUrl && (
+        {craving.photoUrl ? (
           <PressableScale accessibilityLabel={t('photoLabel')} onPress={() => setIsPhotoOpen(true)}>
-            <Photo uri={craving.thumbnailUrl} size={CRAVING_PHOTO_SIZE} radius={radii.field} />
+            {thumbnail}
           </PressableScale>
+        ) : (
+          thumbnail
         )}
         <View style={styles.texts}>
           <Text variant="title">{craving.text}</Text>
-          {!craving.isOwn && <CustomerLine craving={craving} />}
+          {craving.isOwn ? (
+            <>
+              <Text variant="label" color="textAccent">
+                {labels.budget}
+              </Text>
+              <Text
+                variant="caption"
+                color="textSecondary"
+              >{`${labels.wantedBy} · ${labels.fulfilment}`}</Text>
+            </>
+          ) : (
+            <CustomerLine craving={craving} />
+          )}
         </View>
       </View>
-      <CravingFacts craving={craving} />
+      {!craving.isOwn && <CravingFacts craving={craving} />}
       {craving.addressDetails ? <IconNote icon={MapPin} text={craving.addressDetails} /> : null}
       <Sheet visible={isPhotoOpen} title={t('photoLabel')} onClose={() => setIsPhotoOpen(false)}>
         <Photo

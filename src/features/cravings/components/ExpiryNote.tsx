@@ -13,6 +13,7 @@ export function ExpiryNote({ wantedBy }: { wantedBy: Date }) {
   const format = useFormatters();
   const expiresAt = calculateExpiry(wantedBy, useNow(millisecondsInMinute));
   const key = expiresAt < wantedBy ? 'form.cappedExpiry' : 'form.expiry';
+  const day = format.day(expiresAt).toLowerCase();
 
-  return <IconNote icon={Timer} text={t(key, { time: format.dateTime(expiresAt) })} />;
+  return <IconNote icon={Timer} text={t(key, { day, time: format.time(expiresAt) })} />;
 }

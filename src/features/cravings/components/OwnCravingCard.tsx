@@ -10,7 +10,7 @@ import { formatMoney } from '@utils/money';
 import { STATUS_APPEARANCES } from '../cravingAppearance';
 import { getPendingProposals } from '../cravingRules';
 import { useCravingLabels } from '../hooks/useCravingLabels';
-import { CravingPhotoFallback } from './CravingPhotoFallback';
+import { CravingPhotoFallback } from './CravingThumbnail';
 import { TimeLeftBadge } from './TimeLeftBadge';
 
 export const OwnCravingCard = memo(function OwnCravingCard({ craving }: { craving: Craving }) {

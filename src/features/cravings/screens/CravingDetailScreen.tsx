@@ -58,12 +58,7 @@ function CravingDetail({
   return (
     <Screen
       scroll
-      header={
-        <AppBar
-          title={t('detail.title')}
-          subtitle={t('detail.postedAt', { time: format.dateTime(craving.createdAt) })}
-        />
-      }
+      header={<AppBar title={t('detail.title')} subtitle={format.dateTime(craving.createdAt)} />}
       footer={isOpen ? undefined : <ClosedCravingBar craving={craving} />}
       refreshControl={<QueryRefreshControl refetch={refetch} />}
     >

@@ -13,8 +13,11 @@ import type { PushMessage } from '@platform/types';
 import { getNotificationIcon, parsePushMessage, type NotificationLink } from '../notificationTypes';
 import { useOpenNotification } from './useOpenNotification';
 
-function isForOpenChat({ type, refId }: NotificationLink): boolean {
+function isForOpenScreen({ type, refId }: NotificationLink): boolean {
   const route = navigationRef.getCurrentRoute();
+  if (type === 'new_proposal') {
+    return route?.name === 'CravingDetail' && route.params.cravingId === refId;
+  }
   return type === 'new_message' && route?.name === 'Chat' && route.params.orderId === refId;
 }
 
@@ -38,7 +41,7 @@ export function useIncomingNotifications(): void {
 
   function showBanner(notification: NotificationLink, title: string, message: string): void {
     const isMuted = notificationSettings[notification.type] === false;
-    if (isMuted || isForOpenChat(notification) || AppState.currentState === 'background') {
+    if (isMuted || isForOpenScreen(notification) || AppState.currentState === 'background') {
       return;
     }
     const icon = getNotificationIcon(notification.type);

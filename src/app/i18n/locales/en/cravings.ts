@@ -35,13 +35,14 @@ export const cravings: Translation<typeof spanish> = {
     budget: 'Maximum budget (optional)',
     budgetHint: 'For the whole order, delivery included.',
     wantedBy: 'When do you want it?',
-    expiry: 'Open for proposals until: {{time}}',
-    cappedExpiry: 'Cravings last 24 hours. Open for proposals until: {{time}}',
+    expiry: 'Open for proposals until {{day}}, {{time}}',
+    cappedExpiry: 'Cravings last 24 hours. Open for proposals until {{day}}, {{time}}',
     fulfilment: 'How do you want it?',
     location: 'Where are you?',
     approximatePin: 'Put the pin where you are',
     privacy:
       'Kitchens see only an approximate distance. Those that send you a proposal will see your exact pin.',
+    reviewPin: 'Check the location',
     submit: 'Post craving',
     postedTitle: 'Craving posted!',
     postedMessage: "We'll tell you as soon as a proposal arrives.",
@@ -58,7 +59,6 @@ export const cravings: Translation<typeof spanish> = {
   },
   detail: {
     title: 'Your craving',
-    postedAt: 'Posted: {{time}}',
     timeLeft: 'left to choose',
     closed: {
       matched: { title: 'You have a kitchen!', message: 'Follow your craving from its order.' },
@@ -153,6 +153,7 @@ export const cravings: Translation<typeof spanish> = {
     submitAtBudget: 'Offer at their budget',
     sentTitle: 'Proposal sent!',
     sentMessage: "We'll tell you if it is accepted.",
+    terms: 'What you offered',
     pin: 'Exact location',
     pinUnavailable: 'The pin shows only with a connection.',
   },

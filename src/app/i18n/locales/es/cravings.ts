@@ -35,13 +35,14 @@ export const cravings = {
     budget: 'Presupuesto máximo (opcional)',
     budgetHint: 'Por todo el pedido, con envío.',
     wantedBy: '¿Para cuándo?',
-    expiry: 'Recibes propuestas hasta: {{time}}',
-    cappedExpiry: 'Los antojos duran 24 horas. Recibes propuestas hasta: {{time}}',
+    expiry: 'Recibes propuestas hasta {{day}}, {{time}}',
+    cappedExpiry: 'Los antojos duran 24 horas. Recibes propuestas hasta {{day}}, {{time}}',
     fulfilment: '¿Cómo lo quieres?',
     location: '¿Dónde estás?',
     approximatePin: 'Pon el pin donde estás',
     privacy:
       'Las cocinas solo ven la distancia aproximada. Las que te manden una propuesta verán tu pin exacto.',
+    reviewPin: 'Revisar ubicación',
     submit: 'Publicar antojo',
     postedTitle: '¡Antojo publicado!',
     postedMessage: 'Te avisamos en cuanto llegue una propuesta.',
@@ -58,7 +59,6 @@ export const cravings = {
   },
   detail: {
     title: 'Tu antojo',
-    postedAt: 'Publicado: {{time}}',
     timeLeft: 'para elegir',
     closed: {
       matched: { title: '¡Ya tienes cocina!', message: 'Sigue tu antojo desde el pedido.' },
@@ -153,6 +153,7 @@ export const cravings = {
     submitAtBudget: 'Ofrecer su presupuesto',
     sentTitle: '¡Propuesta enviada!',
     sentMessage: 'Te avisamos si la acepta.',
+    terms: 'Lo que ofreciste',
     pin: 'Ubicación exacta',
     pinUnavailable: 'El pin se muestra solo con conexión.',
   },
@@ -164,7 +165,7 @@ export const cravings = {
       message: 'Tu propuesta ya es un pedido.',
     },
     rejected: {
-      label: 'Eligió otra',
+      label: 'No elegida',
       title: 'Eligió otra cocina',
       message: 'Esta vez no se dio. Ya vendrán más antojos.',
     },
