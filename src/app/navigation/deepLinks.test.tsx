@@ -51,3 +51,15 @@ test('does not open a second copy of the current screen', async () => {
     'EditProfile',
   ]);
 });
+
+test('opens the kitchen of the link that launched the app', async () => {
+  await renderScreen('Profile', {
+    prepare: ({ services }) => {
+      services.links.initialUrl = `itacate://kitchens/${KITCHEN_ID}`;
+    },
+  });
+
+  await waitFor(() =>
+    expect(getCurrentRoute()).toEqual({ name: 'KitchenDetail', params: { kitchenId: KITCHEN_ID } }),
+  );
+});

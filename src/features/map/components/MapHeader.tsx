@@ -23,7 +23,9 @@ export function MapHeader({ onLayout }: Pick<ViewProps, 'onLayout'>) {
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   // The name is "neighbourhood, city", and only the neighbourhood fits.
-  const areaName = useArea().name?.split(',')[0] ?? t('unnamedArea');
+  const { name, source } = useArea();
+  // The city confirms that a typed postal code resolved correctly: many colonias share a name.
+  const areaName = (source === 'postalCode' ? name : name?.split(',')[0]) ?? t('unnamedArea');
 
   return (
     <View onLayout={onLayout} style={[styles.header, { paddingTop: insets.top }]}>

@@ -41,3 +41,11 @@ test('changes the theme', async () => {
 
   expect(usePreferencesStore.getState().theme).toBe('dark');
 });
+
+test('opens kitchen setup for a customer who switches to the kitchen view', async () => {
+  await renderScreen('Profile');
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Kitchen' }));
+
+  expect(getCurrentRoute().name).toBe('KitchenForm');
+});
