@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { LIVE_REFETCH_INTERVAL_MS } from '@api/queryClient';
 import { endSession } from '@app/store/sessionStore';
 
 import { getRenderedMessages, renderChat, sendMessage } from '../../../dev/testing/renderChat';
@@ -24,6 +25,8 @@ function getSentBodies(socket) {
 async function expectMessages(expected: string[]) {
   await waitFor(() => expect(getRenderedMessages()).toEqual(expected));
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('keeps queued messages across a restart and sends them in order', async () => {
   const { messages, setOnline, restartApp } = await renderChat();
@@ -129,6 +132,17 @@ test('fetches a message that an event skipped', async () => {
   await emitSocketEvent('chat:message', storeMessage({ body: 'Tres' }));
 
   await expectMessages(['Uno, Received', 'Dos, Received', 'Tres, Received']);
+});
+
+test('polls for a message whose event was lost without a disconnection', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  const { storeMessage } = await renderChat({ bodies: ['Uno'] });
+  await expectMessages(['Uno, Received']);
+  storeMessage({ body: 'Dos' });
+
+  await act(() => jest.advanceTimersByTimeAsync(LIVE_REFETCH_INTERVAL_MS));
+
+  await expectMessages(['Uno, Received', 'Dos, Received']);
 });
 
 test.each([429, 500])('sends again after status %d', async status => {
