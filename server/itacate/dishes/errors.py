@@ -1,5 +1,5 @@
-from itacate.core.errors import ConflictError, InvalidFieldError, NotFoundError
-from itacate.core.i18n import LocalizedText
+from itacate.core.errors import ConflictError, ErrorBody, InvalidFieldError, NotFoundError
+from itacate.core.i18n import Language, LocalizedText
 
 
 class DishNotFoundError(NotFoundError):
@@ -38,6 +38,15 @@ class PortionsChangedError(ConflictError):
         es="Las porciones cambiaron. Disponibles ahora: {portions_left}.",
         en="The portions have changed. Available now: {portions_left}.",
     )
+
+    def __init__(self, detail: str, *, portions_left: int) -> None:
+        super().__init__(detail, portions_left=portions_left)
+        self.portions_left = portions_left
+
+    def render_body(self, language: Language) -> ErrorBody:
+        body = super().render_body(language)
+        body.portions_left = self.portions_left
+        return body
 
 
 class PortionLimitError(InvalidFieldError):

@@ -80,6 +80,14 @@ async def test_positive_delta_reopens_sold_out_dish_with_only_that_delta(client,
     assert (adjusted_dish["status"], adjusted_dish["portionsLeft"]) == ("available", 1)
 
 
+async def test_delta_below_zero_reports_remaining_portions(client, session, kitchen):
+    dish = await create_dish(session, kitchen, portions_left=2)
+
+    response = await post_adjustment(client, kitchen, dish, -3)
+
+    assert (response.status_code, response.json()["portionsLeft"]) == (409, 2)
+
+
 @pytest.mark.parametrize(
     ("portion_delta", "code"), [(-6, "portions_changed"), (496, "portion_limit")]
 )
