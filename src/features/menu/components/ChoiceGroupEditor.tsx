@@ -134,7 +134,7 @@ function OptionRow({ option, index, group, groupNumber, onChange }: OptionRowPro
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingBottom: spacing.sm },
+  card: { gap: spacing.sm },
   trailingButton: { marginRight: -spacing.md },
   option: { flexDirection: 'row', alignItems: 'center' },
   radio: {

@@ -1,33 +1,24 @@
 import Pause from 'lucide-react-native/icons/pause';
-import Repeat from 'lucide-react-native/icons/repeat';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@api/ApiError';
-import type { LastMenu, MenuDish } from '@api/endpoints/menu';
+import type { MenuDish } from '@api/endpoints/menu';
 import { useIsOffline } from '@api/useIsOffline';
 import { radii, spacing } from '@app/theme';
-import { ListGroup, ListRow, Notice, Skeleton, SwitchRow, useToast } from '@components/ui';
+import { Notice, Skeleton, useToast } from '@components/ui';
 
-import { useLastMenu } from '../hooks/useLastMenu';
 import { useOwnKitchen, useSetKitchenActivity } from '../hooks/useOwnKitchen';
 import { selectTodaysDishes } from '../menuSections';
-import { RepeatMenuSheet } from './RepeatMenuSheet';
+import { SwitchCard } from './SwitchCard';
 import { TodayCard } from './TodayCard';
 
 const SKELETON_HEIGHT = 240;
 
 export function MenuOverview({ dishes }: { dishes: MenuDish[] }) {
   const { t } = useTranslation(['menu', 'common']);
-  const isOffline = useIsOffline();
   const kitchenQuery = useOwnKitchen();
-  const lastMenu = useLastMenu();
-  // A copy, because `lastMenu` becomes null while the sheet that publishes it is still open.
-  const [previewedMenu, setPreviewedMenu] = useState<LastMenu | null>(null);
   const kitchen = kitchenQuery.data;
-  const todaysDishes = selectTodaysDishes(dishes);
-  const isDayStarted = todaysDishes.length > 0;
 
   if (kitchenQuery.isLoading) {
     return <Skeleton height={SKELETON_HEIGHT} radius={radii.card} />;
@@ -44,27 +35,9 @@ export function MenuOverview({ dishes }: { dishes: MenuDish[] }) {
   return (
     <View style={styles.overview}>
       {dishes.length > 0 && (
-        <TodayCard
-          kitchen={kitchen}
-          todaysDishes={todaysDishes}
-          lastMenu={isDayStarted ? null : lastMenu}
-          onRepeat={() => setPreviewedMenu(lastMenu)}
-        />
+        <TodayCard kitchen={kitchen} todaysDishes={selectTodaysDishes(dishes)} />
       )}
-      <ListGroup>
-        {isDayStarted && lastMenu && (
-          <ListRow
-            icon={Repeat}
-            title={t('repeat.action')}
-            disabled={isOffline}
-            onPress={() => setPreviewedMenu(lastMenu)}
-          />
-        )}
-        <PauseSwitch isActive={kitchen.active} />
-      </ListGroup>
-      {previewedMenu && (
-        <RepeatMenuSheet lastMenu={previewedMenu} onClose={() => setPreviewedMenu(null)} />
-      )}
+      <PauseSwitch isActive={kitchen.active} />
     </View>
   );
 }
@@ -76,7 +49,7 @@ function PauseSwitch({ isActive }: { isActive: boolean }) {
   const activity = useSetKitchenActivity();
 
   return (
-    <SwitchRow
+    <SwitchCard
       icon={Pause}
       label={t('pause.label')}
       description={isActive ? undefined : t('pause.pausedHint')}

@@ -24,6 +24,7 @@ export function PortionControls({ dish, disabled, children }: PortionControlsPro
   return (
     <>
       <View style={styles.row}>
+        {children}
         <Stepper
           label={t('row.portions', { title: dish.title })}
           value={count}
@@ -31,7 +32,6 @@ export function PortionControls({ dish, disabled, children }: PortionControlsPro
           disabled={disabled || unconfirmedDelta !== null}
           onChange={nextCount => adjustCount(nextCount - count)}
         />
-        {children}
       </View>
       {unconfirmedDelta !== null && (
         <>

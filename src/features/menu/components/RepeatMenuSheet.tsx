@@ -6,7 +6,7 @@ import { getErrorMessage } from '@api/ApiError';
 import type { LastMenu } from '@api/endpoints/menu';
 import { useIsOffline } from '@api/useIsOffline';
 import { useFormatters } from '@app/i18n';
-import { Badge, Button, ListRow, Notice, Photo, Sheet, Text, triggerHaptic } from '@components/ui';
+import { Badge, Button, ListRow, Notice, Photo, Sheet, Text } from '@components/ui';
 import { formatMoney } from '@utils/money';
 
 import { useRepeatLastMenu } from '../hooks/useLastMenu';
@@ -22,11 +22,6 @@ export function RepeatMenuSheet({ lastMenu, onClose }: RepeatMenuSheetProps) {
   const isOffline = useIsOffline();
   const repetition = useRepeatLastMenu();
 
-  function handleSuccess(): void {
-    triggerHaptic('success');
-    onClose();
-  }
-
   return (
     <Sheet
       visible
@@ -40,7 +35,7 @@ export function RepeatMenuSheet({ lastMenu, onClose }: RepeatMenuSheetProps) {
             label={t('repeat.confirm', { count: lastMenu.dishes.length })}
             loading={repetition.isPending}
             disabled={isOffline}
-            onPress={() => repetition.mutate(undefined, { onSuccess: handleSuccess })}
+            onPress={() => repetition.mutate(undefined, { onSuccess: onClose })}
           />
         </>
       }

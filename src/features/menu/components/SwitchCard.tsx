@@ -11,19 +11,21 @@ type SwitchCardProps = ComponentProps<typeof SwitchRow> & {
 
 export function SwitchCard({ children, ...switchProps }: SwitchCardProps) {
   return (
-    <Card padding="none" style={styles.card}>
-      <SwitchRow {...switchProps} />
-      {switchProps.value && children ? (
-        <View style={styles.details}>
-          <Divider />
-          {children}
-        </View>
-      ) : null}
+    <Card padding="none">
+      <View style={styles.content}>
+        <SwitchRow {...switchProps} />
+        {switchProps.value && children ? (
+          <View style={styles.details}>
+            <Divider />
+            {children}
+          </View>
+        ) : null}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   details: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

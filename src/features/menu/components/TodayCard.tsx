@@ -1,34 +1,31 @@
 import Pause from 'lucide-react-native/icons/pause';
-import Repeat from 'lucide-react-native/icons/repeat';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@api/ApiError';
-import type { LastMenu, MenuDish, OwnKitchen } from '@api/endpoints/menu';
-import { useIsOffline } from '@api/useIsOffline';
+import type { MenuDish, OwnKitchen } from '@api/endpoints/menu';
 import { useFormatters } from '@app/i18n';
 import { spacing } from '@app/theme';
 import { Badge, Button, GradientCard, Text, useToast } from '@components/ui';
 import { usePlatform } from '@platform/PlatformContext';
 
+import { useLastMenu } from '../hooks/useLastMenu';
 import { formatServingHours } from '../servingHours';
 import { buildShareText } from '../shareText';
+import { RepeatMenuButton } from './RepeatMenuButton';
 
 interface TodayCardProps {
   kitchen: OwnKitchen;
   todaysDishes: MenuDish[];
-  /** Offers to repeat this menu. */
-  lastMenu: LastMenu | null;
-  onRepeat: () => void;
 }
 
-export function TodayCard({ kitchen, todaysDishes, lastMenu, onRepeat }: TodayCardProps) {
+export function TodayCard({ kitchen, todaysDishes }: TodayCardProps) {
   const { t } = useTranslation('menu');
   const format = useFormatters();
   const { links } = usePlatform();
   const showToast = useToast();
-  const isOffline = useIsOffline();
+  const lastMenu = useLastMenu();
   const availableDishes = todaysDishes.filter(dish => dish.isAvailable);
 
   function describeToday(): { title: string; message: string } {
@@ -56,46 +53,39 @@ export function TodayCard({ kitchen, todaysDishes, lastMenu, onRepeat }: TodayCa
 
   const { title, message } = describeToday();
   return (
-    <GradientCard variant={kitchen.active ? 'brand' : 'neutral'} style={styles.card}>
-      <View style={styles.texts}>
-        <View style={styles.kitchenRow}>
-          <Text variant="label" color="onPrimary" numberOfLines={1} style={styles.kitchenName}>
-            {kitchen.name}
+    <GradientCard variant={kitchen.active ? 'brand' : 'neutral'} padding="none">
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <View style={styles.kitchenRow}>
+            <Text variant="label" color="onPrimary" numberOfLines={1} style={styles.kitchenName}>
+              {kitchen.name}
+            </Text>
+            {!kitchen.active && <Badge tone="accent" icon={Pause} label={t('pause.badge')} />}
+          </View>
+          <Text variant="heading1" color="onPrimary">
+            {title}
           </Text>
-          {!kitchen.active && <Badge tone="accent" icon={Pause} label={t('pause.badge')} />}
+          <Text color="onPrimaryMuted" numberOfLines={3}>
+            {message}
+          </Text>
         </View>
-        <Text variant="heading1" color="onPrimary">
-          {title}
-        </Text>
-        <Text color="onPrimaryMuted" numberOfLines={3}>
-          {message}
-        </Text>
+        {availableDishes.length > 0 && kitchen.active && (
+          <Button
+            label={t('share.action')}
+            icon={Share2}
+            variant="onBrand"
+            size="small"
+            onPress={shareMenu}
+          />
+        )}
+        {todaysDishes.length === 0 && <RepeatMenuButton variant="onBrand" />}
       </View>
-      {availableDishes.length > 0 && kitchen.active && (
-        <Button
-          label={t('share.action')}
-          icon={Share2}
-          variant="onBrand"
-          size="small"
-          onPress={shareMenu}
-        />
-      )}
-      {lastMenu && (
-        <Button
-          label={t('repeat.action')}
-          icon={Repeat}
-          variant="onBrand"
-          size="small"
-          disabled={isOffline}
-          onPress={onRepeat}
-        />
-      )}
     </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, padding: spacing.gutter },
+  content: { gap: spacing.lg, padding: spacing.gutter },
   texts: { gap: spacing.xxs },
   kitchenRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   kitchenName: { flex: 1 },

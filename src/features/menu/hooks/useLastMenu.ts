@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { fetchOwnMenu, repeatLastMenu, type LastMenu } from '@api/endpoints/menu';
+import { triggerHaptic } from '@components/ui';
 
 import { cacheDishes, ownMenuKey } from '../menuCache';
 
@@ -14,6 +15,7 @@ export function useRepeatLastMenu() {
   return useMutation({
     mutationFn: repeatLastMenu,
     onSuccess: async menu => {
+      triggerHaptic('success');
       queryClient.setQueryData(ownMenuKey, menu);
       await cacheDishes(queryClient, menu.dishes);
     },

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { MenuDish } from '@api/endpoints/menu';
 import { useIsOffline } from '@api/useIsOffline';
@@ -16,6 +16,7 @@ import { DeleteDishDialog } from '../components/DeleteDishDialog';
 import { MenuDishRow } from '../components/MenuDishRow';
 import { MenuOverview } from '../components/MenuOverview';
 import { PublishDishSheet } from '../components/PublishDishSheet';
+import { RepeatMenuButton } from '../components/RepeatMenuButton';
 import { useOwnDishes } from '../hooks/useOwnDishes';
 import { buildMenuRows, type MenuListRow } from '../menuSections';
 
@@ -38,11 +39,13 @@ export function MyDishesScreen() {
     return row.type === 'dish' ? (
       <MenuDishRow dish={row.dish} onPublish={setDishToPublish} onDelete={setDishToDelete} />
     ) : (
-      <SectionHeader
-        title={t(`sections.${row.id}`)}
-        subtitle={row.id === 'today' ? undefined : t('sections.otherHint')}
-        style={styles.heading}
-      />
+      <View style={styles.heading}>
+        <SectionHeader
+          title={t(`sections.${row.id}`)}
+          subtitle={t(row.id === 'today' ? 'sections.todayHint' : 'sections.otherHint')}
+        />
+        {row.id === 'other' && <RepeatMenuButton variant="secondary" />}
+      </View>
     );
   }
 
@@ -89,4 +92,4 @@ export function MyDishesScreen() {
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ heading: { gap: spacing.md, paddingTop: spacing.sm } });

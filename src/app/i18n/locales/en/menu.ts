@@ -15,6 +15,7 @@ export const menu: Translation<typeof spanish> = {
     today: "On today's menu",
     other: 'Your other dishes',
     all: 'Your dishes',
+    todayHint: 'Subtract the portions you sell at your door.',
     otherHint: 'Switch on the ones you are selling today.',
   },
   today: {

@@ -12,6 +12,7 @@ export const menu = {
     today: 'En el menú de hoy',
     other: 'Tus otros platillos',
     all: 'Tus platillos',
+    todayHint: 'Resta las porciones que vendas en tu puerta.',
     otherHint: 'Enciende los que vas a vender hoy.',
   },
   today: {
