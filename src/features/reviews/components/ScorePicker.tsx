@@ -7,8 +7,8 @@ import { PressableScale, RatingFace, SCORES, triggerHaptic } from '@components/u
 
 import type { ReviewTargetType, Score } from '../scores';
 
-const SELECTED_SCALE = 1.12;
-const UNSELECTED_SCALE = 0.86;
+const SELECTED_SCALE = 1.04;
+const UNSELECTED_SCALE = 0.8;
 
 interface ScorePickerProps {
   label: string;
