@@ -22,9 +22,8 @@ export function MapHeader({ onLayout }: Pick<ViewProps, 'onLayout'>) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
-  // The name is "neighbourhood, city", and only the neighbourhood fits.
   const { name, source } = useArea();
-  // The city confirms that a typed postal code resolved correctly: many colonias share a name.
+  // `name` is "neighbourhood, city". The city is kept only to confirm a typed postal code.
   const areaName = (source === 'postalCode' ? name : name?.split(',')[0]) ?? t('unnamedArea');
 
   return (
