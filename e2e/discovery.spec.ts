@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures.ts';
 
+const PAGE_SIZE = 100;
 const EMPTY_MAP_TITLE = 'Nothing cooking nearby today';
 
 function getDishRow(page, title = 'Mole poblano') {
@@ -102,14 +103,18 @@ test('search ignores case and accents, and offers a craving without results', as
   await expect(page.getByRole('textbox').first()).toHaveValue("I'm craving pozole");
 });
 
-test("a pin scrolls the sheet to its kitchen's dishes", async ({
+test("a pin scrolls the sheet to its kitchen's dishes on a later page", async ({
   createCook,
   createCustomer,
   openApp,
 }) => {
   const nearCook = await createCook({ distanceMeters: 100 });
-  for (let index = 0; index < 12; index += 1) {
-    await nearCook.publishDish({ title: `Guisado ${index}` });
+  for (let index = 0; index < PAGE_SIZE + 5; index += 1) {
+    await nearCook.request('POST', '/dishes', {
+      title: `Guisado ${index}`,
+      priceMxn: 60,
+      portionsLeft: 5,
+    });
   }
   await (await createCook({ kitchen: { name: 'Fonda Rosa' } })).publishDish();
   const page = await openApp(await createCustomer());

@@ -5,7 +5,7 @@ import type { Coordinates } from '@platform/types';
 
 /** The width of the whole world at zoom 0, in dp. */
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 44;
+const CLUSTER_RADIUS = 52;
 const MAX_CLUSTER_ZOOM = 18;
 const WORLD_BOUNDS: [number, number, number, number] = [-180, -85, 180, 85];
 

@@ -50,7 +50,7 @@ export function SavedAddressesScreen({ navigation }: ScreenProps<'SavedAddresses
             />
           ) : (
             addresses.map(address => (
-              <Card key={address.id} padding="none" style={styles.card}>
+              <Card key={address.id} padding="small" style={styles.card}>
                 <ListRow
                   icon={MapPin}
                   title={address.label}
@@ -74,9 +74,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.xs,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
   },
-  row: { flex: 1 },
+  row: { flex: 1, paddingVertical: 0, paddingLeft: spacing.xs },
 });

@@ -80,7 +80,7 @@ export function FulfilmentFields({ kitchen, form }: FulfilmentFieldsProps) {
             icon={MapPin}
             title={destination.label ?? t('destination.unsaved')}
             subtitle={destination.addressDetails ?? undefined}
-            value={t('destination.change')}
+
             onPress={() => setIsChoosingDestination(true)}
           />
         </ListGroup>

@@ -1,5 +1,4 @@
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,10 +7,9 @@ import { flattenPages } from '@api/pagination';
 import { spacing } from '@app/theme';
 import { PagedList } from '@components/PagedList';
 import { QueryRefreshControl } from '@components/QueryRefreshControl';
-import { QueryFallback } from '@components/QueryState';
 import { Notice, SectionHeader } from '@components/ui';
 import { DishCard } from '@features/dishes/components/DishCard';
-import { RatingSummary } from '@features/reviews/components/RatingSummary';
+import { KitchenReviewsSection } from '@features/reviews/components/KitchenReviewsSection';
 import { ReviewCard } from '@features/reviews/components/ReviewCard';
 import { useKitchenReviews } from '@features/reviews/hooks/useKitchenReviews';
 
@@ -44,7 +42,11 @@ export function KitchenContent({ kitchen, refetchKitchen }: KitchenContentProps)
           case 'dish':
             return <DishCard dish={row.dish} />;
           case 'reviewsHeader':
-            return <ReviewsHeader query={reviewsQuery} />;
+            return (
+              <View style={styles.sectionStart}>
+                <KitchenReviewsSection kitchenId={kitchen.id} isSummaryOnly />
+              </View>
+            );
           case 'review':
             return <ReviewCard review={row.review} />;
         }
@@ -83,29 +85,7 @@ function MenuNotice({ kitchen }: { kitchen: KitchenDetail }) {
   ) : null;
 }
 
-function ReviewsHeader({ query }: { query: ReturnType<typeof useKitchenReviews> }) {
-  const { t } = useTranslation('reviews');
-  const summary = query.data?.pages[0]?.summary;
-
-  return (
-    <View style={[styles.section, styles.sectionStart]}>
-      <SectionHeader title={t('section.title')} />
-      {!summary && <QueryFallback query={query} />}
-      {summary?.ratingCount === 0 && (
-        <Notice
-          tone="primary"
-          icon={Sparkles}
-          title={t('section.emptyTitle')}
-          message={t('section.emptyMessage')}
-        />
-      )}
-      {summary && summary.ratingCount > 0 && <RatingSummary summary={summary} />}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  section: { gap: spacing.md },
   sectionStart: { marginTop: spacing.md },
 });

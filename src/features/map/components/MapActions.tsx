@@ -81,8 +81,9 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     left: 0,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.md,
+    // The map provider's logo sits in the left corner and must stay visible.
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,
     pointerEvents: 'box-none',

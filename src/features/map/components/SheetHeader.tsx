@@ -50,10 +50,7 @@ export function SheetHeader({
           icon={X}
           label={t('search.close')}
           variant="tinted"
-          onPress={() => {
-            onSearchTextChange(null);
-            onExpandedChange(false);
-          }}
+          onPress={() => onSearchTextChange(null)}
         />
       </View>
     );

@@ -8,6 +8,15 @@ import type { Nearby } from './useNearby';
 /** A new object for each press, so that pressing the selected pin scrolls again. */
 export type KitchenSelection = { kitchenId: string };
 
+async function scrollRowToTop(list: FlashListRef<NearbyDish>, index: number): Promise<void> {
+  await list.scrollToIndex({ index, animated: true });
+  // `scrollToIndex` ignores the bottom padding, so it leaves the last rows below the screen.
+  const layout = list.getLayout(index);
+  if (layout) {
+    list.scrollToOffset({ offset: layout.y + list.getFirstItemOffset(), animated: true });
+  }
+}
+
 /** Scrolls the list to the first dish of `selection`, loading pages until that dish is there. */
 export function useScrollToKitchen(
   selection: KitchenSelection | null,
@@ -28,7 +37,7 @@ export function useScrollToKitchen(
     const index = dishes.findIndex(dish => dish.kitchen.id === selection.kitchenId);
     if (index >= 0) {
       scrolledSelectionRef.current = selection;
-      void listRef.current?.scrollToIndex({ index, animated: true });
+      if (listRef.current) void scrollRowToTop(listRef.current, index);
     } else if (canFetchNextPage) {
       void fetchNextPage();
     }

@@ -22,6 +22,8 @@ import { SNAP_INDEX, useSheetLayout } from '../hooks/useSheetLayout';
 
 /** A marker is drawn above its coordinates, so the fitted region needs this much room on top. */
 const MARKER_HEIGHT = 60;
+const MIN_MAP_HEIGHT = 100;
+const ACTIONS_HEIGHT = 56;
 
 export function MapScreen() {
   const area = useArea();
@@ -54,6 +56,7 @@ export function MapScreen() {
   function changeSearchText(text: string | null): void {
     setSelection(null);
     setSearchText(text);
+    setExpanded(text !== null);
   }
 
   function setExpanded(shouldExpand: boolean): void {
@@ -68,7 +71,7 @@ export function MapScreen() {
         pins={pins}
         selectedKitchenId={selection?.kitchenId}
         padding={{
-          top: layout.headerHeight + MARKER_HEIGHT,
+          top: Math.min(layout.headerHeight + MARKER_HEIGHT, halfPosition - MIN_MAP_HEIGHT),
           right: 0,
           bottom: mapBottomInset,
           left: 0,
@@ -80,7 +83,7 @@ export function MapScreen() {
       {!isExpanded && (
         <MapActions
           sheetPosition={sheetPosition}
-          minPosition={halfPosition}
+          minPosition={Math.max(halfPosition, layout.headerHeight + ACTIONS_HEIGHT)}
           hasCravingButton={!hasNoResults}
           onRecenter={() => mapRef.current?.moveTo(area)}
         />

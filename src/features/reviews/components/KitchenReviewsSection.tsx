@@ -13,8 +13,17 @@ import { ReviewCard } from './ReviewCard';
 
 const PREVIEW_COUNT = 3;
 
+interface KitchenReviewsSectionProps {
+  kitchenId: string;
+  /** For a screen that lists the reviews itself. */
+  isSummaryOnly?: boolean;
+}
+
 /** A kitchen's rating and latest reviews, for a scrolling screen. */
-export function KitchenReviewsSection({ kitchenId }: { kitchenId: string }) {
+export function KitchenReviewsSection({
+  kitchenId,
+  isSummaryOnly = false,
+}: KitchenReviewsSectionProps) {
   const { t } = useTranslation(['reviews', 'common']);
   const navigation = useAppNavigation();
   const query = useKitchenReviews(kitchenId);
@@ -28,14 +37,19 @@ export function KitchenReviewsSection({ kitchenId }: { kitchenId: string }) {
     <View style={styles.section}>
       <SectionHeader
         title={t('section.title')}
-        action={reviewCount > PREVIEW_COUNT ? seeAllAction : undefined}
+        action={!isSummaryOnly && reviewCount > PREVIEW_COUNT ? seeAllAction : undefined}
       />
-      <SectionContent query={query} />
+      <SectionContent query={query} previewCount={isSummaryOnly ? 0 : PREVIEW_COUNT} />
     </View>
   );
 }
 
-function SectionContent({ query }: { query: ReturnType<typeof useKitchenReviews> }) {
+interface SectionContentProps {
+  query: ReturnType<typeof useKitchenReviews>;
+  previewCount: number;
+}
+
+function SectionContent({ query, previewCount }: SectionContentProps) {
   const { t } = useTranslation(['reviews', 'common']);
   const firstPage = query.data?.pages[0];
 
@@ -53,7 +67,7 @@ function SectionContent({ query }: { query: ReturnType<typeof useKitchenReviews>
     return (
       <>
         <RatingSummary summary={firstPage.summary} />
-        {firstPage.items.slice(0, PREVIEW_COUNT).map(review => (
+        {firstPage.items.slice(0, previewCount).map(review => (
           <ReviewCard key={review.id} review={review} />
         ))}
       </>

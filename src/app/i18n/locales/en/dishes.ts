@@ -53,7 +53,6 @@ export const dishes: Translation<typeof spanish> = {
   destination: {
     title: 'Where should it go?',
     unsaved: 'Delivery spot',
-    change: 'Change',
     save: 'Save this address',
     confirm: 'Confirm address',
     outOfRange: 'Pickup only here: this kitchen delivers within {{radius}}.',

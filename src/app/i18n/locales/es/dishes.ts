@@ -50,7 +50,6 @@ export const dishes = {
   destination: {
     title: '¿A dónde te lo llevan?',
     unsaved: 'Punto de entrega',
-    change: 'Cambiar',
     save: 'Guardar esta dirección',
     confirm: 'Confirmar dirección',
     outOfRange: 'Aquí es solo para recoger: esta cocina entrega hasta {{radius}}.',
