@@ -35,7 +35,7 @@ export function BlockedUsersScreen() {
 
   return (
     <Screen header={<AppBar title={t('blocked.title')} />}>
-      <PagedList
+      <PagedList<BlockedUser & { id: string }>
         query={query}
         rows={rows}
         renderItem={({ item }) => <BlockedUserCard user={item} onUnblock={setSelectedUser} />}

@@ -9,7 +9,7 @@ import { spacing } from '@app/theme';
 import { Avatar, Badge, Card, Icon, RatingFace, Text } from '@components/ui';
 import { SafetyMenuButton } from '@features/moderation/components/SafetyMenuButton';
 
-import type { Score } from '../scores';
+import { getScoreKey } from '../scores';
 import { ReviewPhoto } from './ReviewPhoto';
 
 export const ReviewCard = memo(function ReviewCard({ review }: { review: Review }) {
@@ -17,7 +17,7 @@ export const ReviewCard = memo(function ReviewCard({ review }: { review: Review 
   const format = useFormatters();
   const { author, emojiScore } = review;
   const authorName = author?.name ?? t('deletedAuthor');
-  const meaning = t(`scores.${review.targetType}.${emojiScore as Score}`);
+  const meaning = t(getScoreKey(review.targetType, emojiScore));
 
   return (
     <Card style={styles.card}>

@@ -13,7 +13,7 @@ import { useDraftAutosave, useFormDraft } from '@features/media/hooks/useFormDra
 import { usePhotoUploads } from '@features/media/hooks/usePhotoUploads';
 
 import { useSaveReview } from '../hooks/useSaveReview';
-import type { Score } from '../scores';
+import { getScoreKey } from '../scores';
 import { ScorePicker } from './ScorePicker';
 
 const MAX_COMMENT_LENGTH = 300;
@@ -84,7 +84,7 @@ export function ReviewForm({ order, initialScore }: { order: Order; initialScore
           onChange={score => form.setValue('emojiScore', score)}
         />
         <Text variant="title" align="center" color={emojiScore ? 'textAccent' : 'textSecondary'}>
-          {emojiScore ? t(`scores.${targetType}.${emojiScore as Score}`) : t('form.scoreHint')}
+          {emojiScore ? t(getScoreKey(targetType, emojiScore)) : t('form.scoreHint')}
         </Text>
       </Card>
       <TextField

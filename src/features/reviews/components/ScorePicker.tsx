@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { createStyles, MIN_TOUCH_SIZE, motion } from '@app/theme';
 import { PressableScale, RatingFace, SCORES, triggerHaptic } from '@components/ui';
 
-import type { ReviewTargetType, Score } from '../scores';
+import { getScoreKey, type ReviewTargetType } from '../scores';
 
 const SELECTED_SCALE = 1.04;
 const UNSELECTED_SCALE = 0.8;
@@ -15,7 +15,7 @@ interface ScorePickerProps {
   targetType: ReviewTargetType;
   value: number | null;
   faceSize?: number;
-  onChange: (score: Score) => void;
+  onChange: (score: number) => void;
 }
 
 export function ScorePicker({
@@ -28,7 +28,7 @@ export function ScorePicker({
   const styles = useStyles();
   const { t } = useTranslation('reviews');
 
-  function selectScore(score: Score): void {
+  function selectScore(score: number): void {
     triggerHaptic('selection');
     onChange(score);
   }
@@ -41,7 +41,7 @@ export function ScorePicker({
           accessibilityRole="radio"
           accessibilityLabel={t('scoreLabel', {
             score,
-            meaning: t(`scores.${targetType}.${score}`),
+            meaning: t(getScoreKey(targetType, score)),
           })}
           aria-checked={score === value}
           pressedScale={motion.pressedScale.icon}
@@ -56,7 +56,7 @@ export function ScorePicker({
 }
 
 interface FaceProps {
-  score: Score;
+  score: number;
   size: number;
   selectedScore: number | null;
 }

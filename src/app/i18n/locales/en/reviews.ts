@@ -3,13 +3,19 @@ import type { reviews as spanish } from '../es/reviews';
 
 export const reviews: Translation<typeof spanish> = {
   scores: {
-    kitchen: { 1: 'Very bad', 2: 'Not great', 3: 'It was fine', 4: 'Very tasty!', 5: 'Loved it!' },
+    kitchen: {
+      veryBad: 'Very bad',
+      bad: 'Not great',
+      fair: 'It was fine',
+      good: 'Very tasty!',
+      excellent: 'Loved it!',
+    },
     customer: {
-      1: 'Very bad',
-      2: 'Could be better',
-      3: 'All fine',
-      4: 'Very kind!',
-      5: 'A pleasure!',
+      veryBad: 'Very bad',
+      bad: 'Could be better',
+      fair: 'All fine',
+      good: 'Very kind!',
+      excellent: 'A pleasure!',
     },
   },
   scoreLabel: '{{score}} of 5: {{meaning}}',

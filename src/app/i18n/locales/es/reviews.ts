@@ -1,12 +1,18 @@
 export const reviews = {
   scores: {
-    kitchen: { 1: 'Muy mal', 2: 'Le faltó', 3: 'Estuvo bien', 4: '¡Muy rico!', 5: '¡Me encantó!' },
+    kitchen: {
+      veryBad: 'Muy mal',
+      bad: 'Le faltó',
+      fair: 'Estuvo bien',
+      good: '¡Muy rico!',
+      excellent: '¡Me encantó!',
+    },
     customer: {
-      1: 'Muy mal',
-      2: 'Pudo ser mejor',
-      3: 'Todo bien',
-      4: '¡Muy amable!',
-      5: '¡Un gustazo!',
+      veryBad: 'Muy mal',
+      bad: 'Pudo ser mejor',
+      fair: 'Todo bien',
+      good: '¡Muy amable!',
+      excellent: '¡Un gustazo!',
     },
   },
   scoreLabel: '{{score}} de 5: {{meaning}}',
