@@ -6,7 +6,8 @@ import type { Order } from '@api/endpoints/orders';
 const RESPONSE_TIMEOUT_MINUTES = 30;
 const INACTIVITY_TIMEOUT_HOURS = 24;
 
-/** The server stores no reason of its own. Before a timeout, it cancels only for a block, a suspension or a deletion. */
+// The server stores no reason of its own. Before a timeout, it cancels only for a block,
+// a suspension or a deletion.
 function getServerCancellationCause({ statusEvents, finishedAt }: Order) {
   const previousEvent = statusEvents.at(-2);
   if (!previousEvent || !finishedAt) return 'accountUnavailable';

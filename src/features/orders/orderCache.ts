@@ -22,6 +22,16 @@ export function findListedOrder(queryClient: QueryClient, orderId: string): Orde
     .find(order => order.id === orderId);
 }
 
+/** Keeps an order that was opened earlier from showing an older status than its card. */
+export function refreshCachedDetails(queryClient: QueryClient, listedOrders: Order[]): void {
+  for (const order of listedOrders) {
+    const cachedOrder = queryClient.getQueryData<Order>(orderKeys.detail(order.id));
+    if (cachedOrder && cachedOrder.statusEvents.length < order.statusEvents.length) {
+      queryClient.setQueryData(orderKeys.detail(order.id), order);
+    }
+  }
+}
+
 /** Shows the server's response at once, without waiting for the active lists to refetch. */
 export function storeUpdatedOrders(queryClient: QueryClient, orders: Order[]): void {
   const ordersById = new Map(orders.map(order => [order.id, order]));

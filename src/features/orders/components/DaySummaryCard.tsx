@@ -35,7 +35,8 @@ function PreparationTile({ items }: { items: KitchenDaySummary['preparationItems
   const styles = useStyles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const hasItems = items.length > 0;
-  const itemList = items.map(item => `${item.quantity} ${item.title}`).join(', ');
+  // A no-break space keeps each quantity on the line of its dish.
+  const itemList = items.map(item => `${item.quantity}\u00A0${item.title}`).join(', ');
 
   return (
     <>

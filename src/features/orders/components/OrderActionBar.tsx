@@ -25,7 +25,6 @@ export function OrderActionBar({ order, onDecline, onReceived }: OrderActionBarP
   const isOffline = useIsOffline();
   const { id: orderId, allowedStatuses, canReview, cravingId } = order;
   const advanceStatus = getAdvanceStatus(order);
-  const reorderDishId = order.canReorder ? order.dishId : null;
 
   if (advanceStatus) {
     return (
@@ -61,18 +60,15 @@ export function OrderActionBar({ order, onDecline, onReceived }: OrderActionBarP
       </StickyBar>
     );
   }
-  if (!canReview && !reorderDishId) return null;
+  if (!canReview && !order.canReorder) return null;
   return (
     <StickyBar style={styles.row}>
-      {reorderDishId && (
-        <ReorderButton
-          orderId={orderId}
-          dishId={reorderDishId}
-          variant={canReview ? 'secondary' : 'primary'}
-          size="medium"
-          style={styles.button}
-        />
-      )}
+      <ReorderButton
+        order={order}
+        variant={canReview ? 'secondary' : 'primary'}
+        size="medium"
+        style={styles.button}
+      />
       {canReview && <ReviewButton orderId={orderId} size="medium" style={styles.button} />}
     </StickyBar>
   );

@@ -15,7 +15,7 @@ export const OrderCard = memo(function OrderCard({ order }: { order: Order }) {
   const navigation = useAppNavigation();
   const format = useFormatters();
   const texts = useOrderTexts(order);
-  const { id: orderId, canReview, canReorder, dishId } = order;
+  const { id: orderId, canReview, canReorder } = order;
   const date = format.dateTime(order.finishedAt ?? order.createdAt);
   const labelParts = [
     order.title,
@@ -47,15 +47,7 @@ export const OrderCard = memo(function OrderCard({ order }: { order: Order }) {
           {canReview && (
             <ReviewButton orderId={orderId} variant="outline" size="small" style={styles.action} />
           )}
-          {canReorder && dishId && (
-            <ReorderButton
-              orderId={orderId}
-              dishId={dishId}
-              variant="secondary"
-              size="small"
-              style={styles.action}
-            />
-          )}
+          <ReorderButton order={order} variant="secondary" size="small" style={styles.action} />
         </>
       )}
     </ActivityCard>

@@ -80,9 +80,14 @@ export const QueueOrderCard = memo(function QueueOrderCard({
           </View>
         </View>
         {order.choices.length > 0 && (
-          <Text variant="buttonSmall">
-            {order.choices.map(choice => choice.option).join(' · ')}
-          </Text>
+          <View style={styles.choices}>
+            {order.choices.map(({ name, option }) => (
+              <Text key={name} color="textSecondary">
+                {`${name}: `}
+                <Text variant="buttonSmall">{option}</Text>
+              </Text>
+            ))}
+          </View>
         )}
         <OrderInstructions order={order} />
         <View style={styles.footer}>
@@ -142,6 +147,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   fill: { flex: 1 },
   customer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   customerName: { flexShrink: 1 },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xxs },
   badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   actions: {

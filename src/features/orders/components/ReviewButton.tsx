@@ -1,4 +1,3 @@
-import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOffline } from '@api/useIsOffline';
@@ -15,7 +14,7 @@ export function ReviewButton({ orderId, ...buttonProps }: ReviewButtonProps) {
   return (
     <Button
       label={t('actions.review')}
-      icon={FaceSlightlySmiling}
+
       disabled={isOffline}
       onPress={() => navigation.navigate('ReviewForm', { orderId })}
       {...buttonProps}

@@ -20,7 +20,7 @@ import {
 import { useAdvanceOrders } from '../hooks/useOrderMutations';
 import type { OrderSelection } from '../hooks/useOrderSelection';
 
-export const SELECTION_BAR_HEIGHT = 74;
+export const SELECTION_BAR_HEIGHT = 76;
 
 interface BatchReport {
   updatedCount: number;
@@ -71,7 +71,7 @@ export function SelectionBar({
   const styles = useStyles();
   const showToast = useToast();
   const isOffline = useIsOffline();
-  const bottom = useTabBarHeight() + spacing.sm;
+  const paddingBottom = useTabBarHeight() + spacing.md;
   const { mutateAsync, isPending } = useAdvanceOrders();
   const [report, setReport] = useState<BatchReport | null>(null);
   const { updates, clearSelection } = selection;
@@ -97,8 +97,13 @@ export function SelectionBar({
   return (
     <>
       {updates.length > 0 && (
-        <View style={[styles.bar, { bottom }]}>
-          <IconButton icon={X} label={t('queue.clearSelection')} onPress={clearSelection} />
+        <View style={[styles.bar, { paddingBottom }]}>
+          <IconButton
+            icon={X}
+            label={t('queue.clearSelection')}
+            onPress={clearSelection}
+            style={styles.clear}
+          />
           <Button
             label={t(`queue.batch.${getBatchName(updates)}`, { count: updates.length })}
             size="medium"
@@ -117,17 +122,19 @@ export function SelectionBar({
 const useStyles = createStyles(({ colors, radii, shadows }) => ({
   bar: {
     position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
+    left: 0,
+    right: 0,
+    bottom: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.sheet,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
-    ...shadows.elevation4,
+    ...shadows.bottomBar,
   },
+  clear: { backgroundColor: colors.surfaceMuted },
   button: { flex: 1 },
 }));

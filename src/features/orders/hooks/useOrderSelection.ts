@@ -22,7 +22,7 @@ function isSameUpdate(first: OrderAdvance, second: OrderAdvance): boolean {
   return first.orderId === second.orderId && first.status === second.status;
 }
 
-/** Stores each order's next status, so one that changes meanwhile is deselected, not advanced twice. */
+/** Stores each next status, so an order that changes meanwhile is deselected, not advanced twice. */
 export function useOrderSelection(activeOrders: Order[]): OrderSelection {
   const [storedUpdates, setStoredUpdates] = useState<OrderAdvance[]>([]);
   const updates = buildUpdates(activeOrders)

@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { OrderListState } from '@api/endpoints/orders';
 import { useIsOffline } from '@api/useIsOffline';
@@ -16,6 +16,9 @@ import { OrderListTabs } from '../components/OrderListTabs';
 import { PendingReviewPrompt } from '../components/PendingReviewPrompt';
 import { useCustomerActivity, type ActivityRow } from '../hooks/useCustomerActivity';
 import { useOrderListState } from '../hooks/useOrderListState';
+
+// On a narrower screen, the craving button's icon would wrap the title.
+const MIN_WIDTH_FOR_ICON = 360;
 
 function renderRow({ item: row }: { item: ActivityRow }) {
   return row.type === 'order' ? (
@@ -65,10 +68,11 @@ export function MyOrdersScreen() {
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const [state, setState] = useOrderListState();
+  const { width } = useWindowDimensions();
   const cravingButton = (
     <Button
       label={t('craving')}
-      icon={Sparkles}
+      icon={width >= MIN_WIDTH_FOR_ICON ? Sparkles : undefined}
       variant="secondary"
       size="small"
       disabled={isOffline}

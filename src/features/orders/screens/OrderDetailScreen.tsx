@@ -77,7 +77,9 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
         >
           <RefetchErrorNotice query={query} />
           <OrderStatusCard order={order} />
-          {order.role === 'customer' && !order.finishedAt && <PushPermissionCard reason="order" />}
+          {order.role === 'customer' && ['requested', 'accepted'].includes(order.status) && (
+            <PushPermissionCard reason="order" />
+          )}
           {order.review && <OwnReviewCard orderId={order.id} review={order.review} />}
           <CounterpartCard order={order} />
           <OrderReceiptCard order={order} />
