@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { i18n } from '@app/i18n';
+import { MAX_PRICE_MXN } from '@utils/money';
 
-export const PRICE_RANGE = { min: 1, max: 5000 };
+export const PRICE_RANGE = { min: 1, max: MAX_PRICE_MXN };
 
 export const futureTimeField = z
   .date()

@@ -7,12 +7,11 @@ import { useIsOffline } from '@api/useIsOffline';
 import { createStyles } from '@app/theme';
 import { DiscardChangesDialog, useForm } from '@components/form';
 import { TimeField } from '@components/TimeField';
-import { Button, FormScreen, SegmentedControl, Text, TextField } from '@components/ui';
+import { Button, FormScreen, TextField } from '@components/ui';
 import { PhotoField } from '@features/media/components/PhotoField';
 import { useDraftAutosave, useFormDraft } from '@features/media/hooks/useFormDraft';
 import { usePhotoUploads } from '@features/media/hooks/usePhotoUploads';
 
-import { FULFILMENT_ICONS } from '../cravingAppearance';
 import {
   cravingSchema,
   MAX_TEXT_LENGTH,
@@ -25,8 +24,6 @@ import { CravingFormHeader } from './CravingFormHeader';
 import { CravingIdeas } from './CravingIdeas';
 import { CravingLocationFields } from './CravingLocationFields';
 import { ExpiryNote } from './ExpiryNote';
-
-const FULFILMENTS = ['delivery', 'pickup'] as const;
 
 interface CravingFormProps {
   defaultValues: CravingFormValues;
@@ -50,7 +47,7 @@ export function CravingForm({ defaultValues, draftKey, onPosted }: CravingFormPr
     },
   });
   useDraftAutosave(draft, form.values);
-  const { text, photoUrl, wantedBy, fulfilment } = form.values;
+  const { text, photoUrl, wantedBy } = form.values;
   const photos = usePhotoUploads({
     urls: photoUrl ? [photoUrl] : [],
     onChange: urls => form.setValue('photoUrl', urls[0] ?? null),
@@ -112,19 +109,6 @@ export function CravingForm({ defaultValues, draftKey, onPosted }: CravingFormPr
           onChange={time => form.setValue('wantedBy', time)}
         />
         <ExpiryNote wantedBy={wantedBy} />
-      </View>
-      <View style={styles.group}>
-        <Text variant="label">{t('form.fulfilment')}</Text>
-        <SegmentedControl
-          accessibilityLabel={t('form.fulfilment')}
-          options={FULFILMENTS.map(value => ({
-            value,
-            label: t(`fulfilment.${value}`),
-            icon: FULFILMENT_ICONS[value],
-          }))}
-          value={fulfilment}
-          onChange={value => form.setValue('fulfilment', value)}
-        />
       </View>
       <View onLayout={handleSectionLayout}>
         <CravingLocationFields form={form} />

@@ -7,14 +7,18 @@ import { useArea } from '@app/store/locationStore';
 import { createStyles } from '@app/theme';
 import type { Form } from '@components/form';
 import { PinPicker } from '@components/PinPicker';
-import { SectionHeader } from '@components/ui';
+import { SectionHeader, SegmentedControl } from '@components/ui';
 import { AddressDetailsField } from '@features/addresses/components/AddressDetailsField';
 import { AddressSelector } from '@features/addresses/components/AddressSelector';
 
+import { FULFILMENT_ICONS } from '../cravingAppearance';
 import type { CravingFormValues } from '../cravingForm';
 import { REACH_METERS } from '../cravingRules';
 import { IconNote } from './IconNote';
 import { ReachNotice } from './ReachNotice';
+
+const FULFILMENTS = ['delivery', 'pickup'] as const;
+const MAP_HEIGHT = 260;
 
 export function CravingLocationFields({ form }: { form: Form<CravingFormValues> }) {
   const { t } = useTranslation('cravings');
@@ -33,8 +37,20 @@ export function CravingLocationFields({ form }: { form: Form<CravingFormValues> 
   return (
     <View style={styles.section}>
       <SectionHeader title={t('form.location')} />
+      <SegmentedControl
+        accessibilityLabel={t('form.fulfilment')}
+        options={FULFILMENTS.map(value => ({
+          value,
+          label: t(`fulfilment.${value}`),
+          icon: FULFILMENT_ICONS[value],
+        }))}
+        value={form.values.fulfilment}
+        onChange={value => form.setValue('fulfilment', value)}
+      />
       <AddressSelector pin={pin} onSelect={selectAddress} />
+      <IconNote icon={ShieldCheck} text={t('form.privacy')} />
       <PinPicker
+        height={MAP_HEIGHT}
         value={pin}
         radiusMeters={REACH_METERS}
         hint={form.values.pin ? undefined : t('form.approximatePin')}
@@ -42,7 +58,6 @@ export function CravingLocationFields({ form }: { form: Form<CravingFormValues> 
         onChange={coordinates => form.setValue('pin', coordinates)}
       />
       <ReachNotice pin={pin} />
-      <IconNote icon={ShieldCheck} text={t('form.privacy')} />
       {hasDetailsField && <AddressDetailsField {...form.getFieldProps('addressDetails')} />}
     </View>
   );

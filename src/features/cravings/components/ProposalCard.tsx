@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -60,13 +59,12 @@ export function ProposalCard({
             <View style={styles.facts}>
               <Rating average={kitchen.ratingAvg} count={kitchen.ratingCount} />
               <Text variant="caption" color="textSecondary">
-                {`· ${formatDistance(proposal.distanceMeters)}`}
+                {formatDistance(proposal.distanceMeters)}
               </Text>
-              <Icon icon={ChevronRight} size={14} color="textSecondary" />
             </View>
           </View>
         </PressableScale>
-        <Text variant="heading1" accessibilityRole="text">
+        <Text variant="heading2" accessibilityRole="text">
           {formatMoney(proposal.totalMxn)}
         </Text>
       </View>
@@ -102,7 +100,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   message: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

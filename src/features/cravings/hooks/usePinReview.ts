@@ -8,7 +8,7 @@ import {
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 /** The height of the location section that must be on screen for its pin to be visible. */
-const MIN_VISIBLE_HEIGHT = 280;
+const MIN_VISIBLE_HEIGHT = 360;
 
 /** Tracks whether the user has seen the pin, which starts below the form's first screenful. */
 export function usePinReview() {

@@ -38,7 +38,7 @@ export const cravings: Translation<typeof spanish> = {
     expiry: 'Open for proposals until {{day}}, {{time}}',
     cappedExpiry: 'Cravings last 24 hours. Open for proposals until {{day}}, {{time}}',
     fulfilment: 'How do you want it?',
-    location: 'Where are you?',
+    location: 'How and where?',
     approximatePin: 'Put the pin where you are',
     privacy:
       'Kitchens see only an approximate distance. Those that send you a proposal will see your exact pin.',
