@@ -1,25 +1,18 @@
-import structlog
-from asyncpg import PostgresError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from itacate.core.errors import (
     DomainError,
-    InternalError,
     InvalidInputError,
     MethodNotAllowedError,
     NotFoundError,
     PayloadTooLargeError,
-    ServiceUnavailableError,
 )
+from itacate.core.failures import DEPENDENCY_ERROR_CLASSES, report_failure
 from itacate.core.i18n import get_request_language
 from itacate.core.validation import render_validation_body
-
-logger = structlog.get_logger()
 
 _ERROR_CLASSES_BY_STATUS: dict[int, type[DomainError]] = {
     404: NotFoundError,
@@ -45,24 +38,14 @@ async def handle_http_error(request: Request, error: HTTPException) -> JSONRespo
     return await handle_domain_error(request, domain_error)
 
 
-async def handle_connection_error(request: Request, error: Exception) -> JSONResponse:
-    if isinstance(error, DBAPIError) and not error.connection_invalidated:
-        return await handle_unexpected_error(request, error)
-    logger.warning("dependency_unavailable", error_type=type(error).__name__)
-    detail = f"A dependency is unavailable: {type(error).__name__}"
-    return await handle_domain_error(request, ServiceUnavailableError(detail))
-
-
-async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-    logger.error("request_failed", exc_info=error)
-    return await handle_domain_error(request, InternalError("Unexpected server error"))
+async def handle_failure(request: Request, error: Exception) -> JSONResponse:
+    return await handle_domain_error(request, report_failure(error))
 
 
 def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(DomainError)(handle_domain_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
-    # asyncpg raises OSError and PostgresError unwrapped while it opens a connection.
-    for error_class in (DBAPIError, PoolTimeoutError, PostgresError, OSError):
-        app.exception_handler(error_class)(handle_connection_error)
-    app.exception_handler(Exception)(handle_unexpected_error)
+    # Starlette re-raises after the handler for `Exception`, which also closes the connection.
+    for error_class in (*DEPENDENCY_ERROR_CLASSES, Exception):
+        app.exception_handler(error_class)(handle_failure)

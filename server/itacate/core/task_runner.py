@@ -1,15 +1,24 @@
 import asyncio
 from collections.abc import Awaitable, Callable
+from contextvars import copy_context
 from functools import cached_property
 
+import structlog
 from celery import Celery
+from celery.signals import setup_logging
 
+from itacate.core.failures import report_failure
 from itacate.core.runtime import Runtime
 from itacate.core.settings import Settings
 from itacate.core.task_queue import create_celery
 
 # Receives a database session, then the task's arguments.
 AsyncTask = Callable[..., Awaitable[None]]
+
+
+@setup_logging.connect
+def keep_logging_configuration(**_: object) -> None:
+    """Celery replaces the process's logging configuration unless this signal has a receiver."""
 
 
 class TaskRunner:
@@ -32,7 +41,12 @@ class TaskRunner:
 
         @self.celery.task(name=name, shared=False)
         def run_on_event_loop(*arguments: object) -> None:
-            self.loop_runner.run(run_in_session(*arguments))
+            with structlog.contextvars.bound_contextvars(task=name):
+                try:
+                    self.loop_runner.run(run_in_session(*arguments), context=copy_context())
+                except Exception as error:
+                    # Celery would log the error's message. The next periodic run is the retry.
+                    report_failure(error)
 
     def register_periodic_task(self, name: str, task: AsyncTask, interval_seconds: int) -> None:
         self.register_task(name, task)

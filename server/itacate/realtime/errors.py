@@ -1,13 +1,11 @@
 from typing import NamedTuple
 
-import structlog
 from pydantic import ValidationError
 
-from itacate.core.errors import DomainError, InternalError, InvalidInputError
+from itacate.core.errors import DomainError, InvalidInputError
+from itacate.core.failures import report_failure
 from itacate.core.i18n import Language
 from itacate.core.validation import render_validation_body
-
-logger = structlog.get_logger()
 
 
 class Refusal(NamedTuple):
@@ -22,6 +20,5 @@ def render_refusal(error: Exception, language: Language) -> Refusal:
         body = render_validation_body(error.errors(), language)
         return Refusal(InvalidInputError.status_code, body.to_json_object())
     if not isinstance(error, DomainError):
-        logger.error("socket_handler_failed", exc_info=error)
-        error = InternalError("Unexpected server error")
+        error = report_failure(error)
     return Refusal(error.status_code, error.render_body(language).to_json_object())
