@@ -31,12 +31,14 @@ function WaitingTile({ count }: { count: number }) {
 }
 
 function PreparationTile({ items }: { items: KitchenDaySummary['preparationItems'] }) {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'reviews']);
   const styles = useStyles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const hasItems = items.length > 0;
   // A no-break space keeps each quantity on the line of its dish.
-  const itemList = items.map(item => `${item.quantity}\u00A0${item.title}`).join(', ');
+  const itemList = items
+    .map(item => `${item.quantity}\u00A0${item.title || t('reviews:cravingOrder')}`)
+    .join(', ');
 
   return (
     <>

@@ -18,7 +18,7 @@ export const OrderCard = memo(function OrderCard({ order }: { order: Order }) {
   const { id: orderId, canReview, canReorder } = order;
   const date = format.dateTime(order.finishedAt ?? order.createdAt);
   const labelParts = [
-    order.title,
+    texts.title,
     texts.counterpartName,
     texts.status,
     date,
@@ -29,7 +29,7 @@ export const OrderCard = memo(function OrderCard({ order }: { order: Order }) {
   return (
     <ActivityCard
       photoUrl={order.thumbnailUrl}
-      title={order.quantity > 1 ? texts.item : order.title}
+      title={order.quantity > 1 ? texts.item : texts.title}
       subtitle={texts.counterpartName}
       caption={`${date} · ${order.reference}`}
       badges={

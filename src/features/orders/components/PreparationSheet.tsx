@@ -12,7 +12,7 @@ interface PreparationSheetProps {
 }
 
 export function PreparationSheet({ items, isVisible, onClose }: PreparationSheetProps) {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'reviews']);
   const styles = useStyles();
   const portionCount = items.reduce((count, item) => count + item.quantity, 0);
 
@@ -27,7 +27,7 @@ export function PreparationSheet({ items, isVisible, onClose }: PreparationSheet
         <Card key={title} tone="primary" style={styles.item}>
           <View accessible style={styles.heading}>
             <Text variant="heading3" style={styles.title}>
-              {title}
+              {title || t('reviews:cravingOrder')}
             </Text>
             <Text variant="display3" color="textAccent">
               {quantity}

@@ -53,7 +53,7 @@ export const QueueOrderCard = memo(function QueueOrderCard({
     <Card padding="none" style={[styles.card, isSelected && styles.selected]}>
       <PressableScale
         accessibilityLabel={[
-          order.title,
+          texts.title,
           texts.counterpartName,
           texts.reference,
           texts.total,
@@ -75,7 +75,7 @@ export const QueueOrderCard = memo(function QueueOrderCard({
               <Text color="textSecondary" numberOfLines={1} style={styles.customerName}>
                 {texts.counterpartName}
               </Text>
-              <Rating average={counterpart.ratingAvg} />
+              {counterpart.name ? <Rating average={counterpart.ratingAvg} /> : null}
             </View>
           </View>
         </View>

@@ -182,3 +182,14 @@ test('lists finished orders in History', async () => {
 
   expect(await screen.findByRole('button', { name: /^Mole poblano.*Declined/ })).toBeOnTheScreen();
 });
+
+test('titles the craving order of a deleted customer and hides the rating', async () => {
+  const order = buildCookOrder('A1', ['accepted', 'preparing'], { source: 'craving', title: '' });
+
+  await renderQueue([{ ...order, counterpart: { ...order.counterpart, name: null } }]);
+
+  expect(
+    await screen.findByRole('button', { name: /craving.*, Deleted account/i }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('New')).not.toBeOnTheScreen();
+});
