@@ -20,6 +20,8 @@ const APPEARANCES: Record<MessageStatus, Appearance> = {
   refused: { textColor: 'textPrimary', detailColor: 'error', icon: CircleAlert },
 };
 
+const ACTIVATE_ACTIONS = [{ name: 'activate' }];
+
 interface MessageRowProps extends TimelineEntry {
   onShowOptions: (entryKey: string) => void;
 }
@@ -49,7 +51,10 @@ export const MessageRow = memo(function MessageRow({
         accessibilityRole={hasOptions ? 'button' : 'text'}
         accessibilityLabel={`${body}, ${statusLabel}, ${time}`}
         accessibilityHint={hasOptions ? t('actions.options') : undefined}
-        onPress={showOptions}
+        accessibilityActions={hasOptions ? ACTIVATE_ACTIONS : undefined}
+        onAccessibilityAction={showOptions}
+        // A stray tap while reading must not open the report menu.
+        onPress={status === 'refused' ? showOptions : undefined}
         onLongPress={showOptions}
         style={({ pressed }) => [
           styles.bubble,
