@@ -8,6 +8,7 @@ import { useIsOffline } from '@api/useIsOffline';
 import { radii, spacing } from '@app/theme';
 import { Notice, Skeleton, useToast } from '@components/ui';
 
+import { useLastMenu } from '../hooks/useLastMenu';
 import { useOwnKitchen, useSetKitchenActivity } from '../hooks/useOwnKitchen';
 import { selectTodaysDishes } from '../menuSections';
 import { SwitchCard } from './SwitchCard';
@@ -16,28 +17,30 @@ import { TodayCard } from './TodayCard';
 const SKELETON_HEIGHT = 240;
 
 export function MenuOverview({ dishes }: { dishes: MenuDish[] }) {
-  const { t } = useTranslation(['menu', 'common']);
+  const { t } = useTranslation();
   const kitchenQuery = useOwnKitchen();
+  const lastMenuQuery = useLastMenu();
   const kitchen = kitchenQuery.data;
+  const failedQuery = [kitchenQuery, lastMenuQuery].find(query => query.isLoadingError);
 
-  if (kitchenQuery.isLoading) {
-    return <Skeleton height={SKELETON_HEIGHT} radius={radii.card} />;
-  }
-  if (!kitchen) {
-    return kitchenQuery.isError ? (
-      <Notice
-        tone="error"
-        message={getErrorMessage(kitchenQuery.error)}
-        action={{ label: t('common:actions.retry'), onPress: () => void kitchenQuery.refetch() }}
-      />
-    ) : null;
-  }
   return (
     <View style={styles.overview}>
-      {dishes.length > 0 && (
-        <TodayCard kitchen={kitchen} todaysDishes={selectTodaysDishes(dishes)} />
+      {failedQuery && (
+        <Notice
+          tone="error"
+          message={getErrorMessage(failedQuery.error)}
+          action={{ label: t('actions.retry'), onPress: () => void failedQuery.refetch() }}
+        />
       )}
-      <PauseSwitch isActive={kitchen.active} />
+      {kitchenQuery.isLoading && <Skeleton height={SKELETON_HEIGHT} radius={radii.card} />}
+      {kitchen && dishes.length > 0 && (
+        <TodayCard
+          kitchen={kitchen}
+          todaysDishes={selectTodaysDishes(dishes)}
+          lastMenu={lastMenuQuery.data ?? null}
+        />
+      )}
+      {kitchen && <PauseSwitch isActive={kitchen.active} />}
     </View>
   );
 }

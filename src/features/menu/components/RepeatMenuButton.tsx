@@ -12,7 +12,7 @@ import { RepeatMenuSheet } from './RepeatMenuSheet';
 export function RepeatMenuButton({ variant }: Pick<ButtonProps, 'variant'>) {
   const { t } = useTranslation('menu');
   const isOffline = useIsOffline();
-  const lastMenu = useLastMenu();
+  const { data: lastMenu } = useLastMenu();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
 
   if (!lastMenu) return null;

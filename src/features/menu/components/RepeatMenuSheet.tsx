@@ -6,7 +6,7 @@ import { getErrorMessage } from '@api/ApiError';
 import type { LastMenu } from '@api/endpoints/menu';
 import { useIsOffline } from '@api/useIsOffline';
 import { useFormatters } from '@app/i18n';
-import { Badge, Button, ListRow, Notice, Photo, Sheet, Text } from '@components/ui';
+import { Button, ListRow, Notice, Photo, Sheet, Text } from '@components/ui';
 import { formatMoney } from '@utils/money';
 
 import { useRepeatLastMenu } from '../hooks/useLastMenu';
@@ -46,14 +46,8 @@ export function RepeatMenuSheet({ lastMenu, onClose }: RepeatMenuSheetProps) {
           <ListRow
             key={dish.id}
             title={dish.title}
-            subtitle={formatMoney(dish.priceMxn)}
+            subtitle={`${t('portionCount', { count: dish.initialPortionCount })} · ${formatMoney(dish.priceMxn)}`}
             leading={<Photo uri={dish.thumbnailUrl} size={52} />}
-            trailing={
-              <Badge
-                tone="primary"
-                label={t('portionCount', { count: dish.initialPortionCount })}
-              />
-            }
           />
         ))}
       </View>

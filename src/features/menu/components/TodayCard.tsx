@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@api/ApiError';
-import type { MenuDish, OwnKitchen } from '@api/endpoints/menu';
+import type { LastMenu, MenuDish, OwnKitchen } from '@api/endpoints/menu';
 import { useFormatters } from '@app/i18n';
 import { spacing } from '@app/theme';
 import { Badge, Button, GradientCard, Text, useToast } from '@components/ui';
 import { usePlatform } from '@platform/PlatformContext';
 
-import { useLastMenu } from '../hooks/useLastMenu';
 import { formatServingHours } from '../servingHours';
 import { buildShareText } from '../shareText';
 import { RepeatMenuButton } from './RepeatMenuButton';
@@ -18,31 +17,36 @@ import { RepeatMenuButton } from './RepeatMenuButton';
 interface TodayCardProps {
   kitchen: OwnKitchen;
   todaysDishes: MenuDish[];
+  lastMenu: LastMenu | null;
 }
 
-export function TodayCard({ kitchen, todaysDishes }: TodayCardProps) {
+export function TodayCard({ kitchen, todaysDishes, lastMenu }: TodayCardProps) {
   const { t } = useTranslation('menu');
   const format = useFormatters();
   const { links } = usePlatform();
   const showToast = useToast();
-  const lastMenu = useLastMenu();
   const availableDishes = todaysDishes.filter(dish => dish.isAvailable);
 
   function describeToday(): { title: string; message: string } {
     if (availableDishes.length > 0) {
       const portionCount = availableDishes.reduce((sum, dish) => sum + dish.portionsLeft, 0);
       const servingHours = formatServingHours(kitchen, format);
-      const onSale = t('today.onSale', { count: availableDishes.length });
+      const summary = t('today.dishCount', { count: availableDishes.length });
       return {
         title: t('today.available', { count: portionCount }),
-        message: servingHours ? `${onSale} · ${servingHours}` : onSale,
+        message: servingHours ? `${summary}\n${servingHours}` : summary,
       };
     }
     if (todaysDishes.length > 0) {
       return { title: t('today.soldOut'), message: t('today.soldOutHint') };
     }
     const lastTitles = lastMenu?.dishes.map(dish => dish.title).join(' · ');
-    return { title: t('today.unpublished'), message: lastTitles ?? t('today.unpublishedHint') };
+    return {
+      title: t('today.unpublished'),
+      message: lastTitles
+        ? t('today.lastMenu', { titles: lastTitles })
+        : t('today.unpublishedHint'),
+    };
   }
 
   function shareMenu(): void {

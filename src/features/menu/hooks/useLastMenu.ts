@@ -1,13 +1,16 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { fetchOwnMenu, repeatLastMenu, type LastMenu } from '@api/endpoints/menu';
+import { fetchOwnMenu, repeatLastMenu } from '@api/endpoints/menu';
 import { triggerHaptic } from '@components/ui';
 
 import { cacheDishes, ownMenuKey } from '../menuCache';
 
-export function useLastMenu(): LastMenu | null {
-  const query = useQuery({ queryKey: ownMenuKey, queryFn: ({ signal }) => fetchOwnMenu(signal) });
-  return query.data?.lastMenu ?? null;
+export function useLastMenu() {
+  return useQuery({
+    queryKey: ownMenuKey,
+    queryFn: ({ signal }) => fetchOwnMenu(signal),
+    select: menu => menu.lastMenu,
+  });
 }
 
 export function useRepeatLastMenu() {

@@ -84,11 +84,24 @@ test('previews the last menu and repeats it', async () => {
   await renderDishes([buildMenuDish({ status: 'not_today', availableDate: '2027-01-08' })]);
 
   await pressControl('button', 'Repeat the last menu');
-  expect(screen.getByText('12 portions')).toBeOnTheScreen();
+  expect(screen.getByText('12 portions · $80')).toBeOnTheScreen();
   await pressControl('button', 'Publish 1 dish');
 
   expect(await screen.findByText('12 portions left')).toBeOnTheScreen();
   expect(screen.queryByText('Your last menu')).not.toBeOnTheScreen();
+});
+
+test('offers a retry when the last menu fails to load', async () => {
+  let recover;
+  await renderDishes([buildMenuDish({ status: 'not_today', availableDate: '2027-01-08' })], {
+    prepare: ({ api }) => (recover = api.fail('get', '/me/menu', 'timeout')),
+  });
+  await screen.findByRole('button', { name: 'Retry' });
+
+  recover();
+  await pressControl('button', 'Retry');
+
+  expect(await screen.findByRole('button', { name: 'Repeat the last menu' })).toBeOnTheScreen();
 });
 
 test('shares only the dishes that are on sale', async () => {

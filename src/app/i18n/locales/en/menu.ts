@@ -21,11 +21,12 @@ export const menu: Translation<typeof spanish> = {
   today: {
     available_one: '{{count}} portion left',
     available_other: '{{count}} portions left',
-    onSale_one: '{{count}} dish on sale',
-    onSale_other: '{{count}} dishes on sale',
+    dishCount_one: "{{count}} dish on today's menu",
+    dishCount_other: "{{count}} dishes on today's menu",
     soldOut: 'Everything is sold out',
     soldOutHint: 'If you make more, add portions with the + button.',
     unpublished: 'No menu for today yet',
+    lastMenu: 'Last time: {{titles}}',
     unpublishedHint: 'Switch on a dish so your neighbours can see it.',
   },
   pause: {
@@ -146,7 +147,7 @@ export const menu: Translation<typeof spanish> = {
     newTitle: 'Open your kitchen',
     editTitle: 'My kitchen',
     introTitle: 'Your cooking, for your neighbours',
-    introMessage: 'No commission. They pay you directly.',
+    introMessage: 'Sell with no commission and get paid directly.',
     name: 'Kitchen name',
     namePlaceholder: "E.g. Doña Mary's kitchen",
     bio: 'About your kitchen (optional)',
