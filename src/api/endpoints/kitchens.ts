@@ -1,5 +1,5 @@
 import { apiClient } from '../client';
-import type { PageRequest } from '../pagination';
+import { fetchAllPages, type PageRequest } from '../pagination';
 import type { Page, Schemas } from '../types';
 import { NEARBY_PAGE_SIZE, type NearbySearch } from './dishes';
 
@@ -13,19 +13,11 @@ function buildKitchenPath(kitchenId: string): string {
 }
 
 /** Reads every page, because clusters and the dish count need all the pins. */
-export async function fetchKitchenPins(
-  search: NearbySearch,
-  signal: AbortSignal,
-): Promise<KitchenPin[]> {
-  const pins: KitchenPin[] = [];
-  let cursor: string | undefined;
-  do {
+export function fetchKitchenPins(search: NearbySearch, signal: AbortSignal): Promise<KitchenPin[]> {
+  return fetchAllPages(async cursor => {
     const params = { ...search, cursor, limit: NEARBY_PAGE_SIZE };
-    const { data } = await apiClient.get<Page<KitchenPin>>('/kitchens', { params, signal });
-    pins.push(...data.items);
-    cursor = data.nextCursor ?? undefined;
-  } while (cursor);
-  return pins;
+    return (await apiClient.get<Page<KitchenPin>>('/kitchens', { params, signal })).data;
+  });
 }
 
 export async function fetchKitchen(kitchenId: string, signal: AbortSignal): Promise<KitchenDetail> {

@@ -57,7 +57,7 @@ export function DestinationSheet({
       label: shouldSave ? addressLabelField : z.string(),
     }),
     initialValues: {
-      addressDetails: destination?.addressDetails ?? '',
+      addressDetails: (destination ?? savedAddress)?.addressDetails ?? '',
       label: addresses.length === 0 ? t('addresses:label.suggestion') : '',
     },
     onSubmit: async ({ addressDetails, label }) => {

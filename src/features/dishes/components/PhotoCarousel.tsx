@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '@app/theme';
-import { Gradient, Photo } from '@components/ui';
+import { FoodPattern, Logo } from '@components/illustrations';
+import { BrandGradient, Gradient, Photo } from '@components/ui';
 
 interface PhotoCarouselProps {
   title: string;
@@ -17,6 +18,14 @@ export function PhotoCarousel({ title, urls, height }: PhotoCarouselProps) {
   const { width } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
 
+  if (urls.length === 0) {
+    return (
+      <BrandGradient style={[styles.cover, { height }]}>
+        <FoodPattern />
+        <Logo size={height * 0.4} />
+      </BrandGradient>
+    );
+  }
   return (
     <View style={{ height }}>
       <ScrollView
@@ -26,7 +35,6 @@ export function PhotoCarousel({ title, urls, height }: PhotoCarouselProps) {
         scrollEventThrottle={32}
         onScroll={event => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
       >
-        {urls.length === 0 && <Photo radius={0} style={{ width, height }} />}
         {urls.map((url, index) => (
           <Photo
             key={url}
@@ -50,6 +58,7 @@ export function PhotoCarousel({ title, urls, height }: PhotoCarouselProps) {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  cover: { alignItems: 'center', justifyContent: 'center' },
   scrim: { position: 'absolute', top: 0, right: 0, left: 0, height: 120, pointerEvents: 'none' },
   dots: {
     position: 'absolute',

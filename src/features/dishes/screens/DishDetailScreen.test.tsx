@@ -3,7 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { buildAddress } from '../../../../dev/api/builders/addresses';
 import { buildDishDetail, buildPublicKitchen } from '../../../../dev/api/builders/discovery';
 import { buildOrder } from '../../../../dev/api/builders/orders';
-import { getCurrentRoute, renderScreen } from '../../../../dev/testing/renderScreen';
+import { getCurrentRoute, renderScreen, TEST_AREA } from '../../../../dev/testing/renderScreen';
 
 const SOUP = { name: 'Sopa', options: ['Fideo', 'Lentejas'], defaultOption: 'Fideo' };
 
@@ -98,6 +98,18 @@ test('asks to confirm a new destination and can save it', async () => {
 
   expect(await screen.findByLabelText('Total, delivered to Home: $105')).toBeOnTheScreen();
   expect(database.addresses).toMatchObject([{ label: 'Home', addressDetails: 'Uxmal 9' }]);
+});
+
+test('prefills the details of a saved address that lies on the suggested pin', async () => {
+  const distantAddress = buildAddress({ label: 'Oficina', lat: 19.5, addressDetails: 'Xola 5' });
+  await renderDish(
+    {},
+    { addresses: [distantAddress, buildAddress({ lat: TEST_AREA.lat, lng: TEST_AREA.lng })] },
+  );
+
+  await pressTile(/^Delivery/);
+
+  expect(screen.getByLabelText('Address details')).toHaveDisplayValue('Uxmal 214');
 });
 
 test('is pickup only outside the delivery radius', async () => {

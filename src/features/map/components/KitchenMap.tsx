@@ -55,11 +55,12 @@ export function KitchenMap({
   const markers = useMemo(() => groupPins(pinIndex, zoom), [pinIndex, zoom]);
 
   // A background refetch changes none of these dependencies, so it leaves the user's view alone.
-  const hasPins = pins !== undefined;
+  const hasPins = Boolean(pins?.length);
   const fitRegion = useEffectEvent(() => mapRef.current?.moveToRegion(region));
+  useEffect(() => fitRegion(), [center.lat, center.lng]);
   useEffect(() => {
     if (hasPins) fitRegion();
-  }, [center.lat, center.lng, hasPins]);
+  }, [hasPins]);
 
   const expandCluster = useCallback(
     ({ lat, lng, expansionZoom }: PinCluster) => {
