@@ -5,8 +5,8 @@ from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.account_deletion.schemas import DeletionPreview, DeletionPreviewOrder
-from itacate.core.clock import get_current_time
-from itacate.cravings.models import Craving, CravingStatus, Proposal, ProposalStatus
+from itacate.cravings.models import Craving, Proposal, ProposalStatus
+from itacate.cravings.policy import build_open_condition
 from itacate.kitchens.models import Kitchen
 from itacate.moderation.suspension import CANCELLABLE_STATUSES
 from itacate.orders.models import Order
@@ -25,9 +25,7 @@ async def list_active_orders(session: AsyncSession, user_id: UUID) -> Sequence[O
 async def get_deletion_preview(session: AsyncSession, user_id: UUID) -> DeletionPreview:
     order_ids = [order.id for order in await list_active_orders(session, user_id)]
     orders = await get_order_details(session, order_ids, user_id)
-    is_open = (col(Craving.status) == CravingStatus.OPEN) & (
-        col(Craving.expires_at) > get_current_time()
-    )
+    is_open = build_open_condition()
     craving_counts = await session.exec(
         select(func.count()).where(Craving.customer_id == user_id, is_open)
     )

@@ -15,6 +15,8 @@ from itacate.core.i18n import Language, LocalizedText
 from itacate.core.settings import get_settings
 from itacate.legal.version import TERMS_VERSION
 from itacate.moderation.suspended_identities import is_identity_suspended
+from itacate.moderation.word_matching import find_prohibited_word
+from itacate.moderation.words import load_prohibited_words
 from itacate.users.models import User
 from itacate.users.queries import get_user_profile
 from itacate.users.schemas import MAX_DISPLAY_NAME_LENGTH
@@ -37,7 +39,7 @@ async def sign_in(session: AsyncSession, identity: Identity, language: Language)
         )
 
     if user.display_name is None and identity.display_name:
-        user.display_name = identity.display_name.strip()[:MAX_DISPLAY_NAME_LENGTH].strip() or None
+        user.display_name = await _sanitize_provider_name(session, identity.display_name)
     # The sign-in screen states that continuing accepts the terms.
     if user.terms_version != TERMS_VERSION:
         user.terms_version = TERMS_VERSION
@@ -63,6 +65,14 @@ async def _upsert_user(session: AsyncSession, auth_id: str) -> User:
         .returning(col(User.id))
     )
     return await session.get_one(User, user_id)
+
+
+async def _sanitize_provider_name(session: AsyncSession, provider_name: str) -> str | None:
+    """None when `provider_name` is unusable as a display name; the app then asks for one."""
+    display_name = provider_name.strip()[:MAX_DISPLAY_NAME_LENGTH].strip()
+    if find_prohibited_word(display_name, await load_prohibited_words(session)):
+        return None
+    return display_name or None
 
 
 async def _replace_apple_grant(session: AsyncSession, user_id: UUID, grant: AppleGrant) -> None:

@@ -80,8 +80,11 @@ def build_craving_detail(
         lat=craving.lat if shows_pin else None,
         lng=craving.lng if shows_pin else None,
         address_details=craving.address_details if is_own else None,
+        # Account deletion erases the craving's pin.
         distance_meters=(
-            policy.calculate_rounded_distance(craving, viewer_kitchen) if viewer_kitchen else None
+            policy.calculate_rounded_distance(craving, viewer_kitchen)
+            if viewer_kitchen and not row.customer.deleted_at
+            else None
         ),
         proposals=list(proposals),
         order_id=order.id if order else None,

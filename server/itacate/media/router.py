@@ -10,6 +10,7 @@ from itacate.core.runtime import SessionDep
 from itacate.media import service, storage
 from itacate.media.references import get_thumbnail_url
 from itacate.media.schemas import UploadedPhoto
+from itacate.users.guards import lock_active_user
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 4 * 1024
@@ -36,7 +37,10 @@ async def upload_photo(
     upload = service.create_upload(session, caller.user_id)
     # The row commits first, so a crash leaves no file that the cleanup task cannot find.
     await commit_and_publish_events(session)
+    # Without the lock, a concurrent account deletion could miss the files.
+    await lock_active_user(session, caller.user_id)
     await asyncio.to_thread(storage.write_photo_files, upload.url, photo)
+    await session.close()
     return UploadedPhoto(url=upload.url, thumbnail_url=get_thumbnail_url(upload.url))
 
 

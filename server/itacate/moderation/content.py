@@ -17,7 +17,7 @@ from itacate.kitchens.models import Kitchen
 from itacate.moderation.models import ReportTargetType
 from itacate.orders.models import Order
 from itacate.reviews.models import Review
-from itacate.reviews.service import hide_review
+from itacate.reviews.service import set_review_visibility
 from itacate.users.models import User
 
 Content = User | Dish | Craving | Review | Message
@@ -66,9 +66,10 @@ async def describe_content(session: AsyncSession, content: Content) -> ContentDe
             return ContentDescription(content.sender_id, [content.body])
 
 
-async def hide_content(
-    session: AsyncSession, target_type: ReportTargetType, target_id: UUID
+async def set_content_visibility(
+    session: AsyncSession, target_type: ReportTargetType, target_id: UUID, *, is_hidden: bool
 ) -> None:
+    """Idempotent. Hiding cancels an open craving, and unhiding does not reopen it."""
     content = await get_content(session, target_type, target_id)
     match content:
         case None:
@@ -76,10 +77,13 @@ async def hide_content(
         case User():
             raise InvalidInputError("A user cannot be hidden; suspend the account instead")
         case Review():
-            await hide_review(session, content.id)
-        case Craving():
+            await set_review_visibility(session, content.id, is_hidden=is_hidden)
+        case Craving() if is_hidden:
             await cancel_cravings_by_server(session, col(Craving.id) == content.id)
+        case Dish():
+            kitchen = await session.get_one(Kitchen, content.kitchen_id)
+            queue_resource_change(session, [kitchen.owner_id], "dishes", content.id)
         case Message():
             order = await session.get_one(Order, content.order_id)
             queue_resource_change(session, [order.customer_id, order.cook_id], "orders", order.id)
-    content.hidden_at = content.hidden_at or get_current_time()
+    content.hidden_at = (content.hidden_at or get_current_time()) if is_hidden else None

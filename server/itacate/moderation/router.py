@@ -1,5 +1,6 @@
 from uuid import UUID
 
+import structlog
 from fastapi import APIRouter
 
 from itacate.auth.dependencies import CurrentCaller
@@ -10,12 +11,15 @@ from itacate.moderation import blocking, reports
 from itacate.moderation.schemas import BlockCreate, BlockedUser, ReportCreate
 
 router = APIRouter(tags=["moderation"])
+logger = structlog.get_logger()
 
 
 @router.post("/reports", status_code=204)
 async def create_report(body: ReportCreate, session: SessionDep, caller: CurrentCaller) -> None:
     await reports.create_report(session, caller.user_id, body)
     await commit_and_publish_events(session)
+    # The terms promise a review within 24 hours, so the operator alerts on this event.
+    logger.warning("report_received", target_type=body.target_type, reason=body.reason)
 
 
 @router.get("/me/blocks")

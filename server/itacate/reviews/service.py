@@ -81,14 +81,17 @@ async def update_review(
         review.photo_url = body.photo_url
 
 
-async def hide_review(session: AsyncSession, review_id: UUID) -> None:
-    """Also removes the score from the rating, since the review may be fake."""
+async def set_review_visibility(session: AsyncSession, review_id: UUID, *, is_hidden: bool) -> None:
+    """A hidden review's score leaves the rating, since the review may be fake."""
     review = await session.get_one(Review, review_id)
     target = await lock_review_target(session, review.target_type, review.target_id)
     await session.refresh(review)
-    if review.hidden_at is None:
+    if is_hidden and review.hidden_at is None:
         update_rating(target, removed_score=review.emoji_score)
         review.hidden_at = get_current_time()
+    elif not is_hidden and review.hidden_at is not None:
+        update_rating(target, added_score=review.emoji_score)
+        review.hidden_at = None
 
 
 async def _lock_participants(session: AsyncSession, order: Order, author_id: UUID) -> None:

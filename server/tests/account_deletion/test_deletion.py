@@ -118,6 +118,19 @@ async def test_later_stage_order_advances_without_notifying_deleted_user(client,
     assert await list_notifications(session, user.id) == []
 
 
+async def test_applicant_gets_no_distance_to_erased_pin(client, session, user):
+    kitchen = await create_kitchen(session)
+    craving = await create_craving(session, user)
+    await create_proposal(session, craving, kitchen)
+    await delete_user(client, user.id)
+
+    response = await client.get(
+        f"/cravings/{craving.id}", headers=get_auth_headers(kitchen.owner_id)
+    )
+
+    assert response.json()["distanceMeters"] is None
+
+
 async def test_deletion_does_not_lift_suspension(client, session, user):
     await suspend_user(session, user.id)
     await delete_account(session, user.id)

@@ -41,7 +41,7 @@ class Account:
         self.id = user.id
         self.photo_urls = []
 
-    async def call(self, method, path, **body):
+    async def send_request(self, method, path, **body):
         headers = get_auth_headers(self.id) | {"Idempotency-Key": uuid4().hex}
         response = await self.client.request(method, path, json=body or None, headers=headers)
         assert response.is_success, response.text
@@ -53,118 +53,124 @@ class Account:
         self.photo_urls.append(response.json()["url"])
         return self.photo_urls[-1]
 
-    async def place_order(self, dish_id, **fields):
+    async def create_order(self, dish_id, **fields):
         body = {"quantity": 1, "fulfilment": "pickup", "expectedTotalMxn": 80} | fields
-        return await self.call("POST", "/orders", dishId=str(dish_id), **body)
+        return await self.send_request("POST", "/orders", dishId=str(dish_id), **body)
 
     async def set_statuses(self, order, *statuses, **fields):
         for status in statuses:
-            await self.call("PATCH", f"/orders/{order['id']}/status", status=status, **fields)
+            await self.send_request(
+                "PATCH", f"/orders/{order['id']}/status", status=status, **fields
+            )
 
     async def post_craving(self, **fields):
         wanted_by = (get_current_time() + timedelta(hours=3)).isoformat()
-        return await self.call(
+        return await self.send_request(
             "POST", "/cravings", fulfilment="delivery", wantedBy=wanted_by, **fields
         )
 
     async def send_proposal(self, craving, message):
         ready_at = (get_current_time() + timedelta(hours=1)).isoformat()
         body = {"priceMxn": 90, "deliveryMxn": 10, "readyAt": ready_at, "message": message}
-        return await self.call("POST", f"/cravings/{craving['id']}/proposals", **body)
+        return await self.send_request("POST", f"/cravings/{craving['id']}/proposals", **body)
 
 
-async def chat_and_review(session, order, account, neighbour):
+async def create_messages_and_reviews(session, order, account, counterpart):
     stored_order = await session.get_one(Order, UUID(order["id"]))
     await post_message(session, stored_order, account.id, SECRET)
-    await post_message(session, stored_order, neighbour.id, "Mensaje del vecino")
+    await post_message(session, stored_order, counterpart.id, "Mensaje del vecino")
     photo_url = await account.upload_photo()
     review = {"orderId": order["id"], "emojiScore": 4}
-    await account.call("POST", "/reviews", **review, comment=SECRET, photoUrl=photo_url)
-    await neighbour.call("POST", "/reviews", **review, comment="Reseña del vecino")
+    await account.send_request("POST", "/reviews", **review, comment=SECRET, photoUrl=photo_url)
+    await counterpart.send_request("POST", "/reviews", **review, comment="Reseña del vecino")
 
 
-async def create_customer_records(session, account, neighbour, dish):
+async def create_customer_records(session, account, counterpart, dish):
     destination = {"addressDetails": SECRET, **PIN}
-    await account.call("POST", "/me/addresses", label=SECRET, **destination)
-    await account.call("PUT", f"/kitchens/{dish.kitchen_id}/follow")
+    await account.send_request("POST", "/me/addresses", label=SECRET, **destination)
+    await account.send_request("PUT", f"/kitchens/{dish.kitchen_id}/follow")
 
     delivery = {"fulfilment": "delivery", "customerNote": SECRET, **destination}
-    order = await account.place_order(dish.id, **delivery)
-    await neighbour.set_statuses(order, "accepted", "preparing", "on_the_way")
+    order = await account.create_order(dish.id, **delivery)
+    await counterpart.set_statuses(order, "accepted", "preparing", "on_the_way")
     await account.set_statuses(order, "completed")
-    await chat_and_review(session, order, account, neighbour)
-    await account.set_statuses(await account.place_order(dish.id), "cancelled", cancelReason=SECRET)
-    await account.place_order(dish.id, **delivery)
+    await create_messages_and_reviews(session, order, account, counterpart)
+    await account.set_statuses(
+        await account.create_order(dish.id), "cancelled", cancelReason=SECRET
+    )
+    await account.create_order(dish.id, **delivery)
 
     craving_fields = {"text": f"Antojo {SECRET}", **destination}
     await account.post_craving(**craving_fields)
     craving = await account.post_craving(**craving_fields, photoUrl=await account.upload_photo())
-    proposal = await neighbour.send_proposal(craving, "Propuesta del vecino")
-    craving_order = await account.call("POST", f"/proposals/{proposal['id']}/accept")
-    await neighbour.set_statuses(craving_order, "preparing")
+    proposal = await counterpart.send_proposal(craving, "Propuesta del vecino")
+    craving_order = await account.send_request("POST", f"/proposals/{proposal['id']}/accept")
+    await counterpart.set_statuses(craving_order, "preparing")
 
 
-async def create_cook_records(session, account, neighbour):
+async def create_cook_records(session, account, counterpart):
     delivery = {"offersDelivery": True, "defaultDeliveryMxn": 0, "deliveryRadiusKm": 1}
-    kitchen = await account.call(
+    kitchen = await account.send_request(
         "PUT", "/me/kitchen", name=SECRET, bio=SECRET, addressDetails=SECRET, **PIN, **delivery
     )
     photo_urls = [await account.upload_photo()]
-    dish = await account.call(
+    dish = await account.send_request(
         "POST", "/dishes", title="Tinga", description=SECRET, priceMxn=80, photoUrls=photo_urls
     )
-    await neighbour.call("PUT", f"/kitchens/{kitchen['id']}/follow")
-    await account.call("PUT", f"/dishes/{dish['id']}/availability", portionsLeft=5)
+    await counterpart.send_request("PUT", f"/kitchens/{kitchen['id']}/follow")
+    await account.send_request("PUT", f"/dishes/{dish['id']}/availability", portionsLeft=5)
 
-    order = await neighbour.place_order(dish["id"], customerNote="Nota del vecino")
+    order = await counterpart.create_order(dish["id"], customerNote="Nota del vecino")
     await account.set_statuses(order, "accepted", "preparing", "ready_for_pickup")
-    await neighbour.set_statuses(order, "completed")
-    await chat_and_review(session, order, account, neighbour)
-    declined_order = await neighbour.place_order(dish["id"])
+    await counterpart.set_statuses(order, "completed")
+    await create_messages_and_reviews(session, order, account, counterpart)
+    declined_order = await counterpart.create_order(dish["id"])
     await account.set_statuses(declined_order, "declined", cancelReason=SECRET)
 
-    await account.send_proposal(await neighbour.post_craving(text="Pozole rojo", **CENTER), SECRET)
-    craving = await neighbour.post_craving(text="Pozole verde", **CENTER)
+    await account.send_proposal(
+        await counterpart.post_craving(text="Pozole rojo", **CENTER), SECRET
+    )
+    craving = await counterpart.post_craving(text="Pozole verde", **CENTER)
     proposal = await account.send_proposal(craving, SECRET)
-    await neighbour.call("POST", f"/proposals/{proposal['id']}/accept")
+    await counterpart.send_request("POST", f"/proposals/{proposal['id']}/accept")
 
 
 async def create_account_records(client, session, account):
     profile = {"displayName": SECRET, "phoneE164": PHONE_NUMBER}
     location = {"lastLat": PIN["lat"], "lastLng": PIN["lng"]}
-    await account.call(
+    await account.send_request(
         "PATCH", "/me", avatarUrl=await account.upload_photo(), **profile, **location
     )
-    await account.call("PUT", "/me/push-token", token=SECRET, platform="android")
+    await account.send_request("PUT", "/me/push-token", token=SECRET, platform="android")
     await account.upload_photo()
 
     stranger = Account(client, await create_user(session))
     for blocker, blocked in [(account, stranger), (stranger, account)]:
-        await blocker.call("POST", "/me/blocks", userId=str(blocked.id), name=SECRET)
-        await blocker.call(
+        await blocker.send_request("POST", "/me/blocks", userId=str(blocked.id), name=SECRET)
+        await blocker.send_request(
             "POST", "/reports", targetType="user", targetId=str(blocked.id), reason="spam"
         )
 
 
 @pytest.fixture
-async def neighbour_user(session):
+async def counterpart_user(session):
     return await create_user(session, is_cook=True)
 
 
 @pytest.fixture
-async def neighbour(client, neighbour_user):
-    return Account(client, neighbour_user)
+async def counterpart(client, counterpart_user):
+    return Account(client, counterpart_user)
 
 
 @pytest.fixture
-async def account(client, session, neighbour, neighbour_user, settings, monkeypatch, tmp_path):
+async def account(client, session, counterpart, counterpart_user, settings, monkeypatch, tmp_path):
     monkeypatch.setattr(settings, "media_directory", tmp_path)
     account = Account(client, await create_user(session, auth_id=f"google:{SECRET}"))
-    kitchen = await create_kitchen(session, neighbour_user, offers_delivery=True)
-    dish = await create_dish(session, kitchen, photo_urls=[await neighbour.upload_photo()])
+    kitchen = await create_kitchen(session, counterpart_user, offers_delivery=True)
+    dish = await create_dish(session, kitchen, photo_urls=[await counterpart.upload_photo()])
     await create_account_records(client, session, account)
-    await create_customer_records(session, account, neighbour, dish)
-    await create_cook_records(session, account, neighbour)
+    await create_customer_records(session, account, counterpart, dish)
+    await create_cook_records(session, account, counterpart)
     return account
 
 
@@ -184,33 +190,35 @@ async def test_no_table_holds_an_erased_value(session, account):
         *["cravings", "proposals", "orders", "messages", "reviews"],
     }
 
-    await account.call("DELETE", "/me")
+    await account.send_request("DELETE", "/me")
 
     assert await find_tables_containing(session, erased_values) == set()
 
 
 async def test_only_shared_records_name_the_account(session, account):
-    await account.call("DELETE", "/me")
+    await account.send_request("DELETE", "/me")
 
     assert await find_tables_containing(session, [str(account.id)]) == TABLES_THAT_KEEP_THE_USER_ID
     assert account.id not in set(await session.exec(select(Report.reporter_id)))
 
 
-async def test_media_directory_keeps_only_other_users_files(settings, account, neighbour):
-    await account.call("DELETE", "/me")
+async def test_media_directory_keeps_only_other_users_files(settings, account, counterpart):
+    await account.send_request("DELETE", "/me")
 
     file_urls = {f"/media/{path.name}" for path in settings.media_directory.iterdir()}
-    [photo_url] = neighbour.photo_urls
+    [photo_url] = counterpart.photo_urls
     assert file_urls == {photo_url, photo_url.replace(".jpg", ".thumb.jpg")}
 
 
-async def test_counterpart_history_still_opens(client, account, neighbour):
-    await account.call("DELETE", "/me")
+async def test_counterpart_history_still_opens(client, account, counterpart):
+    await account.send_request("DELETE", "/me")
 
     orders = [
-        await neighbour.call("GET", f"/orders/{order['id']}")
+        await counterpart.send_request("GET", f"/orders/{order['id']}")
         for role in ["customer", "cook"]
-        for order in await fetch_items(client, "/orders", neighbour.id, role=role, state="history")
+        for order in await fetch_items(
+            client, "/orders", counterpart.id, role=role, state="history"
+        )
     ]
     assert sorted((order["title"], order["status"]) for order in orders) == [
         ("Mole", "cancelled"),
@@ -223,8 +231,8 @@ async def test_counterpart_history_still_opens(client, account, neighbour):
     assert {order["counterpart"]["name"] for order in orders} == {None}
 
 
-async def test_counterpart_keeps_own_text(client, session, account, neighbour):
-    await account.call("DELETE", "/me")
+async def test_counterpart_keeps_own_text(client, session, account, counterpart):
+    await account.send_request("DELETE", "/me")
 
     assert await find_tables_containing(session, ["del vecino"]) == {
         "messages",
@@ -232,15 +240,17 @@ async def test_counterpart_keeps_own_text(client, session, account, neighbour):
         "proposals",
         "reviews",
     }
-    for craving in await fetch_items(client, "/cravings", neighbour.id, state="active"):
-        assert (await neighbour.call("GET", f"/cravings/{craving['id']}"))["status"] == "open"
+    for craving in await fetch_items(client, "/cravings", counterpart.id, state="active"):
+        assert (await counterpart.send_request("GET", f"/cravings/{craving['id']}"))[
+            "status"
+        ] == "open"
 
 
-async def test_review_score_stays_without_author(client, account, neighbour):
-    await account.call("DELETE", "/me")
+async def test_review_score_stays_without_author(client, account, counterpart):
+    await account.send_request("DELETE", "/me")
 
-    kitchen_id = (await neighbour.call("GET", "/me"))["kitchenId"]
-    page = await neighbour.call("GET", f"/kitchens/{kitchen_id}/reviews")
+    kitchen_id = (await counterpart.send_request("GET", "/me"))["kitchenId"]
+    page = await counterpart.send_request("GET", f"/kitchens/{kitchen_id}/reviews")
     [review] = page["items"]
     assert (review["emojiScore"], review["author"], review["comment"]) == (4, None, None)
     assert page["summary"]["ratingAvg"] == 4

@@ -66,6 +66,12 @@ async def test_prefills_name_from_apple(client, provider_name, expected_name):
     assert result["user"]["displayName"] == expected_name
 
 
+async def test_does_not_prefill_name_with_prohibited_word(client):
+    result = (await post_apple_sign_in(client, displayName="Ana Pendejo")).json()
+
+    assert result["user"]["displayName"] is None
+
+
 async def test_concurrent_first_sign_ins_share_one_account(client, session):
     responses = await asyncio.gather(*(post_google_sign_in(client) for _ in range(10)))
 

@@ -52,6 +52,15 @@ async def test_hides_content(session):
     assert (await reload_record(session, dish)).hidden_at is not None
 
 
+async def test_unhides_content(session):
+    dish = await create_dish(session)
+    await run_command("content", "hide", "dish", dish.id)
+
+    await run_command("content", "unhide", "dish", dish.id)
+
+    assert (await reload_record(session, dish)).hidden_at is None
+
+
 async def test_finds_account_by_phone_as_typed(user):
     output = (await run_command("accounts", "find", "(55) 1234-5678")).output
 

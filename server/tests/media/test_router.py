@@ -107,6 +107,24 @@ async def test_holds_no_database_connection_while_decoding(client, runtime, user
     assert connection_counts == [0]
 
 
+async def test_stores_no_file_for_account_deleted_while_decoding(
+    client, settings, user, monkeypatch, tmp_path
+):
+    process_upload = service.process_upload
+
+    async def delete_account_and_process(file):
+        await client.delete("/me", headers=get_auth_headers(user.id))
+        return await process_upload(file)
+
+    monkeypatch.setattr(settings, "media_directory", tmp_path)
+    monkeypatch.setattr(service, "process_upload", delete_account_and_process)
+
+    response = await post_photo(client, user, encode_image())
+
+    assert response.status_code == 401
+    assert list(tmp_path.iterdir()) == []
+
+
 @pytest.mark.parametrize("file_name", ["missing.jpg", "notes.txt", "..%2Fa.jpg", "%00.jpg"])
 async def test_serves_only_existing_photos(client, settings, file_name):
     (settings.media_directory / "notes.txt").write_text("text")

@@ -1,5 +1,5 @@
 from itacate.core.events import commit_and_publish_events
-from itacate.moderation.content import hide_content
+from itacate.moderation.content import set_content_visibility
 from itacate.moderation.models import ReportTargetType
 from itacate.moderation.suspension import restore_account, suspend_account
 from tests.support.factories import get_auth_headers
@@ -27,7 +27,12 @@ async def restore_user(session, user_id):
 
 
 async def hide_record(session, target_type, target_id):
-    await hide_content(session, ReportTargetType(target_type), target_id)
+    await set_content_visibility(session, ReportTargetType(target_type), target_id, is_hidden=True)
+    await commit_and_publish_events(session)
+
+
+async def unhide_record(session, target_type, target_id):
+    await set_content_visibility(session, ReportTargetType(target_type), target_id, is_hidden=False)
     await commit_and_publish_events(session)
 
 
