@@ -18,6 +18,7 @@ MAX_SOURCE_SIDE_PIXELS = 30_000
 MAX_SIDE_PIXELS = 1600
 MAX_OUTPUT_BYTES = 1_000_000
 THUMBNAIL_SIDE_PIXELS = 480
+STRIP_HEIGHT_PIXELS = 256
 # The last quality fits 1600 x 1600 pixels of random noise within MAX_OUTPUT_BYTES.
 JPEG_QUALITIES = (82, 70, 55, 40, 20)
 
@@ -50,7 +51,7 @@ def process_image(file: BinaryIO) -> ProcessedImage:
         image = _decode_image(file)
     except Image.DecompressionBombError as error:
         raise ImageDimensionsError(f"Image exceeds {MAX_PIXEL_COUNT} pixels") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (EOFError, OSError, SyntaxError, ValueError) as error:
         raise UnsupportedImageError("File is not a valid JPEG, PNG or WebP image") from error
 
     thumbnail = image.resize(_fit_size(image, THUMBNAIL_SIDE_PIXELS), Image.Resampling.LANCZOS)
@@ -72,12 +73,22 @@ def _decode_image(file: BinaryIO) -> Image.Image:
         size = _fit_size(source, MAX_SIDE_PIXELS)
         # A JPEG then decodes at down to 1/8 scale, which bounds its time and memory.
         source.draft("RGB", size)
-        image = _flatten_to_rgb(source).resize(size, Image.Resampling.LANCZOS, reducing_gap=3)
+        image = _resize_in_strips(source, size)
         image.info = {"exif": _get_orientation_exif(source).tobytes()}
 
     ImageOps.exif_transpose(image, in_place=True)
     image.info = {}
     return image
+
+
+def _resize_in_strips(source: Image.Image, size: tuple[int, int]) -> Image.Image:
+    """Converting all of `source` to RGB at once would hold up to two more full-size copies."""
+    narrowed = Image.new("RGB", (size[0], source.height))
+    for top in range(0, source.height, STRIP_HEIGHT_PIXELS):
+        bottom = min(top + STRIP_HEIGHT_PIXELS, source.height)
+        strip = _flatten_to_rgb(source.crop((0, top, source.width, bottom)))
+        narrowed.paste(strip.resize((size[0], strip.height), Image.Resampling.LANCZOS), (0, top))
+    return narrowed.resize(size, Image.Resampling.LANCZOS)
 
 
 def _get_orientation_exif(source: Image.Image) -> Image.Exif:

@@ -1,12 +1,10 @@
-import asyncio
-
 import pytest
-import uvicorn
 
 from dev.identity import create_fake_identity_verifiers
 from itacate.application import create_app
 from tests.support.factories import create_order, get_auth_headers
-from tests.support.sockets import SocketClient, wait_until
+from tests.support.live_server import serve_app
+from tests.support.sockets import SocketClient
 
 
 @pytest.fixture(scope="module")
@@ -17,12 +15,8 @@ def live_app(app):
 
 @pytest.fixture(scope="module")
 async def live_url(live_app):
-    server = uvicorn.Server(uvicorn.Config(live_app, host="127.0.0.1", port=0, log_config=None))
-    serving = asyncio.create_task(server.serve())
-    await wait_until(lambda: server.started)
-    yield f"http://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
-    server.should_exit = True
-    await serving
+    async with serve_app(live_app) as url:
+        yield url
 
 
 @pytest.fixture

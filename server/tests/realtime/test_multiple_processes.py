@@ -8,9 +8,9 @@ from httpx2 import AsyncClient
 from redis.asyncio import Redis
 
 from itacate.kitchens.models import Kitchen
-from tests.realtime.processes import RedisProcess, find_free_port, is_listening, run_module
 from tests.support.factories import create_dish, create_user, get_auth_headers
 from tests.support.notifications import create_device
+from tests.support.processes import RedisProcess, find_free_port, is_listening, run_module
 from tests.support.sockets import WAIT_TIMEOUT_SECONDS, wait_until
 
 
@@ -33,7 +33,9 @@ async def api_urls(app, redis, log_directory):
     with ExitStack() as stack:
         for port in ports:
             arguments = ["uvicorn", "dev.main:app", "--host", "127.0.0.1", "--port", str(port)]
-            stack.enter_context(run_module(arguments, redis.url, log_directory / f"{port}.log"))
+            stack.enter_context(
+                run_module(arguments, log_directory / f"{port}.log", REDIS_URL=redis.url)
+            )
         await wait_until(lambda: all(map(is_listening, ports)))
         yield [f"http://127.0.0.1:{port}" for port in ports]
 
@@ -45,8 +47,8 @@ async def worker_log(runtime, redis, log_directory):
     worker_arguments = [*celery, "worker", "--pool", "solo", "--loglevel", "INFO"]
     beat_arguments = [*celery, "beat", "--schedule", str(log_directory / "schedule")]
     with (
-        run_module(worker_arguments, redis.url, worker_log),
-        run_module(beat_arguments, redis.url, log_directory / "beat.log"),
+        run_module(worker_arguments, worker_log, REDIS_URL=redis.url),
+        run_module(beat_arguments, log_directory / "beat.log", REDIS_URL=redis.url),
     ):
         await wait_until(lambda: "ready." in worker_log.read_text())
         yield worker_log
