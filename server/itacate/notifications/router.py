@@ -1,4 +1,5 @@
 from fastapi import APIRouter, status
+from sqlalchemy import ColumnElement
 from sqlmodel import col
 
 from itacate.auth.dependencies import CurrentCaller
@@ -35,8 +36,11 @@ async def get_unread_notification_count(
 async def mark_notifications_read(
     session: SessionDep, caller: CurrentCaller, body: NotificationsRead | None = None
 ) -> None:
-    """Marks every notification when `notificationIds` is absent."""
-    notification_ids = body.notification_ids if body else None
-    conditions = [] if notification_ids is None else [col(Notification.id).in_(notification_ids)]
+    """Marks every notification when `notificationIds` and `createdUntil` are absent."""
+    conditions: list[ColumnElement[bool]] = []
+    if body and body.notification_ids is not None:
+        conditions.append(col(Notification.id).in_(body.notification_ids))
+    if body and body.created_until:
+        conditions.append(col(Notification.created_at) <= body.created_until)
     await service.mark_notifications_read(session, caller.user_id, *conditions)
     await commit_and_publish_events(session)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from itacate.core.schemas import RequestSchema, ResponseSchema
+from itacate.core.schemas import RequestSchema, ResponseSchema, Timestamp
 from itacate.notifications.models import NotificationType
 from itacate.orders.models import OrderStatus
 from itacate.users.models import Role
@@ -27,3 +27,6 @@ class UnreadNotificationCount(ResponseSchema):
 
 class NotificationsRead(RequestSchema):
     notification_ids: list[UUID] | None = Field(default=None, max_length=100)
+    created_until: Timestamp | None = Field(
+        default=None, description="Notifications created after this time stay unread."
+    )

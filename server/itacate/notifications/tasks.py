@@ -16,6 +16,7 @@ from itacate.auth.models import AuthSession
 from itacate.auth.sessions import SESSION_IDLE_TIMEOUT
 from itacate.core.clock import get_current_time
 from itacate.core.events import commit_and_publish_events
+from itacate.core.failures import report_failure
 from itacate.notifications.models import Notification, NotificationType
 from itacate.notifications.push.base import (
     AndroidChannel,
@@ -116,8 +117,10 @@ async def push_to_devices(
         try:
             async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
                 result = await push_sender.send(build_push_message(context, notification, device))
-        except TimeoutError:
-            result = PushResult(PushOutcome.RETRYABLE, "TimeoutError")
+        except Exception as error:
+            # Raising would leave the batch unrecorded, so its other pushes would be repeated.
+            report_failure(error)
+            result = PushResult(PushOutcome.RETRYABLE, type(error).__name__)
         if result.reason:
             logger.warning("push_failed", outcome=result.outcome, reason=result.reason)
         return Delivery(device, result)
@@ -136,6 +139,7 @@ def build_push_message(
         notification.order_status == OrderStatus.REQUESTED
         or notification.type == NotificationType.PROPOSAL_ACCEPTED
     )
+    channel = AndroidChannel.NEW_ORDERS if is_new_order else AndroidChannel.DEFAULT
     return PushMessage(
         platform=str(device.push_platform),
         token=str(device.push_token),
@@ -146,8 +150,11 @@ def build_push_message(
             "refId": str(item.ref_id),
             "role": item.role,
             "notificationId": str(item.id),
+            # A gateway can deliver the push after another account has signed in on the device.
+            "recipientId": str(notification.user_id),
+            "channel": channel,
         },
-        android_channel=AndroidChannel.NEW_ORDERS if is_new_order else AndroidChannel.DEFAULT,
+        android_channel=channel,
         collapse_id=f"{item.type}:{item.ref_id}",
         time_to_live=PUSH_LIFETIME,
     )

@@ -105,6 +105,19 @@ async def test_marks_only_listed_ids_read(client, session, id_count):
     assert await get_unread_count(client, user.id) == 2 - id_count
 
 
+async def test_keeps_notification_newer_than_created_until_unread(client, session):
+    user = await create_user(session)
+    await notify_user(session, user.id)
+    [listed_item] = (await list_notifications(client, user.id))["items"]
+    await notify_user(session, user.id)
+
+    body = {"createdUntil": listed_item["createdAt"]}
+    await client.post("/notifications/read", json=body, headers=get_auth_headers(user.id))
+
+    items = (await list_notifications(client, user.id))["items"]
+    assert [item["read"] for item in items] == [False, True]
+
+
 async def test_stranger_cannot_list_or_mark_notification(client, session):
     owner, stranger = await create_user(session), await create_user(session)
     notification = await notify_user(session, owner.id)

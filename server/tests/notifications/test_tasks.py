@@ -2,54 +2,23 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-import time_machine
 from sqlmodel import update
 
-from dev.push import FakePushSender
 from itacate.auth.models import AuthSession
+from itacate.auth.schemas import PushTokenUpdate
+from itacate.auth.service import register_push_token, revoke_session
 from itacate.core.clock import get_current_time
 from itacate.core.i18n import Language
 from itacate.notifications import tasks
-from itacate.notifications.models import NotificationType
 from itacate.notifications.push.base import PushOutcome, PushResult
-from itacate.orders.models import OrderSource, OrderStatus
+from itacate.orders.models import OrderSource
 from tests.support.factories import (
-    create_block,
-    create_craving,
-    create_kitchen,
     create_order,
-    create_user,
     reload_record,
-    save_record,
 )
 from tests.support.notifications import create_device, notify_cook_of_order, notify_user
 
 RETRYABLE = PushResult(PushOutcome.RETRYABLE, "UNAVAILABLE")
-
-
-@pytest.fixture
-def sender():
-    return FakePushSender()
-
-
-@pytest.fixture
-def run_sweep(runtime, sender):
-    async def run_sweep(**delay):
-        with time_machine.travel(get_current_time() + timedelta(**delay)):
-            async with runtime.open_session() as session:
-                await tasks.send_due_pushes(sender, session)
-
-    return run_sweep
-
-
-@pytest.fixture
-async def order(session):
-    return await create_order(session)
-
-
-@pytest.fixture
-async def device(session, order):
-    return await create_device(session, order.cook_id)
 
 
 async def test_pushes_new_order_once_on_loud_channel(session, order, device, sender, run_sweep):
@@ -66,6 +35,8 @@ async def test_pushes_new_order_once_on_loud_channel(session, order, device, sen
         "refId": str(order.id),
         "role": "cook",
         "notificationId": str(notification.id),
+        "recipientId": str(order.cook_id),
+        "channel": "new_orders",
     }
 
 
@@ -163,6 +134,27 @@ async def test_retries_after_send_timeout(session, order, device, sender, run_sw
     assert (await reload_record(session, notification)).push_due_at > notification.created_at
 
 
+async def test_sender_exception_does_not_repeat_other_pushes(
+    session, order, device, sender, run_sweep, monkeypatch
+):
+    failing_device = await create_device(session, order.cook_id)
+    send = sender.send
+
+    async def send_or_raise(message):
+        if message.token == failing_device.push_token:
+            raise ValueError("Malformed gateway response")
+        return await send(message)
+
+    monkeypatch.setattr(sender, "send", send_or_raise)
+    notification = await notify_cook_of_order(session, order)
+
+    await run_sweep()
+    await run_sweep(minutes=5)
+
+    assert [message.token for message in sender.sent_messages] == [device.push_token]
+    assert (await reload_record(session, notification)).push_attempt_count == 2
+
+
 async def test_rejection_keeps_token_without_retry(session, order, device, sender, run_sweep):
     await notify_cook_of_order(session, order)
     sender.scripted_results.append(PushResult(PushOutcome.REJECTED, "BadDeviceToken"))
@@ -200,79 +192,29 @@ async def test_skips_expired_session(session, order, device, sender, run_sweep):
     assert list(sender.sent_messages) == []
 
 
-async def test_skips_type_muted_after_creation(session, sender, run_sweep):
-    user = await create_user(session)
-    await create_device(session, user.id)
-    await notify_user(session, user.id)
-    user.muted_notification_types = ["new_review"]
-    await save_record(session, user)
-
-    await run_sweep()
-
-    assert list(sender.sent_messages) == []
-
-
-async def test_skips_superseded_order_status(session, order, device, sender, run_sweep):
-    await notify_cook_of_order(session, order)
-    order.status = OrderStatus.CANCELLED
-    await notify_cook_of_order(session, order)
-
-    await run_sweep()
-
-    assert [message.title for message in sender.sent_messages] == ["Pedido cancelado"]
-
-
-async def test_skips_read_notification(session, order, device, sender, run_sweep):
-    await notify_cook_of_order(session, order, read=True)
-
-    await run_sweep()
-
-    assert list(sender.sent_messages) == []
-
-
-async def test_abandons_push_after_one_hour(session, order, device, sender, run_sweep):
-    notification = await notify_cook_of_order(session, order)
-
-    await run_sweep(minutes=61)
-
-    assert list(sender.sent_messages) == []
-    assert (await reload_record(session, notification)).push_due_at is None
-
-
-@pytest.mark.parametrize(
-    ("status", "elapsed_minutes", "expected_count"),
-    [("open", 0, 1), ("open", 11, 0), ("matched", 0, 0), ("cancelled", 0, 0)],
-)
-async def test_pushes_only_open_craving(
-    session, device, sender, run_sweep, status, elapsed_minutes, expected_count
+async def test_skips_session_that_signed_out_after_creation(
+    session, order, device, sender, run_sweep
 ):
-    wanted_by = get_current_time() + timedelta(minutes=10)
-    craving = await create_craving(session, status=status, wanted_by=wanted_by)
-    notification_type = NotificationType.NEW_CRAVING_NEARBY
-    await notify_user(session, device.user_id, type=notification_type, ref_id=craving.id)
-
-    await run_sweep(minutes=elapsed_minutes)
-
-    assert len(sender.sent_messages) == expected_count
-
-
-@pytest.mark.parametrize(("is_active", "expected_count"), [(True, 1), (False, 0)])
-async def test_pushes_menu_of_active_kitchen_only(
-    session, device, sender, run_sweep, is_active, expected_count
-):
-    kitchen = await create_kitchen(session, active=is_active)
-    notification_type = NotificationType.MENU_PUBLISHED
-    await notify_user(session, device.user_id, type=notification_type, ref_id=kitchen.id)
-
-    await run_sweep()
-
-    assert len(sender.sent_messages) == expected_count
-
-
-async def test_skips_message_from_blocked_user(session, order, device, sender, run_sweep):
-    await notify_cook_of_order(session, order, type=NotificationType.NEW_MESSAGE, order_status=None)
-    await create_block(session, order.cook_id, order.customer_id)
+    await notify_cook_of_order(session, order)
+    await revoke_session(session, device.id)
+    await session.commit()
 
     await run_sweep()
 
     assert list(sender.sent_messages) == []
+
+
+async def test_does_not_retry_on_token_that_moved_to_another_user(
+    session, order, device, sender, run_sweep
+):
+    registration = PushTokenUpdate(token=device.push_token, platform="android")
+    other_device = await create_device(session, order.customer_id)
+    await notify_cook_of_order(session, order)
+    sender.scripted_results.append(RETRYABLE)
+    await run_sweep()
+    await register_push_token(session, other_device.id, registration)
+    await session.commit()
+
+    await run_sweep(minutes=1)
+
+    assert len(sender.sent_messages) == 1
