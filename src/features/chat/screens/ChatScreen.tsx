@@ -10,6 +10,7 @@ import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { QueryState } from '@components/QueryState';
 import { AppBar, Avatar, IconButton, Screen } from '@components/ui';
 import { useOrder } from '@features/orders/hooks/useOrder';
+import { useOrderTexts } from '@features/orders/hooks/useOrderTexts';
 
 import { ChatSkeleton } from '../components/ChatSkeleton';
 import { Conversation } from '../components/Conversation';
@@ -17,13 +18,13 @@ import { Conversation } from '../components/Conversation';
 function ChatHeader({ order }: { order: Schemas['OrderDetail'] }) {
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
-  const name = order.counterpart.name || t('deletedAccount');
+  const { counterpartName, title } = useOrderTexts(order);
 
   return (
     <AppBar
-      leading={<Avatar name={name} uri={order.counterpart.avatarUrl} size={40} />}
-      title={name}
-      subtitle={t('subtitle', { reference: order.reference, title: order.title })}
+      leading={<Avatar name={order.counterpart.name} uri={order.counterpart.avatarUrl} size={40} />}
+      title={counterpartName}
+      subtitle={t('subtitle', { reference: order.reference, title })}
       actions={
         <IconButton
           icon={ReceiptText}

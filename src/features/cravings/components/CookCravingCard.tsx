@@ -34,7 +34,7 @@ export const CookCravingCard = memo(function CookCravingCard({ craving }: { crav
   return (
     <Card style={styles.stack}>
       <PressableScale
-        accessibilityLabel={[craving.text, labels.budget, labels.distance, labels.wantedBy].join(
+        accessibilityLabel={[labels.text, labels.budget, labels.distance, labels.wantedBy].join(
           ', ',
         )}
         onPress={openCraving}
@@ -44,7 +44,7 @@ export const CookCravingCard = memo(function CookCravingCard({ craving }: { crav
           <CravingThumbnail craving={craving} />
           <View style={styles.texts}>
             <Text variant="title" numberOfLines={3}>
-              {craving.text || t('deletedCraving')}
+              {labels.text}
             </Text>
             <CustomerLine craving={craving} />
           </View>

@@ -17,7 +17,7 @@ export function CravingFacts({ craving }: { craving: Craving }) {
   return (
     <View style={styles.facts}>
       <Badge tone="primary" icon={Wallet} label={labels.budget} />
-      <Badge icon={MapPin} label={labels.distance} />
+      {labels.distance ? <Badge icon={MapPin} label={labels.distance} /> : null}
       <Badge icon={Clock} label={labels.wantedBy} />
       <Badge icon={FULFILMENT_ICONS[craving.fulfilment]} label={labels.fulfilment} />
     </View>

@@ -31,7 +31,7 @@ export function CravingSummary({ craving }: { craving: Craving }) {
           thumbnail
         )}
         <View style={styles.texts}>
-          <Text variant="title">{craving.text}</Text>
+          <Text variant="title">{labels.text}</Text>
           {craving.isOwn ? (
             <>
               <Text variant="label" color="textAccent">

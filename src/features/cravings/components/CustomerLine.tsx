@@ -9,13 +9,14 @@ import { useCravingLabels } from '../hooks/useCravingLabels';
 export function CustomerLine({ craving }: { craving: Craving }) {
   const styles = useStyles();
   const { customerName } = useCravingLabels(craving);
+  const { displayName, ratingAvg, ratingCount } = craving.customer;
 
   return (
     <View style={styles.line}>
       <Text color="textSecondary" numberOfLines={1} style={styles.name}>
         {customerName}
       </Text>
-      <Rating average={craving.customer.ratingAvg} count={craving.customer.ratingCount} />
+      {displayName ? <Rating average={ratingAvg} count={ratingCount} /> : null}
     </View>
   );
 }

@@ -21,7 +21,11 @@ export function PinViewers({ proposals }: { proposals: Proposal[] }) {
           title={kitchen.name || t('deletedKitchen')}
           subtitle={`${t(`proposal.status.${status}`)} · ${formatMoney(totalMxn)}`}
           leading={<Avatar name={kitchen.name} uri={kitchen.avatarUrl} size={40} />}
-          onPress={() => navigation.navigate('KitchenDetail', { kitchenId: kitchen.id })}
+          onPress={
+            kitchen.name
+              ? () => navigation.navigate('KitchenDetail', { kitchenId: kitchen.id })
+              : undefined
+          }
         />
       ))}
     </ListGroup>

@@ -13,15 +13,15 @@ export function ProposalHeader({ craving }: { craving?: Craving }) {
     <AppBar
       title={t('offer.title')}
       actions={
-        craving && (
+        craving?.customer.displayName ? (
           <SafetyMenuButton
             targetType="craving"
             targetId={craving.id}
             userId={craving.customerId}
-            userName={craving.customer.displayName ?? t('anonymousCustomer')}
+            userName={craving.customer.displayName}
             onBlocked={() => navigation.goBack()}
           />
-        )
+        ) : null
       }
     />
   );

@@ -12,7 +12,9 @@ export function useCravingLabels(craving: Craving) {
 
   return {
     budget: budgetMxn === null ? t('noBudget') : t('budget', { amount: formatMoney(budgetMxn) }),
-    customerName: craving.customer.displayName ?? t('anonymousCustomer'),
+    // Account deletion erases the name and the text.
+    customerName: craving.customer.displayName ?? t('deletedCustomer'),
+    text: craving.text || t('deletedCraving'),
     distance:
       distanceMeters === null ? '' : t('distance', { distance: formatDistance(distanceMeters) }),
     fulfilment: t(`fulfilment.${craving.fulfilment}`),

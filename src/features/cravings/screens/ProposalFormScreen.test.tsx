@@ -208,3 +208,20 @@ describe('the granted pin', () => {
     expect(serializeQueries()).not.toContain(PIN_TEXT);
   });
 });
+
+test('names the craving of a deleted account, without its rating or safety menu', async () => {
+  await renderForm(
+    buildNearbyCraving({
+      customer: { displayName: null, ratingAvg: null, ratingCount: 0 },
+      text: '',
+      status: 'cancelled',
+      distanceMeters: null,
+      canPropose: false,
+    }),
+  );
+
+  expect(await screen.findByText('Deleted craving')).toBeOnTheScreen();
+  expect(screen.getByText('Deleted account')).toBeOnTheScreen();
+  expect(screen.queryByText('New')).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Report or block' })).not.toBeOnTheScreen();
+});

@@ -38,7 +38,7 @@ function BatchReportSheet({
   failures,
   onClose,
 }: BatchReport & { onClose: () => void }) {
-  const { t } = useTranslation(['orders', 'common']);
+  const { t } = useTranslation(['orders', 'common', 'reviews']);
 
   return (
     <Sheet
@@ -52,7 +52,7 @@ function BatchReportSheet({
         <Notice
           key={order.id}
           tone="error"
-          title={`${order.reference} · ${order.title}`}
+          title={`${order.reference} · ${order.title || t('reviews:cravingOrder')}`}
           message={message}
         />
       ))}

@@ -3,7 +3,6 @@ import type { chat as spanish } from '../es/chat';
 
 export const chat: Translation<typeof spanish> = {
   title: 'Chat',
-  deletedAccount: 'Deleted account',
   subtitle: 'Order {{reference}} · {{title}}',
   viewOrder: 'View order',
   composer: {

@@ -8,7 +8,7 @@ export const cravings: Translation<typeof spanish> = {
   noBudget: 'Open budget',
   timeLeft: '{{duration}} left',
   distance: 'About {{distance}} away',
-  anonymousCustomer: 'A neighbour',
+  deletedCustomer: 'Deleted account',
   deletedKitchen: 'Deleted kitchen',
   deletedCraving: 'Deleted craving',
   photoLabel: 'Reference photo',

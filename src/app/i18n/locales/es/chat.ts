@@ -1,6 +1,5 @@
 export const chat = {
   title: 'Chat',
-  deletedAccount: 'Cuenta eliminada',
   subtitle: 'Pedido {{reference}} · {{title}}',
   viewOrder: 'Ver pedido',
   composer: {

@@ -5,7 +5,7 @@ export const cravings = {
   noBudget: 'Presupuesto abierto',
   timeLeft: 'Vence en {{duration}}',
   distance: 'A unos {{distance}}',
-  anonymousCustomer: 'Alguien de la colonia',
+  deletedCustomer: 'Cuenta eliminada',
   deletedKitchen: 'Cocina eliminada',
   deletedCraving: 'Antojo eliminado',
   photoLabel: 'Foto de referencia',
