@@ -36,3 +36,19 @@ test('a session that is revoked elsewhere returns the open app to sign-in', asyn
 
   await expect(page.getByText('Your session ended.')).toBeVisible();
 });
+
+test('an uploaded avatar is saved and shown on Profile', async ({ createCustomer, openApp }) => {
+  const customer = await createCustomer();
+  const page = await openApp(customer);
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+
+  await page.getByRole('button', { name: 'Add photo' }).click();
+  await page.getByRole('button', { name: 'Choose from library' }).click();
+  await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('Your changes were saved')).toBeVisible();
+  const { avatarThumbnailUrl } = await customer.request('GET', '/me');
+  await expect(page.locator(`img[src$="${avatarThumbnailUrl}"]`)).toBeVisible();
+});

@@ -9,11 +9,16 @@ async function createAccount(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Continue', exact: true }).click();
 }
 
+async function requestLocation(page: Page): Promise<void> {
+  await expect(page.getByRole('heading', { name: 'Where are you?' })).toBeVisible();
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
+}
+
 test('a new user lands on an empty map with the craving button', async ({ openApp }) => {
   const page = await openApp();
 
   await createAccount(page);
-  await page.getByRole('button', { name: 'Use my location' }).click();
+  await requestLocation(page);
 
   await expect(page.getByText('Nothing cooking nearby today')).toBeVisible();
   await expect(page.getByRole('button', { name: /craving/i })).toBeEnabled();
@@ -22,7 +27,7 @@ test('a new user lands on an empty map with the craving button', async ({ openAp
 test('postal code 37000 opens the map in León', async ({ openApp }) => {
   const page = await openApp(null, { parameters: { location: 'denied' } });
   await createAccount(page);
-  await page.getByRole('button', { name: 'Use my location' }).click();
+  await requestLocation(page);
   const dishesRequest = page.waitForRequest(/\/dishes\?/);
 
   await page.getByRole('textbox', { name: 'Postal code' }).fill('37000');

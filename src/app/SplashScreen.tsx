@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 
 import { Logo } from '@components/illustrations';
 import { Gradient } from '@components/ui';
@@ -6,6 +6,7 @@ import { Gradient } from '@components/ui';
 export function SplashScreen() {
   return (
     <Gradient name="brand" style={styles.screen}>
+      <StatusBar barStyle="light-content" />
       <Logo size={128} />
     </Gradient>
   );

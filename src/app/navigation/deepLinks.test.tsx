@@ -28,7 +28,7 @@ test('opens a pending route after sign-in and the location gate', async () => {
   services.signIn.nextResult = { subject: 'ana', displayName: null };
 
   await userEvent.press(screen.getByRole('button', { name: 'Continue with Google' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Use my location' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('EditProfile'));
 });

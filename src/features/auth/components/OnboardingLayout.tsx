@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, useWindowDimensions, View } from 'react-native';
@@ -32,6 +33,7 @@ export function OnboardingLayout({
   children,
 }: OnboardingLayoutProps) {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const align = hero || illustration ? 'center' : undefined;
@@ -44,7 +46,7 @@ export function OnboardingLayout({
       keyboardShouldPersistTaps="handled"
       style={styles.screen}
     >
-      <StatusBar barStyle="light-content" />
+      {isFocused && <StatusBar barStyle="light-content" />}
       <BrandGradient
         style={[
           styles.band,

@@ -4,7 +4,7 @@ import { getLanguage } from '@app/i18n';
 import { useToast } from '@components/ui';
 import { usePlatform } from '@platform/PlatformContext';
 
-export const LEGAL_PAGES = ['terms', 'privacy'] as const;
+export const LEGAL_PAGES = ['terms', 'privacy', 'account-deletion'] as const;
 
 export function useOpenLegalPage(): (page: (typeof LEGAL_PAGES)[number]) => void {
   const { t } = useTranslation('auth');

@@ -78,10 +78,16 @@ test('shows the server’s message for a suspended account', async () => {
   expect(await screen.findByText('This account is suspended.')).toBeOnTheScreen();
 });
 
-test('opens the terms in the app’s language', async () => {
+test.each([
+  ['Términos', 'terms'],
+  ['Privacidad', 'privacy'],
+  ['Eliminar cuenta', 'account-deletion'],
+])('opens %s in the app’s language', async (name, page) => {
   const { services } = await renderScreen('SignIn', { language: 'es' });
 
-  await userEvent.press(screen.getByRole('link', { name: 'Términos de uso' }));
+  await userEvent.press(screen.getByRole('link', { name }));
 
-  expect(services.links.openedUrls).toEqual([`${services.config.apiUrl}/legal/terms?language=es`]);
+  expect(services.links.openedUrls).toEqual([
+    `${services.config.apiUrl}/legal/${page}?language=es`,
+  ]);
 });

@@ -85,12 +85,12 @@ function LegalFooter() {
           <PressableScale
             key={page}
             accessibilityRole="link"
-            accessibilityLabel={t(`legal.${page}`)}
+            accessibilityLabel={t(`signIn.links.${page}`)}
             onPress={() => openLegalPage(page)}
             style={styles.link}
           >
             <Text variant="label" color="textAccent" style={styles.linkText}>
-              {t(`legal.${page}`)}
+              {t(`signIn.links.${page}`)}
             </Text>
           </PressableScale>
         ))}

@@ -24,9 +24,9 @@ export function LocationGateScreen() {
   const { form, isUnknownCode } = usePostalCodeForm(setArea);
   const [isFallbackVisible, setIsFallbackVisible] = useState(false);
 
-  const showFallback = () => setIsFallbackVisible(true);
   // After a success the gate unmounts, so only a failure reveals the fallback.
-  const locateDevice = () => locate.mutate(undefined, { onSettled: showFallback });
+  const locateDevice = () =>
+    locate.mutate(undefined, { onSettled: () => setIsFallbackVisible(true) });
   const isPermissionFailure = locate.failure === 'denied' || locate.failure === 'approximate';
   const settingsAction = {
     label: t('common:actions.openSettings'),
@@ -37,7 +37,7 @@ export function LocationGateScreen() {
     <OnboardingLayout
       illustration={!isFallbackVisible && <MapPinIllustration size={height * 0.25} />}
       title={t('gate.title')}
-      message={t('gate.message')}
+      message={t(isFallbackVisible ? 'gate.fallbackMessage' : 'gate.message')}
       step={2}
     >
       {locate.failureMessage && (
@@ -73,20 +73,12 @@ export function LocationGateScreen() {
           />
         </>
       ) : (
-        <>
-          <Button
-            label={t('gate.useLocation')}
-            icon={LocateFixed}
-            loading={locate.isPending}
-            onPress={locateDevice}
-          />
-          <Button
-            label={t('gate.enterPostalCode')}
-            variant="text"
-            size="small"
-            onPress={showFallback}
-          />
-        </>
+        // App Review requires one neutral button, and no way to skip, before a permission prompt.
+        <Button
+          label={t('common:actions.continue')}
+          loading={locate.isPending}
+          onPress={locateDevice}
+        />
       )}
     </OnboardingLayout>
   );

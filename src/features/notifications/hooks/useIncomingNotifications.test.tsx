@@ -65,7 +65,7 @@ test('opens after sign-in and the location gate', async () => {
 
   await fireEvent.press(screen.getByRole('button', { name: /Google/ }));
   await waitFor(() => expect(getCurrentRoute().name).toBe('LocationGate'));
-  await fireEvent.press(await screen.findByRole('button', { name: 'Use my location' }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Continue' }));
 
   await expectRoute({ name: 'Chat', params: { orderId: notification.refId } });
 });

@@ -39,6 +39,20 @@ test('lists the orders in progress with their outcome', async () => {
   ]);
 });
 
+test('says that open cravings and pending proposals end', async () => {
+  const preview = { orders: [], openCravingCount: 2, pendingProposalCount: 1 };
+
+  await renderScreen('DeleteAccount', {
+    prepare: ({ api }) => api.override('get', '/me/deletion-preview', () => preview),
+  });
+
+  expect(
+    await screen.findByText(
+      'Your 2 open cravings will be cancelled. Your pending proposal will be withdrawn.',
+    ),
+  ).toBeOnTheScreen();
+});
+
 test('deletes the account and returns to sign-in', async () => {
   const { api } = await renderScreen('DeleteAccount');
 

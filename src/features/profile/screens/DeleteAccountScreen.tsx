@@ -60,9 +60,10 @@ export function DeleteAccountScreen() {
       }
     >
       <QueryState query={previewQuery} skeleton={<ListSkeleton count={3} />}>
-        {({ orders }) => (
+        {preview => (
           <>
-            <OrdersInProgress orders={orders} />
+            <OrdersInProgress orders={preview.orders} />
+            <OpenCravingsNotice preview={preview} />
             <DataList
               title={t('deletion.removedTitle')}
               icon={X}
@@ -94,7 +95,7 @@ export function DeleteAccountScreen() {
 }
 
 function OrdersInProgress({ orders }: { orders: Schemas['DeletionPreview']['orders'] }) {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'reviews']);
   if (orders.length === 0) {
     return <Notice tone="primary" message={t('deletion.noOrders')} />;
   }
@@ -105,7 +106,7 @@ function OrdersInProgress({ orders }: { orders: Schemas['DeletionPreview']['orde
           <ListRow
             key={order.id}
             leading={<Photo uri={order.thumbnailUrl} size={44} />}
-            title={order.title}
+            title={order.title || t('reviews:cravingOrder')}
             subtitle={order.counterpartName ?? undefined}
             trailing={
               <Badge
@@ -121,6 +122,18 @@ function OrdersInProgress({ orders }: { orders: Schemas['DeletionPreview']['orde
       <Notice tone="warning" message={t('deletion.ordersNote')} />
     </>
   );
+}
+
+function OpenCravingsNotice({ preview }: { preview: Schemas['DeletionPreview'] }) {
+  const { t } = useTranslation('profile');
+  const { openCravingCount, pendingProposalCount } = preview;
+  const message = [
+    openCravingCount > 0 && t('deletion.openCravings', { count: openCravingCount }),
+    pendingProposalCount > 0 && t('deletion.pendingProposals', { count: pendingProposalCount }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+  return message ? <Notice tone="warning" message={message} /> : null;
 }
 
 interface DataListProps {

@@ -49,3 +49,17 @@ test('opens kitchen setup for a customer who switches to the kitchen view', asyn
 
   expect(getCurrentRoute().name).toBe('KitchenForm');
 });
+
+test.each([
+  ['Terms of use', 'terms'],
+  ['Privacy notice', 'privacy'],
+  ['How to erase your data', 'account-deletion'],
+])('opens the page "%s"', async (name, page) => {
+  const { services } = await renderScreen('Profile');
+
+  await userEvent.press(screen.getByRole('button', { name }));
+
+  expect(services.links.openedUrls).toEqual([
+    `${services.config.apiUrl}/legal/${page}?language=en`,
+  ]);
+});

@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
+import Eraser from 'lucide-react-native/icons/eraser';
 import FileText from 'lucide-react-native/icons/file-text';
 import Heart from 'lucide-react-native/icons/heart';
 import Languages from 'lucide-react-native/icons/languages';
@@ -26,7 +27,7 @@ import {
   SegmentedControl,
   TabHeader,
 } from '@components/ui';
-import { useOpenLegalPage } from '@features/auth/hooks/useOpenLegalPage';
+import { LEGAL_PAGES, useOpenLegalPage } from '@features/auth/hooks/useOpenLegalPage';
 import { signOut } from '@features/auth/signOut';
 
 import { PreferenceRow } from '../components/PreferenceRow';
@@ -35,6 +36,7 @@ import { ProfileHeader } from '../components/ProfileHeader';
 const ROLES: Role[] = ['customer', 'cook'];
 const LANGUAGES = ['system', 'es', 'en'] as const;
 const THEMES = ['system', 'light', 'dark'] as const;
+const LEGAL_PAGE_ICONS = { terms: FileText, privacy: ShieldCheck, 'account-deletion': Eraser };
 
 export function ProfileScreen() {
   const { t } = useTranslation(['profile', 'auth', 'common']);
@@ -115,16 +117,14 @@ export function ProfileScreen() {
         />
       </ListGroup>
       <ListGroup title={t('groups.legal')}>
-        <ListRow
-          icon={FileText}
-          title={t('auth:legal.terms')}
-          onPress={() => openLegalPage('terms')}
-        />
-        <ListRow
-          icon={ShieldCheck}
-          title={t('auth:legal.privacy')}
-          onPress={() => openLegalPage('privacy')}
-        />
+        {LEGAL_PAGES.map(page => (
+          <ListRow
+            key={page}
+            icon={LEGAL_PAGE_ICONS[page]}
+            title={t(`auth:legal.${page}`)}
+            onPress={() => openLegalPage(page)}
+          />
+        ))}
       </ListGroup>
       <ListGroup>
         <ListRow

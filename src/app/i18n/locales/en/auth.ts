@@ -11,11 +11,13 @@ export const auth: Translation<typeof spanish> = {
     providerError: 'We couldn’t sign you in with {{provider}}. Try again.',
     sessionExpired: 'Your session ended. Sign in again to continue.',
     accountDeleted: 'Your account was deleted. Thanks for eating with us.',
-    legal: 'By continuing you accept these documents:',
+    legal: 'By continuing you accept the terms of use and the privacy notice.',
+    links: { terms: 'Terms', privacy: 'Privacy', 'account-deletion': 'Account deletion' },
   },
   legal: {
     terms: 'Terms of use',
     privacy: 'Privacy notice',
+    'account-deletion': 'How to erase your data',
     openError: 'We couldn’t open the page.',
   },
   setup: {

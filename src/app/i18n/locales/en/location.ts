@@ -4,10 +4,10 @@ import type { location as spanish } from '../es/location';
 export const location: Translation<typeof spanish> = {
   gate: {
     title: 'Where are you?',
-    message: 'With your location we show what’s cooking today within 3\u00a0km.',
-    useLocation: 'Use my location',
+    message:
+      'With your location we show what’s cooking today within 3\u00a0km. If you’d rather not share it, your postal code is enough.',
+    fallbackMessage: 'Tell us your area and we’ll show what’s cooking nearby.',
     retryLocation: 'Try my location',
-    enterPostalCode: 'Enter my postal code',
   },
   failures: {
     denied: 'We don’t have permission to see your location. Your postal code works too.',

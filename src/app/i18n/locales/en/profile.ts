@@ -32,6 +32,10 @@ export const profile: Translation<typeof spanish> = {
     orderCancelled: 'Cancels',
     orderContinues: 'Continues',
     ordersNote: 'We’ll tell the other person in each order.',
+    openCravings_one: 'Your open craving will be cancelled.',
+    openCravings_other: 'Your {{count}} open cravings will be cancelled.',
+    pendingProposals_one: 'Your pending proposal will be withdrawn.',
+    pendingProposals_other: 'Your {{count}} pending proposals will be withdrawn.',
     removedTitle: 'What is removed',
     removed: {
       identity: 'Your name, phone and addresses',

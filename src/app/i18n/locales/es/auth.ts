@@ -8,11 +8,13 @@ export const auth = {
     providerError: 'No pudimos entrar con {{provider}}. Inténtalo otra vez.',
     sessionExpired: 'Tu sesión terminó. Vuelve a entrar para seguir.',
     accountDeleted: 'Eliminamos tu cuenta. Gracias por haber comido con nosotros.',
-    legal: 'Al continuar aceptas estos documentos:',
+    legal: 'Al continuar aceptas los términos de uso y el aviso de privacidad.',
+    links: { terms: 'Términos', privacy: 'Privacidad', 'account-deletion': 'Eliminar cuenta' },
   },
   legal: {
     terms: 'Términos de uso',
     privacy: 'Aviso de privacidad',
+    'account-deletion': 'Cómo borrar tus datos',
     openError: 'No pudimos abrir la página.',
   },
   setup: {

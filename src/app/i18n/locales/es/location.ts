@@ -1,10 +1,10 @@
 export const location = {
   gate: {
     title: '¿Por dónde andas?',
-    message: 'Con tu ubicación te mostramos qué se está cocinando hoy a menos de 3\u00a0km.',
-    useLocation: 'Usar mi ubicación',
+    message:
+      'Con tu ubicación te mostramos qué se está cocinando hoy a menos de 3\u00a0km. Si no quieres compartirla, basta tu código postal.',
+    fallbackMessage: 'Dinos tu zona y te mostramos qué se cocina cerca.',
     retryLocation: 'Intentar con mi ubicación',
-    enterPostalCode: 'Escribir mi código postal',
   },
   failures: {
     denied: 'No tenemos permiso para ver tu ubicación. Con tu código postal también funciona.',

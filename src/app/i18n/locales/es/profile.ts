@@ -29,6 +29,10 @@ export const profile = {
     orderCancelled: 'Se cancela',
     orderContinues: 'Continúa',
     ordersNote: 'Le avisaremos a la otra persona de cada pedido.',
+    openCravings_one: 'Se cancela tu antojo abierto.',
+    openCravings_other: 'Se cancelan tus {{count}} antojos abiertos.',
+    pendingProposals_one: 'Se retira tu propuesta pendiente.',
+    pendingProposals_other: 'Se retiran tus {{count}} propuestas pendientes.',
     removedTitle: 'Lo que se borra',
     removed: {
       identity: 'Tu nombre, teléfono y direcciones',
