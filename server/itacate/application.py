@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -25,6 +26,8 @@ def create_app(identity_verifiers: IdentityVerifiers) -> FastAPI:
 
     @asynccontextmanager
     async def manage_runtime(_app: FastAPI) -> AsyncIterator[None]:
+        # Otherwise every full collection pauses all requests to traverse the imported modules.
+        gc.freeze()
         session_monitor = asyncio.create_task(socket_server.monitor_sessions())
         yield
         session_monitor.cancel()

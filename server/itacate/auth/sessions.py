@@ -32,7 +32,8 @@ async def authenticate_token(
 ) -> Caller:
     """Runs before any other work in `session`, since it commits the session row's last use."""
     auth_session_id = decode_session_id(token)
-    result = await session.exec(_SELECT_SESSION, params={"auth_session_id": auth_session_id})
+    connection = await session.connection()
+    result = await connection.execute(_SELECT_SESSION, {"auth_session_id": auth_session_id})
     row = result.first()
     if row is None:
         raise UnauthorizedError(f"Session {auth_session_id} was revoked")

@@ -15,5 +15,6 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         max_overflow=0,
         # Parameters hold phone numbers and coordinates, which must stay out of logged errors.
         hide_parameters=True,
-        connect_args={"timeout": 5},
+        # The default cache of 100 statements per connection is smaller than the API's working set.
+        connect_args={"timeout": 5, "prepared_statement_cache_size": 300},
     )

@@ -1,7 +1,7 @@
 """Socket events and background tasks that leave the process only after their commit."""
 
 import asyncio
-from collections.abc import Iterable, Sequence
+from collections.abc import Awaitable, Iterable, Sequence
 from dataclasses import dataclass
 from typing import Any, Literal
 from uuid import UUID
@@ -48,21 +48,29 @@ class EventPublisher:
         self.celery = celery
 
     async def publish_events(self, events: Sequence[Event]) -> None:
-        await asyncio.gather(*(self.publish_event(event) for event in events))
+        publications: list[Awaitable[None]] = []
+        socket_events = []
+        for event in events:
+            match event:
+                case SocketEvent():
+                    socket_events.append((event.rooms, event.name, event.payload))
+                case DisconnectEvent():
+                    disconnection = self.socket_manager.close_room(event.room, "/")
+                    publications.append(self.publish(event.name, disconnection))
+                case TaskEvent():
+                    sending = asyncio.to_thread(self.celery.send_task, event.name, event.arguments)
+                    publications.append(self.publish(event.name, sending))
+        if socket_events:
+            publications.append(self.publish("emit", self.socket_manager.emit_batch(socket_events)))
+        await asyncio.gather(*publications)
 
-    async def publish_event(self, event: Event) -> None:
+    async def publish(self, name: str, redis_call: Awaitable[object]) -> None:
         try:
             # A suspended Redis accepts the connection and never answers.
             async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
-                match event:
-                    case SocketEvent():
-                        await self.socket_manager.emit(event.name, event.payload, room=event.rooms)
-                    case DisconnectEvent():
-                        await self.socket_manager.close_room(event.room, "/")
-                    case TaskEvent():
-                        await asyncio.to_thread(self.celery.send_task, event.name, event.arguments)
+                await redis_call
         except (TimeoutError, OperationalError) as error:
-            logger.warning("event_not_published", name=event.name, error=type(error).__name__)
+            logger.warning("event_not_published", name=name, error=type(error).__name__)
 
 
 def get_user_room(user_id: UUID) -> str:

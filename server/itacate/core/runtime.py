@@ -21,6 +21,7 @@ class Runtime:
     def __init__(self, settings: Settings, *, serves_sockets: bool = False) -> None:
         redis_url = settings.redis_url.get_secret_value()
         self.engine = create_database_engine(settings)
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.celery = create_celery(settings)
         self.rate_limiter = RateLimiter(redis_url, settings.redis_key_prefix)
         self.socket_manager = SocketManager(
@@ -30,9 +31,11 @@ class Runtime:
         )
         self.event_publisher = EventPublisher(self.socket_manager, self.celery)
 
-    def open_session(self) -> AsyncSession:
+    def open_session(self, *, autocommit: bool = False) -> AsyncSession:
         return AsyncSession(
-            self.engine, expire_on_commit=False, info={"event_publisher": self.event_publisher}
+            self.autocommit_engine if autocommit else self.engine,
+            expire_on_commit=False,
+            info={"event_publisher": self.event_publisher},
         )
 
     async def close(self) -> None:
@@ -45,7 +48,8 @@ def get_runtime(request: Request) -> Runtime:
 
 
 async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with get_runtime(request).open_session() as session:
+    # At READ COMMITTED, a transaction gives reads nothing for its two extra round trips.
+    async with get_runtime(request).open_session(autocommit=request.method == "GET") as session:
         yield session
 
 

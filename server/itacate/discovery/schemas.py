@@ -3,6 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
+from typing_extensions import TypedDict
 
 from itacate.core.geo import Latitude, Longitude
 from itacate.core.money import MAX_PRICE_MXN, Money
@@ -29,11 +30,11 @@ class MapQuery(PageQuery, ViewerPosition):
     is_vegetarian: bool = Field(default=False, description="False does not filter.")
 
 
-# The map's schemas hold money as floats: they are only displayed, and `Money` would cost a
-# Python call per value.
+# The map's items are TypedDicts, which validate twice as fast as models and take their aliases
+# from `Page`. They hold money as floats, since `Money` would cost a Python call per value.
 
 
-class NearbyDishKitchen(ResponseSchema):
+class NearbyDishKitchen(TypedDict):
     id: UUID
     name: str
     rating_avg: float | None
@@ -43,7 +44,7 @@ class NearbyDishKitchen(ResponseSchema):
     delivers_to_me: bool
 
 
-class NearbyDish(ResponseSchema):
+class NearbyDish(TypedDict):
     id: UUID
     title: str
     price_mxn: float
@@ -56,7 +57,7 @@ class NearbyDish(ResponseSchema):
     kitchen: NearbyDishKitchen
 
 
-class KitchenPin(ResponseSchema):
+class KitchenPin(TypedDict):
     id: UUID
     name: str
     lat: float
