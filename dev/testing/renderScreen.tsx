@@ -1,7 +1,7 @@
 /// <reference types="jest" />
 import type { InitialState } from '@react-navigation/native';
 import { timeoutManager } from '@tanstack/react-query';
-import { act, configure, render, waitFor } from '@testing-library/react-native';
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler, type ReactElement } from 'react';
 
 import { apiClient } from '@api/client';
@@ -76,7 +76,8 @@ const inaccessibleControls = new Set<string>();
 let isAppMounted = false;
 
 function auditControls(): void {
-  if (isAppMounted) {
+  // The library detaches `screen` before its cleanup unmounts the app, which can still commit.
+  if (isAppMounted && !screen.isDetached) {
     findInaccessibleControls().forEach(control => inaccessibleControls.add(control));
   }
 }

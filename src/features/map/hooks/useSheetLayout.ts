@@ -7,15 +7,13 @@ import { useTabBarHeight } from '@components/ui';
 export const SNAP_INDEX = { collapsed: 0, half: 1, expanded: 2 } as const;
 
 const HEADER_HEIGHT = 64;
-const MIN_TITLE_HEIGHT = 84;
+const TITLE_HEIGHT = 84;
 const MIN_LIST_HEIGHT = 250;
 const MIN_EMPTY_STATE_HEIGHT = 350;
 
-export type SheetLayout = ReturnType<typeof useSheetLayout>;
-
-/** Snap points at 25% and 50% of the screen and under the header, raised to clear the tab bar. */
+/** Three snap points: the title above the tab bar, half of the screen, and under the header. */
 export function useSheetLayout(isEmpty: boolean) {
-  const windowHeight = useWindowDimensions().height;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   const tabBarHeight = useTabBarHeight();
   const [measuredHeight, setMeasuredHeight] = useState(0);
   const [measuredHeaderHeight, setHeaderHeight] = useState(0);
@@ -26,7 +24,7 @@ export function useSheetLayout(isEmpty: boolean) {
   const expanded = screenHeight - headerHeight;
   const minHalf = tabBarHeight + (isEmpty ? MIN_EMPTY_STATE_HEIGHT : MIN_LIST_HEIGHT);
   const half = Math.min(Math.max(screenHeight * 0.5, minHalf), expanded - 1);
-  const collapsed = Math.max(screenHeight * 0.25, tabBarHeight + MIN_TITLE_HEIGHT);
+  const collapsed = tabBarHeight + TITLE_HEIGHT * Math.max(fontScale, 1);
   const snapPoints = useMemo(() => [collapsed, half, expanded], [collapsed, half, expanded]);
 
   return {

@@ -1,7 +1,7 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import type { KitchenPin } from '@api/endpoints/kitchens';
 import { useArea } from '@app/store/locationStore';
@@ -24,6 +24,7 @@ import { SNAP_INDEX, useSheetLayout } from '../hooks/useSheetLayout';
 const MARKER_HEIGHT = 60;
 const MIN_MAP_HEIGHT = 100;
 const ACTIONS_HEIGHT = 56;
+const LIST_FADE_DISTANCE = 60;
 
 export function MapScreen() {
   const area = useArea();
@@ -43,7 +44,19 @@ export function MapScreen() {
   const halfPosition = layout.screenHeight - heights.half;
   const sheetPosition = useSharedValue(halfPosition);
   const isExpanded = snapIndex === SNAP_INDEX.expanded;
-  const mapBottomInset = snapIndex === SNAP_INDEX.collapsed ? heights.collapsed : heights.half;
+  const isCollapsed = snapIndex === SNAP_INDEX.collapsed;
+  const mapBottomInset = isCollapsed ? heights.collapsed : heights.half;
+
+  // Collapsed, only fragments of the list would show around the tab bar.
+  const collapsedPosition = layout.screenHeight - heights.collapsed;
+  const listStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      sheetPosition.get(),
+      [collapsedPosition - LIST_FADE_DISTANCE, collapsedPosition],
+      [1, 0],
+      'clamp',
+    ),
+  }));
 
   const selectPin = useCallback((pin: KitchenPin) => {
     triggerHaptic('selection');
@@ -84,7 +97,7 @@ export function MapScreen() {
         <MapActions
           sheetPosition={sheetPosition}
           minPosition={Math.max(halfPosition, layout.headerHeight + ACTIONS_HEIGHT)}
-          hasCravingButton={!hasNoResults}
+          hasCravingButton={!hasNoResults || isCollapsed}
           onRecenter={() => mapRef.current?.moveTo(area)}
         />
       )}
@@ -95,7 +108,7 @@ export function MapScreen() {
         animatedPosition={sheetPosition}
         onChange={setSnapIndex}
         header={
-          !isAreaEmpty && (
+          (!isAreaEmpty || isCollapsed) && (
             <SheetHeader
               pins={pins}
               searchText={searchText}
@@ -106,19 +119,25 @@ export function MapScreen() {
           )
         }
       >
-        <DishList
-          nearby={nearby}
-          filtersState={filtersState}
-          selection={selection}
-          hiddenHeight={isExpanded ? 0 : heights.expanded - mapBottomInset}
-          onScrollEndDrag={({ nativeEvent }) => {
-            // Browsing needs the room, unless the user is looking at one kitchen on the map.
-            if (nativeEvent.contentOffset.y > 0 && !selection) setExpanded(true);
-          }}
-        />
+        <Animated.View style={[styles.list, isCollapsed && styles.hiddenList, listStyle]}>
+          <DishList
+            nearby={nearby}
+            filtersState={filtersState}
+            selection={selection}
+            hiddenHeight={isExpanded ? 0 : heights.expanded - mapBottomInset}
+            onScrollEndDrag={({ nativeEvent }) => {
+              // Browsing needs the room, unless the user is looking at one kitchen on the map.
+              if (nativeEvent.contentOffset.y > 0 && !selection) setExpanded(true);
+            }}
+          />
+        </Animated.View>
       </SheetFrame>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  hiddenList: { pointerEvents: 'none' },
+  screen: { flex: 1, overflow: 'hidden' },
+});
