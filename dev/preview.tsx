@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@app/App';
 
-import { appControls } from './browser/appControls';
+import { appControls, useLaunchCount } from './browser/appControls';
 import { createBrowserServices } from './browser/createBrowserServices';
 import type { FakeServices } from './fakes/createFakeServices';
 import { TestAccountPicker } from './TestAccountPicker';
@@ -20,9 +20,10 @@ window.itacate = services;
 window.itacateControls = appControls;
 
 function Preview() {
+  const launchCount = useLaunchCount();
   return (
     <>
-      <App services={services} />
+      <App key={launchCount} services={services} />
       <TestAccountPicker signIn={services.signIn} />
     </>
   );

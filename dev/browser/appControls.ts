@@ -1,3 +1,5 @@
+import { create } from 'zustand';
+
 import type { Role } from '@api/types';
 import { navigationRef } from '@app/navigation/navigationRef';
 import { openRoute } from '@app/navigation/pendingRoute';
@@ -9,6 +11,13 @@ interface LaunchState {
   session: Session;
   area: ReturnType<typeof useLocationStore.getState>['area'];
   role: Role;
+}
+
+/** The `key` of the app's root. */
+export const useLaunchCount = create<number>(() => 0);
+
+function remountApp(): void {
+  useLaunchCount.setState(launchCount => launchCount + 1);
 }
 
 function launchSession({ session, area, role }: LaunchState): void {
@@ -23,4 +32,5 @@ export const appControls = {
   getRouteName: () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined),
   launchSession,
   openRoute,
+  remountApp,
 };

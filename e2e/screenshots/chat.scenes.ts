@@ -28,10 +28,13 @@ test('chat', async ({ phone, runScene, createNeighbours }) => {
     await phone.tap('common:actions.close');
     await phone.fill('chat:composer.label', buildText(MAX_MESSAGE_LENGTH + 1));
     await phone.capture('Chat invalid');
+    await phone.page.routeWebSocket(/socket\.io/, socket => socket.close());
+    await phone.openRoute(customer, 'Chat', params);
+    await phone.network.waitForIdle();
     await phone.network.setOnline(false);
     await phone.fill('chat:composer.label', 'Toca el timbre 3');
     await phone.tap('common:actions.send');
-    await phone.capture('Chat sent while offline');
+    await phone.capture('Chat message queued offline');
   });
 
   await runScene('longest', async () => {

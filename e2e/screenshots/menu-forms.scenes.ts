@@ -36,7 +36,7 @@ test('menu-forms', async ({ phone, runScene, createNeighbours, createCook, creat
     await phone.capture('Camera preview');
     await phone.tap('media:camera.retake', 'common:actions.close');
     await phone.configureService('camera', { isPermissionGranted: false });
-    await phone.tap('media:photo.add', 'media:source.camera');
+    await phone.tap('media:source.camera');
     await phone.capture('Camera permission refused');
   });
 

@@ -17,7 +17,7 @@ test('moderation', async ({ phone, runScene, createNeighbours, createCook }) => 
   await runScene('Report', async () => {
     await phone.openRoute(customer, 'Report', { targetType: 'dish', targetId: dish.id });
     await phone.captureAllPages('Report');
-    await phone.tap('moderation:report.submit');
+    await phone.tap('moderation:report.reasons.other.title', 'moderation:report.submit');
     await phone.capture('Report invalid');
     await phone.tap('moderation:report.reasons.spam.title');
     await captureSubmitStates(phone, 'Report', 'moderation:report.submit');

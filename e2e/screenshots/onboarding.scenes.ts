@@ -31,7 +31,7 @@ test('onboarding', async ({ phone, runScene, createCustomer, location }) => {
     await phone.expectRoute('LocationGate');
     await phone.capture('LocationGate');
     await phone.configureService('location', { result: { status: 'denied' } });
-    await phone.tap('location:gate.useLocation');
+    await phone.tap('common:actions.continue');
     await phone.captureAllPages('LocationGate permission refused');
     await phone.tap('common:actions.continue');
     await phone.capture('LocationGate invalid');

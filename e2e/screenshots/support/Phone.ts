@@ -4,7 +4,7 @@ import type { Account } from '../../support/Account.ts';
 import type { Gallery } from './Gallery.ts';
 import { buildNamePattern, getTranslation } from './labels.ts';
 import { Network } from './Network.ts';
-import { applyFontScale, scrollToNextPage } from './pageScripts.ts';
+import { applyFontScale, finishTransitions, scrollToNextPage } from './pageScripts.ts';
 
 const TAB_ROUTES = ['Map', 'Orders', 'Cravings', 'Dishes', 'Profile'];
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox'] as const;
@@ -28,6 +28,9 @@ export class Phone {
 
   async signOut(reason = 'signedOut') {
     await this.page.evaluate(value => window.itacateControls.endSession(value), reason);
+    await this.expectRoute('SignIn');
+    // Arranging a scene's data notifies the previous session, and its banner would stay up.
+    await this.page.evaluate(() => window.itacateControls.remountApp());
     await this.expectRoute('SignIn');
   }
 
@@ -104,6 +107,7 @@ export class Phone {
       await this.page.evaluate(applyFontScale, this.fontScale);
       await this.network.waitForIdle();
     }
+    await this.page.evaluate(finishTransitions);
     await this.gallery.addScreenshot(this.page, name);
   }
 

@@ -20,6 +20,8 @@ export const TYPICAL_CONTENT = {
     name: 'Cocina de Lupita',
     bio: 'Guisados poblanos como los hacía mi abuela.',
     addressDetails: 'Petén 48, zaguán azul',
+    opensAt: '00:00',
+    closesAt: '23:59',
   },
   dish: {
     title: 'Mole poblano',

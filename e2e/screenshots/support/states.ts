@@ -61,13 +61,14 @@ export async function captureSubmitStates(phone: Phone, name: string, submitKey:
 }
 
 /** Adds a photo and captures its upload running and failed. */
-export async function captureUploadStates(phone: Phone, name: string, addKey = 'media:photo.add') {
+export async function captureUploadStates(phone: Phone, name: string) {
   const respond = await phone.network.holdRequests(isApiWrite);
   const uploadRequest = phone.page.waitForRequest(isApiWrite);
-  await phone.tap(addKey, 'media:source.library');
+  await phone.tap('media:photo.add', 'media:source.library');
   await uploadRequest;
   await phone.capture(`${name} uploading`);
   respond({ status: 503 });
+  await phone.revealText('media:photo.uploadFailed');
   await phone.capture(`${name} upload failed`);
   await phone.network.removeRoutes();
 }
