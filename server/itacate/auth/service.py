@@ -69,7 +69,8 @@ async def _upsert_user(session: AsyncSession, auth_id: str) -> User:
 
 async def _sanitize_provider_name(session: AsyncSession, provider_name: str) -> str | None:
     """None when `provider_name` is unusable as a display name; the app then asks for one."""
-    display_name = provider_name.strip()[:MAX_DISPLAY_NAME_LENGTH].strip()
+    # PostgreSQL cannot store NUL.
+    display_name = provider_name.replace("\x00", "").strip()[:MAX_DISPLAY_NAME_LENGTH].strip()
     if find_prohibited_word(display_name, await load_prohibited_words(session)):
         return None
     return display_name or None

@@ -1,6 +1,7 @@
 """Decoding and re-encoding of uploaded images. Every function blocks."""
 
 import struct
+import warnings
 from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
@@ -21,6 +22,11 @@ THUMBNAIL_SIDE_PIXELS = 480
 STRIP_HEIGHT_PIXELS = 256
 # The last quality fits 1600 x 1600 pixels of random noise within MAX_OUTPUT_BYTES.
 JPEG_QUALITIES = (82, 70, 55, 40, 20)
+
+# `Image.open` allocates a WebP's canvas, so only Pillow's own check comes early enough. It refuses
+# more than twice this value and warns above it.
+Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT // 2
+warnings.simplefilter("ignore", Image.DecompressionBombWarning)
 
 
 class UnsupportedImageError(InvalidInputError):
@@ -66,9 +72,8 @@ def _fit_size(image: Image.Image, max_side_pixels: int) -> tuple[int, int]:
 def _decode_image(file: BinaryIO) -> Image.Image:
     with Image.open(file, formats=ACCEPTED_FORMATS) as source:
         # `open` has read only the header.
-        width, height = source.size
-        if width * height > MAX_PIXEL_COUNT or max(width, height) > MAX_SOURCE_SIDE_PIXELS:
-            raise ImageDimensionsError(f"Image of {width} x {height} pixels is too large")
+        if max(source.size) > MAX_SOURCE_SIDE_PIXELS:
+            raise ImageDimensionsError(f"Image has a side over {MAX_SOURCE_SIDE_PIXELS} pixels")
 
         size = _fit_size(source, MAX_SIDE_PIXELS)
         # A JPEG then decodes at down to 1/8 scale, which bounds its time and memory.

@@ -11,7 +11,7 @@ from itacate.media.models import Upload
 from itacate.media.references import UNREFERENCED_UPLOAD_RETENTION
 from itacate.media.storage import generate_photo_url
 
-# Per process. Decoding the largest allowed WebP takes about 750 MB, so further uploads queue.
+# Per process. Decoding the largest allowed WebP takes about 600 MB, so further uploads queue.
 MAX_CONCURRENT_DECODES = 1
 
 _image_executor = ThreadPoolExecutor(MAX_CONCURRENT_DECODES, thread_name_prefix="image")
