@@ -19,6 +19,8 @@ from itacate.reviews.router import router as reviews_router
 from itacate.users.router import router as users_router
 
 ROUTERS = [
+    # Routers are tried in order, and the map gets the most requests.
+    discovery_router,
     health.router,
     auth_router,
     users_router,
@@ -31,7 +33,6 @@ ROUTERS = [
     notifications_router,
     kitchens_router,
     dishes_router,
-    discovery_router,
     follows_router,
     menus_router,
     reviews_router,

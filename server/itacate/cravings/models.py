@@ -38,8 +38,9 @@ class Craving(Record, table=True):
             postgresql_where=_IS_OPEN,
         ),
         Index(None, "expires_at", postgresql_where=_IS_OPEN),
-        Index(None, "customer_id", postgresql_where=_IS_OPEN),
+        Index("ix_cravings_open", "customer_id", "created_at", "id", postgresql_where=_IS_OPEN),
         Index(None, "customer_id", "created_at", "id"),
+        Index(None, "photo_url", postgresql_where=sqlalchemy.text("photo_url IS NOT NULL")),
         CheckConstraint("budget_mxn > 0 AND budget_mxn <= 5000", name="budget"),
     )
 

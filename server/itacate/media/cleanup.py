@@ -22,7 +22,7 @@ BATCH_SIZE = 100
 _URL = col(Upload.url)
 _OWNER_ID = col(Upload.owner_id)
 
-# Only the owner's own records can hold an upload's URL, so each check uses an index on the owner.
+# Among profiles and dishes, only the owner's can hold an upload's URL, so they need no index on it.
 _IS_REFERENCED = or_(
     exists().where(col(User.id) == _OWNER_ID, col(User.avatar_url) == _URL),
     exists().where(
@@ -30,10 +30,9 @@ _IS_REFERENCED = or_(
         col(Dish.kitchen_id) == Kitchen.id,
         any_(col(Dish.photo_urls)) == _URL,
     ),
-    exists().where(col(Craving.customer_id) == _OWNER_ID, col(Craving.photo_url) == _URL),
-    exists().where(col(Review.author_id) == _OWNER_ID, col(Review.photo_url) == _URL),
-    exists().where(col(Order.cook_id) == _OWNER_ID, col(Order.photo_url) == _URL),
-    exists().where(col(Order.customer_id) == _OWNER_ID, col(Order.photo_url) == _URL),
+    exists().where(col(Craving.photo_url) == _URL),
+    exists().where(col(Review.photo_url) == _URL),
+    exists().where(col(Order.photo_url) == _URL),
 )
 
 

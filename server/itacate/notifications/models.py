@@ -28,6 +28,7 @@ class Notification(Record, table=True):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index(None, "user_id", postgresql_where=text("NOT read")),
+        Index(None, "actor_id", "user_id"),
         Index(None, "push_due_at", postgresql_where=text("push_due_at IS NOT NULL")),
     )
 

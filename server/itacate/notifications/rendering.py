@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists
 from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -45,8 +45,9 @@ _USER_PROFILE_COLUMNS = [
     .scalar_subquery(),
     exists().where(col(AuthSession.user_id) == User.id, col(AuthSession.push_token).is_not(None)),
 ]
+# Unlike IN, ANY gives one prepared statement for every number of users.
 _SELECT_USER_PROFILES = select(*_USER_PROFILE_COLUMNS).where(
-    col(User.id).in_(bindparam("user_ids", expanding=True))
+    col(User.id) == any_(bindparam("user_ids", type_=ARRAY(Uuid)))
 )
 
 

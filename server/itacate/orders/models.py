@@ -54,6 +54,7 @@ class Order(Record, table=True):
         Index(None, "cook_id", "finished_at", "id"),
         Index(None, "deadline_at", postgresql_where=_IS_ACTIVE),
         Index(None, "remind_at", postgresql_where=text("remind_at IS NOT NULL")),
+        Index(None, "photo_url", postgresql_where=text("photo_url IS NOT NULL")),
         CheckConstraint("quantity > 0", name="quantity"),
         CheckConstraint("items_mxn = unit_price_mxn * quantity", name="items"),
         CheckConstraint("total_mxn = items_mxn + delivery_mxn", name="total"),

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlmodel import Field
 
 from itacate.core.tables import Record, create_enum_type
@@ -18,6 +18,7 @@ class Review(Record, table=True):
     __table_args__ = (
         UniqueConstraint("order_id", "author_id"),
         Index(None, "target_id", "created_at", "id"),
+        Index(None, "photo_url", postgresql_where=text("photo_url IS NOT NULL")),
         CheckConstraint("emoji_score BETWEEN 1 AND 5", name="emoji_score"),
     )
 

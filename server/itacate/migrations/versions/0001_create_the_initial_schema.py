@@ -140,13 +140,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_cravings")),
     )
     op.create_index(
-        op.f("ix_cravings_customer_id"),
-        "cravings",
-        ["customer_id"],
-        unique=False,
-        postgresql_where=sa.text("status = 'open'"),
-    )
-    op.create_index(
         op.f("ix_cravings_customer_id_created_at_id"),
         "cravings",
         ["customer_id", "created_at", "id"],
@@ -158,6 +151,20 @@ def upgrade() -> None:
         ["expires_at"],
         unique=False,
         postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        "ix_cravings_open",
+        "cravings",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_cravings_photo_url"),
+        "cravings",
+        ["photo_url"],
+        unique=False,
+        postgresql_where=sa.text("photo_url IS NOT NULL"),
     )
     op.create_index(
         "ix_cravings_point",
@@ -281,6 +288,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_actor_id_user_id"),
+        "notifications",
+        ["actor_id", "user_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_notifications_push_due_at"),
@@ -458,6 +471,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "kitchen_id", name=op.f("pk_follows")),
     )
     op.create_index(op.f("ix_follows_kitchen_id"), "follows", ["kitchen_id"], unique=False)
+    op.create_index(
+        op.f("ix_follows_user_id_created_at_kitchen_id"),
+        "follows",
+        ["user_id", "created_at", "kitchen_id"],
+        unique=False,
+    )
     op.create_table(
         "proposals",
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
@@ -619,6 +638,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("finished_at IS NULL"),
     )
     op.create_index(
+        op.f("ix_orders_photo_url"),
+        "orders",
+        ["photo_url"],
+        unique=False,
+        postgresql_where=sa.text("photo_url IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_orders_remind_at"),
         "orders",
         ["remind_at"],
@@ -691,6 +717,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reviews_author_id"), "reviews", ["author_id"], unique=False)
     op.create_index(
+        op.f("ix_reviews_photo_url"),
+        "reviews",
+        ["photo_url"],
+        unique=False,
+        postgresql_where=sa.text("photo_url IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_reviews_target_id_created_at_id"),
         "reviews",
         ["target_id", "created_at", "id"],
@@ -700,6 +733,11 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_index(op.f("ix_reviews_target_id_created_at_id"), table_name="reviews")
+    op.drop_index(
+        op.f("ix_reviews_photo_url"),
+        table_name="reviews",
+        postgresql_where=sa.text("photo_url IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_reviews_author_id"), table_name="reviews")
     op.drop_table("reviews")
     op.drop_table("order_status_events")
@@ -708,6 +746,11 @@ def downgrade() -> None:
         op.f("ix_orders_remind_at"),
         table_name="orders",
         postgresql_where=sa.text("remind_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_orders_photo_url"),
+        table_name="orders",
+        postgresql_where=sa.text("photo_url IS NOT NULL"),
     )
     op.drop_index(
         op.f("ix_orders_deadline_at"),
@@ -725,6 +768,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_proposals_kitchen_id_created_at_id"), table_name="proposals")
     op.drop_index(op.f("ix_proposals_craving_id"), table_name="proposals")
     op.drop_table("proposals")
+    op.drop_index(op.f("ix_follows_user_id_created_at_kitchen_id"), table_name="follows")
     op.drop_index(op.f("ix_follows_kitchen_id"), table_name="follows")
     op.drop_table("follows")
     op.drop_index(op.f("ix_dishes_kitchen_id_created_at_id"), table_name="dishes")
@@ -763,6 +807,7 @@ def downgrade() -> None:
         table_name="notifications",
         postgresql_where=sa.text("push_due_at IS NOT NULL"),
     )
+    op.drop_index(op.f("ix_notifications_actor_id_user_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index("ix_kitchens_point", table_name="kitchens", postgresql_using="gist")
     op.drop_table("kitchens")
@@ -775,16 +820,19 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'open'"),
     )
     op.drop_index(
+        op.f("ix_cravings_photo_url"),
+        table_name="cravings",
+        postgresql_where=sa.text("photo_url IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_cravings_open", table_name="cravings", postgresql_where=sa.text("status = 'open'")
+    )
+    op.drop_index(
         op.f("ix_cravings_expires_at"),
         table_name="cravings",
         postgresql_where=sa.text("status = 'open'"),
     )
     op.drop_index(op.f("ix_cravings_customer_id_created_at_id"), table_name="cravings")
-    op.drop_index(
-        op.f("ix_cravings_customer_id"),
-        table_name="cravings",
-        postgresql_where=sa.text("status = 'open'"),
-    )
     op.drop_table("cravings")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
