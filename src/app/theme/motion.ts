@@ -4,8 +4,10 @@ export const motion = {
   releaseSpring: { damping: 30, stiffness: 320, mass: 0.7, overshootClamping: true },
   pressedScale: { button: 0.96, card: 0.975, row: 0.985, chip: 0.93, icon: 0.92 },
   durationMs: {
+    digit: 160,
     image: 180,
     slide: 260,
+    sheet: 320,
     fadeIn: 420,
     skeleton: 850,
     celebration: 1100,

@@ -1,28 +1,31 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@app/theme';
+
+import { QueuedModal } from './QueuedModal';
 
 interface ModalOverlayProps {
   visible: boolean;
   /** Called by a tap on the scrim and by Android's back button. */
   onDismiss: () => void;
+  onHidden?: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function ModalOverlay({ visible, onDismiss, style, children }: ModalOverlayProps) {
+export function ModalOverlay({ visible, onDismiss, onHidden, style, children }: ModalOverlayProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
 
   return (
-    <Modal
+    <QueuedModal
       visible={visible}
       animationType="fade"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       onRequestClose={onDismiss}
+      onHidden={onHidden}
     >
       <Pressable
         accessible={false}
@@ -30,14 +33,16 @@ export function ModalOverlay({ visible, onDismiss, style, children }: ModalOverl
         onPress={onDismiss}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
+      {/* The open keyboard covers the home indicator, so the content gives that inset back. */}
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
         style={[styles.container, style]}
       >
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+    </QueuedModal>
   );
 }
 

@@ -2,19 +2,19 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '@app/theme';
 
-import { FadeInView } from './FadeInView';
 import { IconButton } from './IconButton';
 import { ModalOverlay } from './ModalOverlay';
 import { Text } from './Text';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
+import { useSheetMotion } from './useSheetMotion';
 
-const ENTRY_OFFSET = 160;
-
-interface SheetProps {
-  visible: boolean;
+interface SheetPanelProps {
   onClose: () => void;
   title: string;
   overline?: string;
@@ -22,42 +22,76 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-export function Sheet({ visible, onClose, title, overline, footer, children }: SheetProps) {
+interface SheetProps extends SheetPanelProps {
+  visible: boolean;
+  /** Called once the sheet has left the screen, when a system picker can be presented. */
+  onHidden?: () => void;
+}
+
+export function Sheet({ visible, onHidden, ...panelProps }: SheetProps) {
+  const styles = useStyles();
+
+  return (
+    <ModalOverlay
+      visible={visible}
+      onDismiss={panelProps.onClose}
+      onHidden={onHidden}
+      style={styles.overlay}
+    >
+      <SheetPanel {...panelProps} />
+    </ModalOverlay>
+  );
+}
+
+function SheetPanel({ onClose, title, overline, footer, children }: SheetPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const { dragGesture, animatedStyle } = useSheetMotion(() => onClose());
+  const { scrollRef, contentRef, measureViewport } = useScrollToFocusedInput();
 
   return (
-    <ModalOverlay visible={visible} onDismiss={onClose} style={styles.overlay}>
-      <FadeInView
-        offset={ENTRY_OFFSET}
-        onAccessibilityEscape={onClose}
-        style={[
-          styles.sheet,
-          { marginTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.md },
-        ]}
-      >
-        <View style={styles.header}>
-          <View style={styles.titles}>
-            {overline ? (
-              <Text variant="overline" color="textAccent">
-                {overline}
-              </Text>
-            ) : null}
-            <Text variant="heading2">{title}</Text>
+    <Animated.View
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.sheet,
+        { marginTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.md },
+        animatedStyle,
+      ]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              {overline ? (
+                <Text variant="overline" color="textAccent">
+                  {overline}
+                </Text>
+              ) : null}
+              <Text variant="heading2">{title}</Text>
+            </View>
+            <IconButton
+              icon={X}
+              label={t('actions.close')}
+              onPress={onClose}
+              style={styles.close}
+            />
           </View>
-          <IconButton icon={X} label={t('actions.close')} onPress={onClose} style={styles.close} />
         </View>
-        <ScrollView
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-        >
+      </GestureDetector>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={measureViewport}
+        style={styles.scroll}
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
           {children}
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </FadeInView>
-    </ModalOverlay>
+        </View>
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Animated.View>
   );
 }
 
@@ -69,12 +103,20 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  handle: {
+    alignSelf: 'center',
+    width: 48,
+    height: 5,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.gutter,
-    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
   },
   titles: { flex: 1, gap: spacing.xxs },
   close: { backgroundColor: colors.surfaceMuted },

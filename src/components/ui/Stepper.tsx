@@ -1,13 +1,22 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 
-import { createStyles } from '@app/theme';
+import { createStyles, motion } from '@app/theme';
 
 import { triggerHaptic } from './haptics';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const DIGIT_START_SCALE = 0.6;
 
 interface StepperProps {
   /** Names the counted thing for screen readers; it is not displayed. */
@@ -18,6 +27,26 @@ interface StepperProps {
   max?: number;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
+}
+
+/** Zooms in whenever `value` changes, but not on the first render. */
+function useDigitStyle(value: number) {
+  const scale = useSharedValue(1);
+  const displayedValue = useRef(value);
+
+  useEffect(() => {
+    if (value !== displayedValue.current) {
+      displayedValue.current = value;
+      scale.set(
+        withSequence(
+          withTiming(DIGIT_START_SCALE, { duration: 0 }),
+          withTiming(1, { duration: motion.durationMs.digit }),
+        ),
+      );
+    }
+  }, [scale, value]);
+
+  return useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 }
 
 export function Stepper({
@@ -31,6 +60,7 @@ export function Stepper({
 }: StepperProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const digitStyle = useDigitStyle(value);
 
   function changeValue(delta: number): void {
     triggerHaptic('selection');
@@ -47,15 +77,17 @@ export function Stepper({
         onPress={() => changeValue(-1)}
         style={styles.button}
       />
-      <Text
-        variant="price"
-        align="center"
-        accessibilityLabel={`${label}: ${value}`}
-        aria-live="polite"
-        style={styles.value}
-      >
-        {value}
-      </Text>
+      <Animated.View style={digitStyle}>
+        <Text
+          variant="price"
+          align="center"
+          accessibilityLabel={`${label}: ${value}`}
+          aria-live="polite"
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      </Animated.View>
       <IconButton
         icon={Plus}
         variant="primary"

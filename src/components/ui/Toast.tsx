@@ -1,4 +1,12 @@
-import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,7 +32,16 @@ export interface ToastOptions {
 
 type ShowToast = (options: ToastOptions) => void;
 
+type ActiveToast = ToastOptions & { id: number };
+
+interface OutletState {
+  toastView?: ReactNode;
+  topOutletId?: string;
+  registerOutlet?: (outletId: string) => () => void;
+}
+
 const ToastContext = createContext<ShowToast | null>(null);
+const OutletContext = createContext<OutletState>({});
 
 export function useToast(): ShowToast {
   const showToast = useContext(ToastContext);
@@ -33,18 +50,44 @@ export function useToast(): ShowToast {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const [toast, setToast] = useState<(ToastOptions & { id: number }) | null>(null);
-  const hideToast = useCallback(() => setToast(null), []);
+  const [toast, setToast] = useState<ActiveToast | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
   const showToast = useCallback<ShowToast>(options => {
     setToast(previous => ({ ...options, id: (previous?.id ?? 0) + 1 }));
   }, []);
+  const registerOutlet = useCallback((outletId: string) => {
+    setOutletIds(current => [...current, outletId]);
+    return () => setOutletIds(current => current.filter(id => id !== outletId));
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const { message, title, tone = 'success' } = toast;
+    AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
+    if (tone !== 'info') triggerHaptic(tone);
+    const timeout = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  const toastView = toast && <Toast key={toast.id} options={toast} onHide={() => setToast(null)} />;
+  const topOutletId = outletIds.at(-1);
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast key={toast.id} options={toast} onHide={hideToast} />}
+      <OutletContext value={{ toastView, topOutletId, registerOutlet }}>{children}</OutletContext>
+      {topOutletId === undefined && toastView}
     </ToastContext>
   );
+}
+
+/** A modal covers the provider's own toast, so the outlet that mounted last displays it instead. */
+export function ToastOutlet() {
+  const outletId = useId();
+  const { toastView, topOutletId, registerOutlet } = useContext(OutletContext);
+
+  useEffect(() => registerOutlet?.(outletId), [outletId, registerOutlet]);
+
+  return outletId === topOutletId ? toastView : null;
 }
 
 function Toast({ options, onHide }: { options: ToastOptions; onHide: () => void }) {
@@ -52,13 +95,6 @@ function Toast({ options, onHide }: { options: ToastOptions; onHide: () => void 
   const insets = useSafeAreaInsets();
   const { message, title, tone = 'success', icon, onPress } = options;
   const tileTone = tone === 'success' ? 'primary' : tone;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
-    if (tone !== 'info') triggerHaptic(tone);
-    const timeout = setTimeout(onHide, TOAST_DURATION_MS);
-    return () => clearTimeout(timeout);
-  }, [message, onHide, title, tone]);
 
   return (
     <FadeInView offset={ENTRY_OFFSET} style={[styles.container, { top: insets.top + spacing.sm }]}>

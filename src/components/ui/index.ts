@@ -22,6 +22,7 @@ export { OfflineBanner, OfflineContext } from './OfflineBanner';
 export { Photo } from './Photo';
 export { PressableScale } from './PressableScale';
 export { PulsingHalo } from './PulsingHalo';
+export { QueuedModal } from './QueuedModal';
 export { Rating, RatingFace, SCORES } from './Rating';
 export { Screen } from './Screen';
 export { SectionHeader } from './SectionHeader';

@@ -2,23 +2,42 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Modal, StyleSheet, View } from 'react-native';
+import { Image, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { artworkColors, createStyles, spacing } from '@app/theme';
-import { Button, IconButton, PressableScale, triggerHaptic } from '@components/ui';
+import {
+  Button,
+  FadeInView,
+  IconButton,
+  PressableScale,
+  QueuedModal,
+  triggerHaptic,
+} from '@components/ui';
 import { usePlatform } from '@platform/PlatformContext';
 import type { ViewfinderHandle } from '@platform/types';
 
 const SHUTTER_SIZE = 76;
 
-interface CameraModalProps {
+interface CameraContentProps {
   onConfirm: (uri: string) => void;
   onError: (error: unknown) => void;
   onClose: () => void;
 }
 
-export function CameraModal({ onConfirm, onError, onClose }: CameraModalProps) {
+export function CameraModal({
+  visible,
+  ...contentProps
+}: CameraContentProps & { visible: boolean }) {
+  return (
+    // The camera can fail at once, and iOS cannot dismiss a modal that is still animating in.
+    <QueuedModal visible={visible} animationType="none" onRequestClose={contentProps.onClose}>
+      <CameraContent {...contentProps} />
+    </QueuedModal>
+  );
+}
+
+function CameraContent({ onConfirm, onError, onClose }: CameraContentProps) {
   const { t } = useTranslation(['media', 'common']);
   const { camera } = usePlatform();
   const insets = useSafeAreaInsets();
@@ -45,77 +64,71 @@ export function CameraModal({ onConfirm, onError, onClose }: CameraModalProps) {
   };
 
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <View style={[styles.screen, safePadding]}>
-        <View style={styles.topBar}>
+    <FadeInView offset={0} style={[styles.screen, safePadding]}>
+      <StatusBar barStyle="light-content" />
+      <View style={styles.topBar}>
+        <IconButton
+          icon={X}
+          label={t('common:actions.close')}
+          variant="overlay"
+          onPress={onClose}
+        />
+        {!photoUri && (
           <IconButton
-            icon={X}
-            label={t('common:actions.close')}
+            icon={SwitchCamera}
+            label={t('camera.flip')}
             variant="overlay"
-            onPress={onClose}
+            onPress={() => setPosition(position === 'back' ? 'front' : 'back')}
           />
-          {!photoUri && (
-            <IconButton
-              icon={SwitchCamera}
-              label={t('camera.flip')}
-              variant="overlay"
-              onPress={() => setPosition(position === 'back' ? 'front' : 'back')}
-            />
-          )}
-        </View>
-
-        <View style={styles.frame}>
-          <camera.Viewfinder
-            ref={viewfinderRef}
-            position={position}
-            onReady={() => setCanCapture(true)}
-            onError={onError}
-            style={[StyleSheet.absoluteFill, photoUri !== undefined && styles.hidden]}
-          />
-          {photoUri && (
-            <Image
-              source={{ uri: photoUri }}
-              alt={t('camera.preview')}
-              resizeMode="contain"
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-        </View>
-
-        <View style={styles.bottomBar}>
-          {photoUri ? (
-            <>
-              <Button
-                label={t('camera.retake')}
-                variant="onBrand"
-                onPress={() => setPhotoUri(undefined)}
-                style={styles.action}
-              />
-              <Button
-                label={t('camera.confirm')}
-                onPress={() => onConfirm(photoUri)}
-                style={styles.action}
-              />
-            </>
-          ) : (
-            <PressableScale
-              accessibilityLabel={t('camera.capture')}
-              disabled={!canCapture}
-              pressedScale={0.9}
-              onPress={() => void capturePhoto()}
-              style={[styles.shutter, !canCapture && styles.disabled]}
-            >
-              <View style={styles.shutterCore} />
-            </PressableScale>
-          )}
-        </View>
+        )}
       </View>
-    </Modal>
+
+      <View style={styles.frame}>
+        <camera.Viewfinder
+          ref={viewfinderRef}
+          position={position}
+          onReady={() => setCanCapture(true)}
+          onError={onError}
+          style={[StyleSheet.absoluteFill, photoUri !== undefined && styles.hidden]}
+        />
+        {photoUri && (
+          <Image
+            source={{ uri: photoUri }}
+            alt={t('camera.preview')}
+            resizeMode="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
+
+      <View style={styles.bottomBar}>
+        {photoUri ? (
+          <>
+            <Button
+              label={t('camera.retake')}
+              variant="onBrand"
+              onPress={() => setPhotoUri(undefined)}
+              style={styles.action}
+            />
+            <Button
+              label={t('camera.confirm')}
+              onPress={() => onConfirm(photoUri)}
+              style={styles.action}
+            />
+          </>
+        ) : (
+          <PressableScale
+            accessibilityLabel={t('camera.capture')}
+            disabled={!canCapture}
+            pressedScale={0.9}
+            onPress={() => void capturePhoto()}
+            style={[styles.shutter, !canCapture && styles.disabled]}
+          >
+            <View style={styles.shutterCore} />
+          </PressableScale>
+        )}
+      </View>
+    </FadeInView>
   );
 }
 

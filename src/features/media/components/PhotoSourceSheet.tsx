@@ -11,29 +11,34 @@ export function PhotoSourceSheet({ source }: { source: PhotoSource }) {
   const { t } = useTranslation('media');
 
   return (
-    <Sheet visible={source.step !== 'closed'} title={t('source.title')} onClose={source.closeSheet}>
-      <ListGroup>
-        <ListRow
-          icon={Camera}
-          title={t('source.camera')}
-          subtitle={t('source.cameraHint')}
-          onPress={() => void source.openCamera()}
-        />
-        <ListRow
-          icon={Images}
-          title={t('source.library')}
-          subtitle={t('source.libraryHint')}
-          onPress={() => void source.openLibrary()}
-        />
-      </ListGroup>
-      {/* iOS presents a second modal only when it is nested in the first. */}
-      {source.step === 'camera' && (
-        <CameraModal
-          onConfirm={uri => source.acceptPhotos([uri])}
-          onError={source.handleCameraError}
-          onClose={source.openSheet}
-        />
-      )}
-    </Sheet>
+    <>
+      <Sheet
+        visible={source.step === 'sheet'}
+        title={t('source.title')}
+        onClose={source.closeSource}
+        onHidden={source.openSelectedSource}
+      >
+        <ListGroup>
+          <ListRow
+            icon={Camera}
+            title={t('source.camera')}
+            subtitle={t('source.cameraHint')}
+            onPress={source.selectCamera}
+          />
+          <ListRow
+            icon={Images}
+            title={t('source.library')}
+            subtitle={t('source.libraryHint')}
+            onPress={source.selectLibrary}
+          />
+        </ListGroup>
+      </Sheet>
+      <CameraModal
+        visible={source.step === 'camera'}
+        onConfirm={uri => source.acceptPhotos([uri])}
+        onError={source.handleCameraError}
+        onClose={source.closeSource}
+      />
+    </>
   );
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { usePlatform } from '@platform/PlatformContext';
 
@@ -7,12 +6,14 @@ import type { PhotoUploads } from './usePhotoUploads';
 
 export type PhotoSourceIssue = 'cameraDenied' | 'libraryDenied' | 'cameraFailed' | 'libraryFailed';
 
+type Step = 'closed' | 'sheet' | 'cameraSelected' | 'librarySelected' | 'camera';
+
 export type PhotoSource = ReturnType<typeof usePhotoSource>;
 
 /** The steps from "add a photo" to a local file: the source sheet, then the camera or library. */
 export function usePhotoSource({ photos, maxCount, addPhotos }: PhotoUploads) {
   const { camera, photoLibrary, crashReporter } = usePlatform();
-  const [step, setStep] = useState<'closed' | 'sheet' | 'camera'>('closed');
+  const [step, setStep] = useState<Step>('closed');
   const [issue, setIssue] = useState<PhotoSourceIssue | null>(null);
 
   const closeWithIssue = (newIssue: PhotoSourceIssue) => {
@@ -42,8 +43,8 @@ export function usePhotoSource({ photos, maxCount, addPhotos }: PhotoUploads) {
     }
   };
 
-  // The sheet stays open meanwhile: iOS cannot present the library over a modal that is closing.
   const openLibrary = async () => {
+    setStep('closed');
     try {
       const result = await photoLibrary.pickPhotos(Math.max(1, maxCount - photos.length));
       if (result.status === 'success') {
@@ -57,8 +58,16 @@ export function usePhotoSource({ photos, maxCount, addPhotos }: PhotoUploads) {
     }
   };
 
+  // Runs once the sheet is gone: on iOS, overlapping dismissals leave a modal stuck on screen.
+  const openSelectedSource = () => {
+    if (step === 'cameraSelected') {
+      void openCamera();
+    } else if (step === 'librarySelected') {
+      void openLibrary();
+    }
+  };
+
   const openSheet = () => {
-    Keyboard.dismiss();
     setIssue(null);
     setStep('sheet');
   };
@@ -67,9 +76,10 @@ export function usePhotoSource({ photos, maxCount, addPhotos }: PhotoUploads) {
     step,
     issue,
     openSheet,
-    closeSheet: () => setStep('closed'),
-    openCamera,
-    openLibrary,
+    closeSource: () => setStep('closed'),
+    selectCamera: () => setStep('cameraSelected'),
+    selectLibrary: () => setStep('librarySelected'),
+    openSelectedSource,
     acceptPhotos,
     handleCameraError,
   };

@@ -1,0 +1,80 @@
+import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { create } from 'zustand';
+
+import { ToastOutlet } from './Toast';
+
+/** `presenting` lasts until the system reports the modal on screen, `dismissing` until it is gone. */
+type Phase = 'hidden' | 'presenting' | 'presented' | 'dismissing' | 'dismissed';
+
+const useDismissalStore = create(() => ({ count: 0 }));
+
+function addToDismissalCount(delta: number): void {
+  useDismissalStore.setState(({ count }) => ({ count: count + delta }));
+}
+
+interface QueuedModalProps {
+  visible: boolean;
+  animationType: 'fade' | 'none';
+  /** Called by Android's back button. */
+  onRequestClose: () => void;
+  /** Called once the modal has left the screen, when a system picker can be presented. */
+  onHidden?: () => void;
+  children: ReactNode;
+}
+
+/**
+ * An edge-to-edge modal that waits for other modals to finish closing. iOS silently drops a
+ * presentation that starts during a dismissal, and React Native does not retry it.
+ */
+export function QueuedModal({ visible, onHidden, children, ...modalProps }: QueuedModalProps) {
+  const [phase, setPhase] = useState<Phase>('hidden');
+  const isBlocked = useDismissalStore(({ count }) => visible && count > 0);
+  const isOpen = phase === 'presenting' || phase === 'presented';
+  const notifyHidden = useEffectEvent(() => onHidden?.());
+
+  if (isOpen && !visible) {
+    // Only iOS animates the dismissal asynchronously and then calls `onDismiss`.
+    setPhase(phase === 'presented' && Platform.OS === 'ios' ? 'dismissing' : 'dismissed');
+  }
+
+  // A layout effect, so that a modal which opens in the same commit reads the new count.
+  useLayoutEffect(() => {
+    if (phase === 'dismissing') {
+      addToDismissalCount(1);
+      return () => addToDismissalCount(-1);
+    }
+  }, [phase]);
+
+  useEffect(() => {
+    if (phase === 'dismissed') {
+      setPhase('hidden');
+      notifyHidden();
+    } else if (phase === 'hidden' && visible && useDismissalStore.getState().count === 0) {
+      // On iOS the keyboard of the screen underneath would stay in front of the modal.
+      Keyboard.dismiss();
+      setPhase('presenting');
+    }
+  }, [isBlocked, phase, visible]);
+
+  return (
+    <Modal
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onShow={() => setPhase(current => (current === 'presenting' ? 'presented' : current))}
+      onDismiss={() => setPhase(current => (current === 'dismissing' ? 'dismissed' : current))}
+      {...modalProps}
+    >
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.fill}>
+        {children}
+        {isOpen && <ToastOutlet />}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
