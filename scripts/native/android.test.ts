@@ -35,10 +35,12 @@ test('requests only the permissions that features use', () => {
   ]);
 });
 
-test('removes the storage permissions that libraries add', () => {
+test('removes the storage and biometric permissions that libraries add', () => {
   assert.deepEqual(getPermissions({ isRemoved: true }), [
     'READ_EXTERNAL_STORAGE',
     'WRITE_EXTERNAL_STORAGE',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
   ]);
 });
 

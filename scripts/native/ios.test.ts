@@ -128,3 +128,18 @@ test('checks the configuration in a release build', () => {
   assert.ok(phaseNames.includes('Apply app configuration'));
   assert.match(readText('ios/apply-configuration.sh'), /check-release-configuration\.ts ios/);
 });
+
+test('resolves Google Sign-In with the same package manager as Firebase', () => {
+  const podfile = readText('ios/Podfile');
+
+  assert.match(podfile, /^\$RNGoogleSigninDependencyManager = 'spm'\n\ntarget /m);
+  assert.doesNotMatch(podfile, /RNFirebaseDisableSPM/);
+});
+
+test('the root view controller applies the status bar style that JavaScript sets', () => {
+  assert.equal(info.UIViewControllerBasedStatusBarAppearance, true);
+  assert.match(
+    readText(`${APP_DIRECTORY}/AppDelegate.swift`),
+    /override var childForStatusBarStyle: UIViewController\? \{ nil \}/,
+  );
+});

@@ -3,6 +3,7 @@ import { Suspense, use } from 'react';
 import type { PlatformServices } from '@platform/types';
 
 import { App } from './App';
+import { SplashScreen } from './SplashScreen';
 
 interface AsyncAppProps {
   servicesPromise: Promise<PlatformServices>;
@@ -15,7 +16,7 @@ function ResolvedApp({ servicesPromise }: AsyncAppProps) {
 /** An entry must register its root synchronously, but the storage key loads asynchronously. */
 export function AsyncApp({ servicesPromise }: AsyncAppProps) {
   return (
-    <Suspense>
+    <Suspense fallback={<SplashScreen />}>
       <ResolvedApp servicesPromise={servicesPromise} />
     </Suspense>
   );

@@ -22,6 +22,8 @@ import { Stack } from './stack';
 const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
   animation: 'slide_from_right',
+  // From iOS 26 a swipe anywhere goes back by default, which competes with maps and sliders.
+  fullScreenGestureEnabled: false,
 };
 
 export function RootNavigator({ initialState }: { initialState?: InitialState }) {

@@ -41,6 +41,8 @@ function NativeViewfinder({ ref, position, onReady, onError, style }: Viewfinder
       isActive={isAppActive}
       outputs={[photoOutput]}
       resizeMode="contain"
+      // The default, a SurfaceView, ignores opacity and rounded corners on Android.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
       onStarted={onReady}

@@ -3,8 +3,17 @@ import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics'
 import type { CrashReporter } from '../types';
 import { isFirebaseConfigured } from './firebase';
 
-/** Bearer tokens, e-mail addresses, coordinates and phone numbers. */
-const PERSONAL_DATA = /Bearer \S+|\S+@\S+\.\w+|-?\d{1,3}\.\d{3,}|\+?\d(?:[ -]?\d){9,}/g;
+interface HermesGlobal {
+  HermesInternal?: {
+    enablePromiseRejectionTracker(options: {
+      allRejections: boolean;
+      onUnhandled: (id: number, reason: unknown) => void;
+    }): void;
+  };
+}
+
+/** Bearer tokens, JWTs, e-mail addresses, coordinates and phone numbers. */
+const PERSONAL_DATA = /Bearer \S+|eyJ[\w.-]+|\S+@\S+\.\w+|-?\d{1,3}\.\d{3,}|\+?\d(?:[ -]?\d){9,}/g;
 
 /** Copies only the name, the frames and a redacted message: an HTTP error also holds its request. */
 function createReport(error: unknown): Error {
@@ -16,16 +25,35 @@ function createReport(error: unknown): Error {
   return Object.assign(new Error(message), { name: error.name, stack });
 }
 
-export function createCrashReporter(): CrashReporter {
-  // The first `getCrashlytics` call also installs the handlers for uncaught errors.
-  const crashlytics = isFirebaseConfigured() ? getCrashlytics() : null;
+/** Must run after `getCrashlytics`, whose handler reports an uncaught error's original message. */
+function redactUncaughtErrors(): void {
+  const crashlyticsHandler = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => crashlyticsHandler(createReport(error), isFatal));
+}
 
-  return {
-    recordError: error => {
-      if (crashlytics) {
-        const report = createReport(error);
-        recordError(crashlytics, report, report.name);
-      }
-    },
-  };
+/** Crashlytics tracks only the `promise` polyfill, which Hermes replaces with its own Promise. */
+function reportUnhandledRejections(reportError: CrashReporter['recordError']): void {
+  (globalThis as HermesGlobal).HermesInternal?.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, reason) => reportError(reason),
+  });
+}
+
+export function createCrashReporter(): CrashReporter {
+  if (!isFirebaseConfigured()) {
+    return { recordError: () => undefined };
+  }
+  const crashlytics = getCrashlytics();
+
+  function reportError(error: unknown): void {
+    const report = createReport(error);
+    recordError(crashlytics, report, report.name);
+  }
+
+  // Debug builds send no reports, and keep React Native's own handlers and their error overlay.
+  if (!__DEV__) {
+    redactUncaughtErrors();
+    reportUnhandledRejections(reportError);
+  }
+  return { recordError: reportError };
 }

@@ -15,9 +15,11 @@ export async function createNativeServices(
   apiUrl: string,
   signIn: SignInService,
 ): Promise<PlatformServices> {
+  // First, so that a failure in any other service is reported.
+  const crashReporter = createCrashReporter();
+
   return {
-    // First, so that a failure in any other service is reported.
-    crashReporter: createCrashReporter(),
+    crashReporter,
     config: { apiUrl },
     signIn,
     location: locationService,
@@ -29,6 +31,6 @@ export async function createNativeServices(
     network: createNetworkService(apiUrl),
     push: createPushService(),
     links: linkService,
-    storage: await openStorage(),
+    storage: await openStorage(crashReporter),
   };
 }

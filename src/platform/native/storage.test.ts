@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import { createMMKV, deleteMMKV } from 'react-native-mmkv';
 
@@ -7,6 +8,7 @@ jest.mock('expo', () => ({ uuid: { v4: () => '0f8fad5b-d9cb-469f-a165-7086772895
 jest.mock('react-native-keychain', () => ({
   getGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
+  resetGenericPassword: jest.fn(),
   ACCESSIBLE: {},
   STORAGE_TYPE: {},
 }));
@@ -15,13 +17,17 @@ jest.mock('react-native-mmkv', () => ({
   deleteMMKV: jest.fn(),
 }));
 
+const crashReporter = { recordError: jest.fn() };
+
+afterEach(() => jest.restoreAllMocks());
+
 beforeEach(() => {
   Keychain.getGenericPassword.mockResolvedValue({ password: 'stored-key' });
   Keychain.setGenericPassword.mockResolvedValue({ service: 'service' });
 });
 
 test('opens the existing file with the stored key', async () => {
-  await openStorage();
+  await openStorage(crashReporter);
 
   expect(createMMKV).toHaveBeenCalledWith({
     id: 'itacate',
@@ -34,7 +40,7 @@ test('opens the existing file with the stored key', async () => {
 test('stores a new 32-byte key and starts empty when there is none', async () => {
   Keychain.getGenericPassword.mockResolvedValue(false);
 
-  await openStorage();
+  await openStorage(crashReporter);
 
   const [, storedKey] = Keychain.setGenericPassword.mock.lastCall;
   expect(storedKey).toHaveLength(32);
@@ -42,10 +48,32 @@ test('stores a new 32-byte key and starts empty when there is none', async () =>
   expect(deleteMMKV).toHaveBeenCalledWith('itacate');
 });
 
-test('keeps the file when the keychain cannot be read', async () => {
+test('keeps the file when reading the key fails once', async () => {
+  Keychain.getGenericPassword.mockRejectedValueOnce(new Error('Keystore is busy'));
+
+  await openStorage(crashReporter);
+
+  expect(createMMKV.mock.lastCall[0].encryptionKey).toBe('stored-key');
+  expect(deleteMMKV).not.toHaveBeenCalled();
+});
+
+test('starts empty on Android when the key can no longer be decrypted', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const error = new Error('Decryption failed');
+  Keychain.getGenericPassword.mockRejectedValue(error);
+
+  await openStorage(crashReporter);
+
+  expect(Keychain.resetGenericPassword).toHaveBeenCalledTimes(1);
+  expect(deleteMMKV).toHaveBeenCalledWith('itacate');
+  expect(crashReporter.recordError).toHaveBeenCalledWith(error);
+});
+
+test('keeps the file on iOS while the keychain is locked', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   Keychain.getGenericPassword.mockRejectedValue(new Error('Keychain is locked'));
 
-  await expect(openStorage()).rejects.toThrow('Keychain is locked');
+  await expect(openStorage(crashReporter)).rejects.toThrow('Keychain is locked');
   expect(deleteMMKV).not.toHaveBeenCalled();
 });
 
@@ -53,12 +81,12 @@ test('opens no file with a key that was not stored', async () => {
   Keychain.getGenericPassword.mockResolvedValue(false);
   Keychain.setGenericPassword.mockResolvedValue(false);
 
-  await expect(openStorage()).rejects.toThrow('stored no key');
+  await expect(openStorage(crashReporter)).rejects.toThrow('stored no key');
   expect(createMMKV).not.toHaveBeenCalled();
 });
 
 test('returns null for a missing item', async () => {
-  const storage = await openStorage();
+  const storage = await openStorage(crashReporter);
 
   expect(storage.getItem('missing')).toBeNull();
 });

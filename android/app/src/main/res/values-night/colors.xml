@@ -1,3 +1,0 @@
-<resources>
-  <color name="background">#0A241C</color>
-</resources>
