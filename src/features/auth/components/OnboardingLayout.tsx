@@ -112,7 +112,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  illustration: { alignItems: 'center' },
+  illustration: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   heading: { gap: spacing.sm, marginBottom: spacing.xs },
   dots: {
     flexDirection: 'row',

@@ -35,7 +35,7 @@ export function LocationGateScreen() {
 
   return (
     <OnboardingLayout
-      illustration={!isFallbackVisible && <MapPinIllustration size={height * 0.25} />}
+      illustration={!isFallbackVisible && <MapPinIllustration size={height * 0.27} />}
       title={t('gate.title')}
       message={t(isFallbackVisible ? 'gate.fallbackMessage' : 'gate.message')}
       step={2}

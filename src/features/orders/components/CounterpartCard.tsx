@@ -13,6 +13,7 @@ import {
   Card,
   CountBadge,
   Icon,
+  Notice,
   PressableScale,
   Rating,
   Text,
@@ -32,7 +33,7 @@ function CounterpartIdentity({ order }: { order: Order }) {
   const { name, avatarUrl, ratingAvg, ratingCount } = order.counterpart;
   const content = (
     <>
-      <Avatar name={name ?? '?'} uri={avatarUrl} size={AVATAR_SIZE} />
+      <Avatar name={name} uri={avatarUrl} size={AVATAR_SIZE} />
       <View style={styles.texts}>
         <Text variant="title" color={name ? 'textPrimary' : 'textSecondary'}>
           {counterpartName}
@@ -95,13 +96,16 @@ function ContactButtons({ order }: { order: Order }) {
 }
 
 export function CounterpartCard({ order }: { order: Order }) {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'moderation']);
   const styles = useStyles();
+  // An accepted order outlives a block, a suspension or a deletion, without its contact data.
+  const isContactRevoked = order.status !== 'requested' && !order.finishedAt && !order.canChat;
 
   return (
     <Card style={styles.card}>
       <CounterpartIdentity order={order} />
       {(order.canChat || order.messageCount > 0) && <ContactButtons order={order} />}
+      {isContactRevoked && <Notice tone="warning" message={t('moderation:contactRevoked')} />}
       {order.status === 'requested' && order.role === 'customer' && (
         <Text variant="bodySmall" color="textSecondary">
           {t('detail.contactPending')}

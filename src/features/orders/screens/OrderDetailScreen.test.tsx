@@ -178,6 +178,12 @@ test('names a deleted counterpart without linking to it', async () => {
   expect(screen.queryByRole('button', { name: /View kitchen/ })).not.toBeOnTheScreen();
 });
 
+test('explains that an order in progress has lost its contact data', async () => {
+  await renderOrder({ ...buildOrderWithHistory(['accepted', 'preparing']), canChat: false });
+
+  expect(screen.getByText(/no longer has a chat, phone number or address/)).toBeOnTheScreen();
+});
+
 test('disables the status actions offline', async () => {
   const { setOnline } = await renderOrder(buildOrderWithHistory(['accepted'], { role: 'cook' }));
 

@@ -5,28 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@api/ApiError';
-import type { Schemas } from '@api/types';
 import { useIsOffline } from '@api/useIsOffline';
 import { createStyles, type Tone } from '@app/theme';
 import { QueryState } from '@components/QueryState';
 import {
   AppBar,
-  Badge,
   Button,
   Card,
   ConfirmDialog,
   IconTile,
-  ListGroup,
-  ListRow,
   ListSkeleton,
-  Notice,
-  Photo,
   Screen,
   StickyBar,
   Text,
   type IconComponent,
 } from '@components/ui';
 
+import { DeletionEffects } from '../components/DeletionEffects';
 import { useDeleteAccount, useDeletionPreview } from '../hooks/useAccountDeletion';
 
 const REMOVED_DATA = ['identity', 'content', 'kitchen', 'lists'] as const;
@@ -62,8 +57,7 @@ export function DeleteAccountScreen() {
       <QueryState query={previewQuery} skeleton={<ListSkeleton count={3} />}>
         {preview => (
           <>
-            <OrdersInProgress orders={preview.orders} />
-            <OpenCravingsNotice preview={preview} />
+            <DeletionEffects preview={preview} />
             <DataList
               title={t('deletion.removedTitle')}
               icon={X}
@@ -92,48 +86,6 @@ export function DeleteAccountScreen() {
       />
     </Screen>
   );
-}
-
-function OrdersInProgress({ orders }: { orders: Schemas['DeletionPreview']['orders'] }) {
-  const { t } = useTranslation(['profile', 'reviews']);
-  if (orders.length === 0) {
-    return <Notice tone="primary" message={t('deletion.noOrders')} />;
-  }
-  return (
-    <>
-      <ListGroup title={t('deletion.ordersTitle')}>
-        {orders.map(order => (
-          <ListRow
-            key={order.id}
-            leading={<Photo uri={order.thumbnailUrl} size={44} />}
-            title={order.title || t('reviews:cravingOrder')}
-            subtitle={order.counterpartName ?? undefined}
-            trailing={
-              <Badge
-                tone={order.willBeCancelled ? 'error' : 'primary'}
-                label={t(
-                  order.willBeCancelled ? 'deletion.orderCancelled' : 'deletion.orderContinues',
-                )}
-              />
-            }
-          />
-        ))}
-      </ListGroup>
-      <Notice tone="warning" message={t('deletion.ordersNote')} />
-    </>
-  );
-}
-
-function OpenCravingsNotice({ preview }: { preview: Schemas['DeletionPreview'] }) {
-  const { t } = useTranslation('profile');
-  const { openCravingCount, pendingProposalCount } = preview;
-  const message = [
-    openCravingCount > 0 && t('deletion.openCravings', { count: openCravingCount }),
-    pendingProposalCount > 0 && t('deletion.pendingProposals', { count: pendingProposalCount }),
-  ]
-    .filter(Boolean)
-    .join(' ');
-  return message ? <Notice tone="warning" message={message} /> : null;
 }
 
 interface DataListProps {

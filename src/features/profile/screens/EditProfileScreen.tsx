@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { useCurrentUser, useUpdateCurrentUser } from '@api/useCurrentUser';
 import { useIsOffline } from '@api/useIsOffline';
 import type { ScreenProps } from '@app/navigation/routes';
-import { DiscardChangesDialog, useForm } from '@components/form';
+import { DiscardChangesDialog } from '@components/form';
 import { AppBar, Button, FormScreen, useToast } from '@components/ui';
 import {
   ContactFields,
@@ -12,7 +12,7 @@ import {
   getContactValues,
 } from '@features/auth/components/ContactFields';
 import { AvatarField } from '@features/media/components/AvatarField';
-import { useDraftAutosave, useFormDraft } from '@features/media/hooks/useFormDraft';
+import { useDraftForm } from '@features/media/hooks/useDraftForm';
 import { usePhotoUploads } from '@features/media/hooks/usePhotoUploads';
 
 const profileSchema = contactSchema.extend({ avatarUrl: z.string().nullable() });
@@ -23,17 +23,15 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const updateUser = useUpdateCurrentUser();
   const isOffline = useIsOffline();
   const showToast = useToast();
-  const draft = useFormDraft<z.input<typeof profileSchema>>('profile');
-  const form = useForm({
+  const form = useDraftForm({
     schema: profileSchema,
-    initialValues: draft.restoredValues ?? { ...getContactValues(user), avatarUrl: user.avatarUrl },
+    initialValues: { ...getContactValues(user), avatarUrl: user.avatarUrl },
     onSubmit: async profile => {
       await updateUser.mutateAsync(profile);
       showToast({ message: t('edit.saved'), tone: 'success' });
       navigation.goBack();
     },
   });
-  useDraftAutosave(draft, form.values);
   const avatar = usePhotoUploads({
     urls: form.values.avatarUrl ? [form.values.avatarUrl] : [],
     onChange: urls => form.setValue('avatarUrl', urls[0] ?? null),

@@ -11,7 +11,7 @@ export const auth: Translation<typeof spanish> = {
     providerError: 'We couldn’t sign you in with {{provider}}. Try again.',
     sessionExpired: 'Your session ended. Sign in again to continue.',
     accountDeleted: 'Your account was deleted. Thanks for eating with us.',
-    legal: 'By continuing you accept the terms of use and the privacy notice.',
+    legal: 'By continuing you accept the terms and privacy notice.',
     links: { terms: 'Terms', privacy: 'Privacy', 'account-deletion': 'Account deletion' },
   },
   legal: {

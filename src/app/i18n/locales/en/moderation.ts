@@ -3,6 +3,8 @@ import type { moderation as spanish } from '../es/moderation';
 
 export const moderation: Translation<typeof spanish> = {
   unnamedUser: 'this person',
+  contactRevoked:
+    'This order no longer has a chat, phone number or address. If you can’t complete it, it closes by itself.',
   menu: {
     open: 'Report or block',
     title: 'Is something wrong?',

@@ -32,6 +32,7 @@ export const profile: Translation<typeof spanish> = {
     orderCancelled: 'Cancels',
     orderContinues: 'Continues',
     ordersNote: 'We’ll tell the other person in each order.',
+    continuingOrdersNote: 'Those that continue lose their chat, phone number and address.',
     openCravings_one: 'Your open craving will be cancelled.',
     openCravings_other: 'Your {{count}} open cravings will be cancelled.',
     pendingProposals_one: 'Your pending proposal will be withdrawn.',

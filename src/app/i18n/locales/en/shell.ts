@@ -22,7 +22,7 @@ export const shell: Translation<typeof spanish> = {
   unavailableTitle: 'This is no longer available',
   refreshFailed: 'We couldn’t refresh. Showing what we last saved.',
   crash: {
-    title: 'We burnt the rice',
+    title: 'We burnt the tortilla',
     message: 'Something broke in the app. Your orders and account are safe.',
     restart: 'Start again',
   },

@@ -8,7 +8,7 @@ export const auth = {
     providerError: 'No pudimos entrar con {{provider}}. Inténtalo otra vez.',
     sessionExpired: 'Tu sesión terminó. Vuelve a entrar para seguir.',
     accountDeleted: 'Eliminamos tu cuenta. Gracias por haber comido con nosotros.',
-    legal: 'Al continuar aceptas los términos de uso y el aviso de privacidad.',
+    legal: 'Al continuar aceptas los términos y el aviso de privacidad.',
     links: { terms: 'Términos', privacy: 'Privacidad', 'account-deletion': 'Eliminar cuenta' },
   },
   legal: {

@@ -3,7 +3,7 @@ export const location = {
     title: '¿Por dónde andas?',
     message:
       'Con tu ubicación te mostramos qué se está cocinando hoy a menos de 3\u00a0km. Si no quieres compartirla, basta tu código postal.',
-    fallbackMessage: 'Dinos tu zona y te mostramos qué se cocina cerca.',
+    fallbackMessage: 'Dinos tu zona para ver qué hay cerca.',
     retryLocation: 'Intentar con mi ubicación',
   },
   failures: {

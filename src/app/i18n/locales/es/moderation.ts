@@ -1,5 +1,7 @@
 export const moderation = {
   unnamedUser: 'esta persona',
+  contactRevoked:
+    'Este pedido ya no tiene chat, teléfono ni dirección. Si no pueden completarlo, se cierra solo.',
   menu: {
     open: 'Reportar o bloquear',
     title: '¿Algo no está bien?',

@@ -29,6 +29,7 @@ export const profile = {
     orderCancelled: 'Se cancela',
     orderContinues: 'Continúa',
     ordersNote: 'Le avisaremos a la otra persona de cada pedido.',
+    continuingOrdersNote: 'Los que continúan se quedan sin chat, teléfono ni dirección.',
     openCravings_one: 'Se cancela tu antojo abierto.',
     openCravings_other: 'Se cancelan tus {{count}} antojos abiertos.',
     pendingProposals_one: 'Se retira tu propuesta pendiente.',

@@ -19,7 +19,7 @@ export const shell = {
   unavailableTitle: 'Esto ya no está disponible',
   refreshFailed: 'No pudimos actualizar. Te mostramos lo último que guardamos.',
   crash: {
-    title: 'Se nos quemó el arroz',
+    title: 'Se nos quemó la tortilla',
     message: 'Algo falló en la app. Tus pedidos y tu cuenta están a salvo.',
     restart: 'Volver a empezar',
   },
