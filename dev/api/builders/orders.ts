@@ -32,6 +32,7 @@ export function buildOrder(overrides: Partial<Order> = {}): Order {
     status: 'requested',
     cancelReason: null,
     cancelledBy: null,
+    serverCancellationCause: null,
     createdAt,
     updatedAt: createdAt,
     finishedAt: null,

@@ -39,6 +39,13 @@ class PaymentMethod(StrEnum):
     TRANSFER = "transfer"
 
 
+class ServerCancellationCause(StrEnum):
+    RESPONSE_TIMEOUT = "response_timeout"
+    INACTIVITY_TIMEOUT = "inactivity_timeout"
+    # One value for a block, a suspension and a deletion, so that a response reveals none of them.
+    ACCOUNT_UNAVAILABLE = "account_unavailable"
+
+
 class StoredChoice(TypedDict):
     name: str
     option: str
@@ -98,8 +105,11 @@ class Order(Record, table=True):
 
     status: OrderStatus = Field(sa_type=create_enum_type(OrderStatus))
     cancel_reason: str | None = None
-    # None on a cancelled order means that the server cancelled it.
+    # A cancelled order has either `cancelled_by` or `server_cancellation_cause`.
     cancelled_by: Role | None = Field(default=None, sa_type=create_enum_type(Role))
+    server_cancellation_cause: ServerCancellationCause | None = Field(
+        default=None, sa_type=create_enum_type(ServerCancellationCause)
+    )
     updated_at: datetime = Field(default_factory=get_current_time)
     accepted_at: datetime | None = None
     finished_at: datetime | None = None

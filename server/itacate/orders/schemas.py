@@ -15,7 +15,13 @@ from itacate.core.schemas import (
     Timestamp,
     TrimmedText,
 )
-from itacate.orders.models import Fulfilment, OrderSource, OrderStatus, PaymentMethod
+from itacate.orders.models import (
+    Fulfilment,
+    OrderSource,
+    OrderStatus,
+    PaymentMethod,
+    ServerCancellationCause,
+)
 from itacate.users.models import Role
 
 
@@ -129,6 +135,7 @@ class OrderSnapshot(ResponseSchema):
     status: OrderStatus
     cancel_reason: str | None
     cancelled_by: Role | None
+    server_cancellation_cause: ServerCancellationCause | None
     created_at: datetime
     updated_at: datetime
     finished_at: datetime | None

@@ -8,11 +8,17 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from itacate.core.clock import get_current_time
 from itacate.core.events import commit_and_publish_events
 from itacate.notifications.service import create_notifications
-from itacate.orders.models import Order, OrderStatus
+from itacate.orders.models import Order, OrderStatus, ServerCancellationCause
 from itacate.orders.policy import HANDOVER_STATUSES
 from itacate.orders.transitions import apply_transitions, build_status_notification
 
 BATCH_SIZE = 100
+
+_TIMEOUT_CAUSES_BY_STATUS = {
+    OrderStatus.REQUESTED: ServerCancellationCause.RESPONSE_TIMEOUT,
+    OrderStatus.ACCEPTED: ServerCancellationCause.INACTIVITY_TIMEOUT,
+    OrderStatus.PREPARING: ServerCancellationCause.INACTIVITY_TIMEOUT,
+}
 
 
 async def lock_due_orders(
@@ -35,6 +41,8 @@ def get_status_after_deadline(order: Order) -> OrderStatus:
 
 async def finish_overdue_orders(session: AsyncSession) -> None:
     while orders := await lock_due_orders(session, col(Order.deadline_at)):
+        for order in orders:
+            order.server_cancellation_cause = _TIMEOUT_CAUSES_BY_STATUS.get(order.status)
         transitions = [(order, get_status_after_deadline(order)) for order in orders]
         await apply_transitions(session, transitions, actor_id=None)
         await commit_and_publish_events(session)

@@ -15,7 +15,7 @@ from itacate.dishes.models import Dish
 from itacate.notifications.models import Notification, NotificationType
 from itacate.notifications.service import create_notifications
 from itacate.orders.errors import InvalidTransitionError, MissingCancelReasonError
-from itacate.orders.models import Order, OrderStatus, OrderStatusEvent
+from itacate.orders.models import Order, OrderStatus, OrderStatusEvent, ServerCancellationCause
 from itacate.orders.policy import (
     FINAL_STATUSES,
     HANDOVER_STATUSES,
@@ -124,12 +124,18 @@ async def transition_order(
 async def cancel_orders_by_server(
     session: AsyncSession, *conditions: ColumnExpressionArgument[bool] | bool
 ) -> None:
-    """Locks and cancels the unfinished orders that match `conditions`."""
-    orders = await session.exec(
+    """Locks and cancels the unfinished orders that match `conditions`.
+
+    For a block, a suspension or a deletion. `tasks` cancels the orders that time out.
+    """
+    result = await session.exec(
         select(Order)
         .where(col(Order.finished_at).is_(None), *conditions)
         .order_by(col(Order.id))
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
+    orders = result.all()
+    for order in orders:
+        order.server_cancellation_cause = ServerCancellationCause.ACCOUNT_UNAVAILABLE
     await apply_transitions(session, [(order, OrderStatus.CANCELLED) for order in orders], None)

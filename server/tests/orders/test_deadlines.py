@@ -5,7 +5,7 @@ import pytest
 
 from itacate.core.clock import get_current_time
 from itacate.orders.tasks import finish_overdue_orders, send_order_reminders
-from tests.support.factories import create_order
+from tests.support.factories import create_order, get_auth_headers
 from tests.support.orders import (
     fetch_order,
     get_portions_left,
@@ -45,6 +45,34 @@ async def test_order_finishes_exactly_at_its_deadline(
     order_after = await fetch_order(client, order_id, kitchen.owner_id)
 
     assert (order_before["finishedAt"], order_after["status"]) == (None, final_status)
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_cause"),
+    [
+        ("requested", "response_timeout"),
+        ("accepted", "inactivity_timeout"),
+        ("preparing", "inactivity_timeout"),
+        ("ready_for_pickup", None),
+    ],
+)
+async def test_overdue_order_reports_cancellation_cause(client, session, status, expected_cause):
+    order = await create_order(session, status=status, deadline_at=get_current_time())
+
+    await finish_overdue_orders(session)
+
+    response_body = await fetch_order(client, order.id, order.customer_id)
+    assert response_body["serverCancellationCause"] == expected_cause
+
+
+async def test_block_is_not_reported_as_a_timeout(client, kitchen, customer, order_id):
+    await client.post(
+        "/me/blocks", json={"userId": str(customer.id)}, headers=get_auth_headers(kitchen.owner_id)
+    )
+
+    order = await fetch_order(client, order_id, customer.id)
+
+    assert order["serverCancellationCause"] == "account_unavailable"
 
 
 async def test_scheduled_order_deadline_counts_from_its_time(client, session):

@@ -19,6 +19,15 @@ async def test_concurrent_retries_create_one_order(client, session, kitchen, dis
     assert len(await list_notifications(session, kitchen.owner_id)) == 1
 
 
+async def test_retry_returns_the_order_that_took_the_last_portions(client, session, dish, customer):
+    first_response = await post_order(client, dish, customer, KEY_HEADER, quantity=5)
+
+    retry_response = await post_order(client, dish, customer, KEY_HEADER, quantity=5)
+
+    assert (retry_response.status_code, retry_response.json()) == (201, first_response.json())
+    assert await get_portions_left(session, dish) == 0
+
+
 async def test_same_key_with_another_body_conflicts(client, dish, customer):
     await post_order(client, dish, customer, KEY_HEADER)
 

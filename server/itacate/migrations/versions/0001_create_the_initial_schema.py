@@ -590,6 +590,18 @@ def upgrade() -> None:
             sa.Enum("customer", "cook", name="role", native_enum=False, length=32),
             nullable=True,
         ),
+        sa.Column(
+            "server_cancellation_cause",
+            sa.Enum(
+                "response_timeout",
+                "inactivity_timeout",
+                "account_unavailable",
+                name="servercancellationcause",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
         sa.Column("updated_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("accepted_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("finished_at", sqlmodel.UTCDateTime(), nullable=True),

@@ -169,9 +169,9 @@ export const orders: Translation<typeof spanish> = {
     cancelledByViewer: 'You cancelled this order.',
     cancelledByCook: 'The kitchen cancelled this order.',
     cancelledByCustomer: 'Your customer cancelled this order.',
-    responseTimeout: "Cancelled automatically because the kitchen didn't answer in time.",
-    inactivityTimeout: 'Cancelled automatically after a day without progress.',
-    accountUnavailable:
+    response_timeout: "Cancelled automatically because the kitchen didn't answer in time.",
+    inactivity_timeout: 'Cancelled automatically after a day without progress.',
+    account_unavailable:
       'Cancelled automatically because one of the two accounts is no longer available for this order.',
     reason: '“{{reason}}”',
   },

@@ -167,10 +167,10 @@ export const orders = {
     cancelledByViewer: 'Cancelaste este pedido.',
     cancelledByCook: 'La cocina canceló este pedido.',
     cancelledByCustomer: 'Tu cliente canceló este pedido.',
-    responseTimeout: 'Se canceló solo porque la cocina no respondió a tiempo.',
-    inactivityTimeout: 'Se canceló solo porque pasó un día sin avances.',
-    accountUnavailable:
-      'Se canceló solo porque una de las dos cuentas ya no está disponible para este pedido.',
+    response_timeout: 'Se canceló automáticamente porque la cocina no respondió a tiempo.',
+    inactivity_timeout: 'Se canceló automáticamente porque pasó un día sin avances.',
+    account_unavailable:
+      'Se canceló automáticamente porque una de las dos cuentas ya no está disponible para este pedido.',
     reason: '“{{reason}}”',
   },
   cancelSheet: {
