@@ -12,11 +12,13 @@ export function finishTransitions() {
 export function scrollToNextPage() {
   const OVERLAP_PIXELS = 130;
   const MIN_REMAINING_PIXELS = 24;
+  const topLayer = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
   const container =
     document
       .elementsFromPoint(innerWidth / 2, innerHeight * 0.6)
       .find(
         element =>
+          topLayer.contains(element) &&
           /auto|scroll/.test(getComputedStyle(element).overflowY) &&
           element.tagName !== 'TEXTAREA' &&
           element.scrollHeight > element.clientHeight,
