@@ -85,7 +85,7 @@ test('offline, My Orders is cached and a queued message is sent once on reconnec
   });
 });
 
-test('drops before the send and before the acknowledgement leave each message once', async ({
+test('drops before the send, the acknowledgement and the catch-up leave each message once', async ({
   createCook,
   createCustomer,
   openApp,
@@ -118,9 +118,32 @@ test('drops before the send and before the acknowledgement leave each message on
   await sendMessage(customerPage, 'First');
   await sendMessage(customerPage, 'Second');
   await expectMessages(cookPage, ['First, Received', 'Second, Received']);
+  await customerPage.context().setOffline(true);
   await sendMessage(cookPage, 'Third');
+  await expectMessages(cookPage, ['First, Received', 'Second, Received', 'Third, Sent']);
+  await customerPage.route(/\/messages$/, route => route.abort());
+  const failedCatchUp = customerPage.waitForEvent('requestfailed', request =>
+    request.url().endsWith('/messages'),
+  );
+  await customerPage.context().setOffline(false);
+  await failedCatchUp;
+  await customerPage.context().setOffline(true);
+  await customerPage.unroute(/\/messages$/);
+  await sendMessage(customerPage, 'Fourth');
+  await customerPage.context().setOffline(false);
 
-  await expectMessages(customerPage, ['First, Sent', 'Second, Sent', 'Third, Received']);
+  await expectMessages(customerPage, [
+    'First, Sent',
+    'Second, Sent',
+    'Third, Received',
+    'Fourth, Sent',
+  ]);
+  await expectMessages(cookPage, [
+    'First, Received',
+    'Second, Received',
+    'Third, Sent',
+    'Fourth, Received',
+  ]);
   expect(pendingDrops).toEqual([]);
 });
 

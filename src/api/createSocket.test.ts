@@ -81,3 +81,13 @@ test('rejects an event while disconnected instead of buffering it', async () => 
     'disconnected',
   );
 });
+
+test('opens a new connection when an acknowledgement times out', async () => {
+  transport.connected = true;
+  transport.disconnect.mockReturnValue(transport);
+  transport.timeout = () => ({ emitWithAck: () => Promise.reject(new Error('timed out')) });
+
+  await expect(socket.emitWithAck('chat:join', { orderId: 'order' })).rejects.toThrow('timed out');
+
+  expect(transport.connect).toHaveBeenCalledTimes(1);
+});

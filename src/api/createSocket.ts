@@ -68,9 +68,17 @@ export function createSocket(baseUrl: string, token: string): SessionSocket {
       if (!socket.connected) {
         throw new Error(`Cannot emit ${event}: the socket is disconnected`);
       }
-      return (await socket
-        .timeout(REQUEST_TIMEOUT_MS)
-        .emitWithAck(event, payload)) as Acknowledgement;
+      try {
+        return (await socket
+          .timeout(REQUEST_TIMEOUT_MS)
+          .emitWithAck(event, payload)) as Acknowledgement;
+      } catch (error) {
+        // After a network change the connection is dead, which the heartbeat detects only in 45 s.
+        if (socket.connected) {
+          socket.disconnect().connect();
+        }
+        throw error;
+      }
     },
   };
 }

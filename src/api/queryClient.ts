@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** For an open chat, order or craving: an event between API processes can be lost silently. */
+/** For screens that socket events update: an event between API processes can be lost silently. */
 export const LIVE_REFETCH_INTERVAL_MS = 30_000;
 
 export function createQueryClient(): QueryClient {

@@ -44,7 +44,7 @@ export type SessionSocket = {
     event: Event,
     listener: (payload: ServerEvents[Event]) => void,
   ) => () => void;
-  /** Rejects when disconnected, and when no acknowledgement arrives within the request timeout. */
+  /** Rejects when disconnected. After the request timeout it rejects and reconnects. */
   emitWithAck: <Event extends keyof ClientEvents>(
     event: Event,
     payload: ClientEvents[Event],

@@ -1,6 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { getNotificationRoots, getResourceRoots, invalidateRoots } from './invalidation';
+import {
+  getNotificationRoots,
+  getResourceRoots,
+  invalidateQueries,
+  invalidateRoots,
+} from './invalidation';
 import { useSocketEvent } from './useSocket';
 
 export function useLiveInvalidation(): void {
@@ -14,7 +19,7 @@ export function useLiveInvalidation(): void {
   });
   useSocketEvent('connect', ({ isReconnection }) => {
     if (isReconnection) {
-      void queryClient.invalidateQueries();
+      void invalidateQueries(queryClient);
     }
   });
   // If the session was revoked, `GET /me` responds 401, which ends it and closes the socket.

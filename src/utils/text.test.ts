@@ -7,6 +7,7 @@ test('counts an emoji as one character', () => {
 test.each([
   ['  ángela   del Río', 'ÁD'],
   ['🌮 Tacos', '🌮T'],
+  ['La Cocina de Lupita', 'CL'],
   ['', ''],
 ])('the initials of "%s" are "%s"', (name, expected) => {
   expect(getInitials(name)).toBe(expected);

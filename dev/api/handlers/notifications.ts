@@ -9,7 +9,9 @@ export const notificationRoutes = [
   })),
   defineRoute('post', '/notifications/read', ({ database, body }) => {
     for (const notification of database.notifications) {
-      notification.read ||= body?.notificationIds?.includes(notification.id) ?? true;
+      notification.read ||=
+        (body?.notificationIds?.includes(notification.id) ?? true) &&
+        (!body?.createdUntil || notification.createdAt <= body.createdUntil);
     }
     return undefined;
   }),

@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import type { Role } from '@api/types';
 
 import { selectRole } from '../store/roleStore';
+import { isSameRoute } from './isSameRoute';
 import { navigationRef } from './navigationRef';
 import type { RouteTarget } from './routes';
 
@@ -17,13 +18,11 @@ export function openRoute(target: RouteTarget, role?: Role): void {
   usePendingRouteStore.setState({ target, role });
 }
 
-function navigateToTarget({ name, params }: RouteTarget): void {
-  const currentRoute = navigationRef.getCurrentRoute();
-  const isAlreadyOpen =
-    currentRoute?.name === name && JSON.stringify(currentRoute.params) === JSON.stringify(params);
+export function navigateToTarget(target: RouteTarget): void {
+  const { name, params } = target;
   if (name === 'Tabs') {
     navigationRef.dispatch(StackActions.popTo(name, params));
-  } else if (!isAlreadyOpen) {
+  } else if (!isSameRoute(navigationRef.getCurrentRoute(), target)) {
     // `navigate` would reuse an open screen of that name, with the state of another record.
     navigationRef.dispatch(StackActions.push(name, params));
   }

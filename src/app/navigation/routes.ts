@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
+import type { Role } from '@api/types';
+
 export type TabParamList = {
   Map: undefined;
   Orders: { listState: 'active' | 'history' } | undefined;
@@ -28,7 +30,7 @@ export type RootStackParamList = {
   Notifications: undefined;
   NotificationSettings: undefined;
   EditProfile: undefined;
-  ReceivedReviews: undefined;
+  ReceivedReviews: { role?: Role } | undefined;
   SavedAddresses: undefined;
   AddressForm: { addressId?: string } | undefined;
   FollowedKitchens: undefined;

@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { createQueryClient } from '@api/queryClient';
 import { createPersistOptions } from '@api/queryPersistence';
 import type { SocketFactory } from '@api/socketEvents';
+import { useIsOffline } from '@api/useIsOffline';
 import { SocketContext } from '@api/useSocket';
 import { usePlatform } from '@platform/PlatformContext';
 
@@ -39,11 +40,16 @@ function SignedInProviders({
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(storage, session.user.id));
   const [socket] = useState(() => createSocket(config.apiUrl, session.token));
+  const isOffline = useIsOffline();
 
+  // A connection that outlives an outage looks open but is dead, so each return opens a new one.
   useEffect(() => {
+    if (isOffline) {
+      return;
+    }
     socket.connect();
     return socket.close;
-  }, [socket]);
+  }, [socket, isOffline]);
 
   useSessionCleanup(() => {
     queryClient.clear();

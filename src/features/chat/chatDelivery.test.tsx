@@ -4,6 +4,7 @@ import { LIVE_REFETCH_INTERVAL_MS } from '@api/queryClient';
 import { endSession } from '@app/store/sessionStore';
 
 import { getRenderedMessages, renderChat, sendMessage } from '../../../dev/testing/renderChat';
+import { JOIN_RETRY_DELAY_MS } from './hooks/useChatRoom';
 import { useChatQueueStore } from './store/chatQueueStore';
 
 const MESSAGES_PATH = '/orders/{order_id}/messages';
@@ -122,6 +123,40 @@ test('joins the room again after a reconnection', async () => {
   await setOnline(true);
 
   expect(socket.sentEvents.map(({ event }) => event)).toEqual(['chat:join', 'chat:join']);
+});
+
+test('joins the room again after a temporary refusal', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  const { socket } = await renderChat({
+    prepare: ({ socket }) => {
+      socket.acknowledge = jest.fn(socket.acknowledge).mockReturnValueOnce(buildRefusal(503));
+    },
+  });
+  await screen.findByText('No messages yet');
+
+  await act(() => jest.advanceTimersByTimeAsync(2 * JOIN_RETRY_DELAY_MS));
+
+  expect(socket.sentEvents.map(({ event }) => event)).toEqual(['chat:join', 'chat:join']);
+});
+
+test('closes the socket offline, before its heartbeat notices', async () => {
+  const { socket, setOnline } = await renderChat();
+  await screen.findByText('No messages yet');
+  socket.setReachable = jest.fn();
+
+  await setOnline(false);
+
+  expect(socket.isConnected()).toBe(false);
+});
+
+test('removes a hidden message when its order changes', async () => {
+  const { order, messages, emitSocketEvent } = await renderChat({ bodies: ['Hola', 'Spam'] });
+  await expectMessages(['Hola, Received', 'Spam, Received']);
+  messages.pop();
+
+  await emitSocketEvent('resource:changed', { resource: 'orders', id: order.id });
+
+  await expectMessages(['Hola, Received']);
 });
 
 test('fetches a message that an event skipped', async () => {

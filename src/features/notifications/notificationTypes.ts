@@ -29,7 +29,7 @@ export function getNotificationIcon(type: string): IconComponent {
   return ICONS_BY_TYPE[type] ?? Bell;
 }
 
-export function getNotificationTarget({ type, refId }: NotificationLink): RouteTarget {
+export function getNotificationTarget({ type, refId, role }: NotificationLink): RouteTarget {
   switch (type) {
     case 'new_craving_nearby':
       return { name: 'ProposalForm', params: { cravingId: refId } };
@@ -41,7 +41,7 @@ export function getNotificationTarget({ type, refId }: NotificationLink): RouteT
     case 'new_message':
       return { name: 'Chat', params: { orderId: refId } };
     case 'new_review':
-      return { name: 'ReceivedReviews', params: undefined };
+      return { name: 'ReceivedReviews', params: { role } };
     case 'menu_published':
       return { name: 'KitchenDetail', params: { kitchenId: refId } };
     default:
@@ -57,4 +57,9 @@ export function parsePushMessage({ type, refId, data }: PushMessage): Notificati
     refId,
     role: role === 'customer' || role === 'cook' ? role : undefined,
   };
+}
+
+/** A push can arrive, or be tapped, after another account has signed in on the device. */
+export function isPushForAnotherUser({ data }: PushMessage, userId: string): boolean {
+  return data.recipientId !== undefined && data.recipientId !== userId;
 }

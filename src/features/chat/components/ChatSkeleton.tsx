@@ -1,23 +1,16 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radii, spacing } from '@app/theme';
-import { Skeleton } from '@components/ui';
+import { Skeleton, SkeletonGroup } from '@components/ui';
 
 export function ChatSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      accessibilityRole="progressbar"
-      accessibilityLabel={t('loading')}
-      style={styles.container}
-    >
+    <SkeletonGroup style={styles.container}>
       <Skeleton width="62%" height={44} radius={radii.field} />
       <Skeleton width="48%" height={44} radius={radii.field} style={styles.own} />
       <Skeleton width="72%" height={68} radius={radii.field} />
       <Skeleton width="36%" height={44} radius={radii.field} style={styles.own} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

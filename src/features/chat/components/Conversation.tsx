@@ -15,6 +15,7 @@ import { EMPTY_HISTORY } from '../chatHistory';
 import { buildTimeline, type TimelineEntry } from '../chatTimeline';
 import { useChatHistory } from '../hooks/useChatHistory';
 import { useChatRoom } from '../hooks/useChatRoom';
+import { useMessageAnnouncements } from '../hooks/useMessageAnnouncements';
 import { useReadMarker } from '../hooks/useReadMarker';
 import { enqueueMessage, useChatQueueStore } from '../store/chatQueueStore';
 import { ChatSkeleton } from './ChatSkeleton';
@@ -43,8 +44,11 @@ export function Conversation({ order }: { order: Schemas['OrderDetail'] }) {
     [messages, queue, order.id, userId],
   );
   const selectedEntry = entries.find(({ entryKey }) => entryKey === selectedKey);
+  const lastEntry = entries.at(-1);
+  const lastSentBody = lastEntry?.status === 'received' ? undefined : lastEntry?.body;
 
   useChatRoom(order.id, order.canChat);
+  useMessageAnnouncements(order);
   useReadMarker(
     order.id,
     messages.filter(({ senderId }) => senderId !== userId).at(-1)?.sequence ?? 0,
@@ -87,7 +91,9 @@ export function Conversation({ order }: { order: Schemas['OrderDetail'] }) {
           </ScrollView>
         )}
       </View>
-      {order.canChat && <QuickReplies order={order} onSend={sendMessage} />}
+      {order.canChat && (
+        <QuickReplies order={order} lastSentBody={lastSentBody} onSend={sendMessage} />
+      )}
       <StickyBar style={styles.bar}>
         {order.canChat ? (
           <Composer orderId={order.id} onSend={sendMessage} />

@@ -20,8 +20,6 @@ const APPEARANCES: Record<MessageStatus, Appearance> = {
   refused: { textColor: 'textPrimary', detailColor: 'error', icon: CircleAlert },
 };
 
-const ACTIVATE_ACTIONS = [{ name: 'activate' }];
-
 interface MessageRowProps extends TimelineEntry {
   onShowOptions: (entryKey: string) => void;
 }
@@ -42,6 +40,7 @@ export const MessageRow = memo(function MessageRow({
   const time = format.time(timestamp);
   const isStored = status === 'received' || status === 'sent';
   const hasOptions = status === 'received' || status === 'refused';
+  const optionsLabel = hasOptions ? t(`options.${status}`) : undefined;
   const showOptions = hasOptions ? () => onShowOptions(entryKey) : undefined;
 
   return (
@@ -50,9 +49,11 @@ export const MessageRow = memo(function MessageRow({
       <Pressable
         accessibilityRole={hasOptions ? 'button' : 'text'}
         accessibilityLabel={`${body}, ${statusLabel}, ${time}`}
-        accessibilityHint={hasOptions ? t('actions.options') : undefined}
-        accessibilityActions={hasOptions ? ACTIVATE_ACTIONS : undefined}
+        accessibilityHint={optionsLabel}
+        accessibilityActions={hasOptions ? [{ name: 'activate', label: optionsLabel }] : undefined}
         onAccessibilityAction={showOptions}
+        // VoiceOver's double tap does not trigger the `activate` action, as TalkBack's does.
+        onAccessibilityTap={showOptions}
         // A stray tap while reading must not open the report menu.
         onPress={status === 'refused' ? showOptions : undefined}
         onLongPress={showOptions}

@@ -18,10 +18,12 @@ const REPLY_KEYS = {
 
 interface QuickRepliesProps {
   order: Schemas['OrderDetail'];
+  /** The chat's last message when it is the user's own. A double tap must not repeat it. */
+  lastSentBody: string | undefined;
   onSend: (body: string) => void;
 }
 
-export function QuickReplies({ order, onSend }: QuickRepliesProps) {
+export function QuickReplies({ order, lastSentBody, onSend }: QuickRepliesProps) {
   const { t } = useTranslation('chat');
   const replies = REPLY_KEYS[order.role][order.fulfilment].map(key => t(`quickReplies.${key}`));
 
@@ -34,7 +36,12 @@ export function QuickReplies({ order, onSend }: QuickRepliesProps) {
       style={styles.scroll}
     >
       {replies.map(reply => (
-        <Chip key={reply} label={reply} onPress={() => onSend(reply)} />
+        <Chip
+          key={reply}
+          label={reply}
+          disabled={reply === lastSentBody}
+          onPress={() => onSend(reply)}
+        />
       ))}
     </ScrollView>
   );

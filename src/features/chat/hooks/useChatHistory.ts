@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import { fetchMessages } from '@api/endpoints/chat';
+import { invalidateQueries } from '@api/invalidation';
 import { LIVE_REFETCH_INTERVAL_MS } from '@api/queryClient';
 import { queryRoots } from '@api/queryRoots';
 import type { Schemas } from '@api/types';
@@ -22,18 +23,15 @@ function getCachedHistory(queryClient: QueryClient, orderId: string): ChatHistor
   return queryClient.getQueryData<ChatHistory>(getHistoryKey(orderId)) ?? EMPTY_HISTORY;
 }
 
-export async function refetchHistory(queryClient: QueryClient, orderId: string): Promise<void> {
-  const filters = { queryKey: getHistoryKey(orderId) };
-  // Invalidation alone joins a first fetch that is in flight, whose response can be outdated.
-  await queryClient.cancelQueries(filters, { revert: false });
-  await queryClient.invalidateQueries(filters);
+export function refetchHistory(queryClient: QueryClient, orderId: string): Promise<void> {
+  return invalidateQueries(queryClient, getHistoryKey(orderId));
 }
 
 export function cacheMessage(queryClient: QueryClient, message: Schemas['ChatMessage']): void {
   const history = addMessage(getCachedHistory(queryClient, message.orderId), message);
   queryClient.setQueryData(getHistoryKey(message.orderId), history);
   if (hasGap(history)) {
-    void queryClient.invalidateQueries({ queryKey: getHistoryKey(message.orderId) });
+    void refetchHistory(queryClient, message.orderId);
   }
 }
 

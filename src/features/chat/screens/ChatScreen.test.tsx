@@ -1,9 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
+import { navigationRef } from '@app/navigation/navigationRef';
+import { openRoute } from '@app/navigation/pendingRoute';
 import { Text } from '@components/ui/Text';
 
+import { buildOrder } from '../../../../dev/api/builders/orders';
+import { CURRENT_USER_ID } from '../../../../dev/api/builders/users';
 import { getRenderedMessages, renderChat, sendMessage } from '../../../../dev/testing/renderChat';
-import { getCurrentRoute } from '../../../../dev/testing/renderScreen';
+import { getCurrentRoute, renderScreen } from '../../../../dev/testing/renderScreen';
 
 jest.mock('@components/ui/Text', () => {
   const textModule = jest.requireActual('@components/ui/Text');
@@ -75,6 +80,42 @@ test.each([
   await waitFor(() => expect(getRenderedMessages()).toEqual([`${reply}, Sent`]));
 });
 
+test('sends a quick reply once on a double tap', async () => {
+  await renderChat();
+
+  await fireEvent.press(await screen.findByRole('button', { name: "I'm here" }));
+  await fireEvent.press(screen.getByRole('button', { name: "I'm here" }));
+
+  await waitFor(() => expect(getRenderedMessages()).toEqual(["I'm here, Sent"]));
+});
+
+test("announces only the counterpart's messages to a screen reader", async () => {
+  const { order, storeMessage, emitSocketEvent } = await renderChat();
+  await screen.findByText('No messages yet');
+
+  await emitSocketEvent('chat:message', storeMessage({ senderId: CURRENT_USER_ID }));
+  await emitSocketEvent('chat:message', storeMessage({ body: 'Ya casi' }));
+
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+    [`${order.counterpart.name}: Ya casi`],
+  ]);
+});
+
+test.each([
+  ['returns to the order below the chat', true, ['Tabs', 'OrderDetail']],
+  ["keeps another order's screen", false, ['Tabs', 'OrderDetail', 'Chat', 'OrderDetail']],
+])('"View order" %s', async (_, isSameOrder, expectedNames) => {
+  const orders = [buildOrder({ canChat: true }), buildOrder()];
+  const params = { orderId: orders[isSameOrder ? 0 : 1].id };
+  await renderScreen('OrderDetail', { params, orders });
+  await act(() => openRoute({ name: 'Chat', params: { orderId: orders[0].id } }));
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'View order' }));
+
+  expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(expectedNames);
+  expect(getCurrentRoute().params).toEqual({ orderId: orders[0].id });
+});
+
 test('shows read-only history after the lock', async () => {
   await renderChat({ order: { status: 'completed', canChat: false }, bodies: ['Provecho'] });
 
@@ -103,17 +144,20 @@ test('loads the older page at the top of the list', async () => {
   expect(api.getRequests('get', MESSAGES_PATH).map(({ query }) => query.cursor)).toContain('50');
 });
 
-test('opens the report form for a received message', async () => {
-  const { messages } = await renderChat({ bodies: ['Spam'] });
+test.each(['longPress', 'accessibilityTap', 'accessibilityAction'])(
+  'opens the report form for a received message on %s',
+  async eventName => {
+    const { messages } = await renderChat({ bodies: ['Spam'] });
 
-  await fireEvent(await screen.findByRole('button', { name: /^Spam/ }), 'longPress');
-  await fireEvent.press(screen.getByRole('button', { name: /^Report/ }));
+    await fireEvent(await screen.findByRole('button', { name: /^Spam/ }), eventName);
+    await fireEvent.press(screen.getByRole('button', { name: /^Report/ }));
 
-  expect(getCurrentRoute()).toEqual({
-    name: 'Report',
-    params: { targetType: 'message', targetId: messages[0].id },
-  });
-});
+    expect(getCurrentRoute()).toEqual({
+      name: 'Report',
+      params: { targetType: 'message', targetId: messages[0].id },
+    });
+  },
+);
 
 test('renders only the new row when a message joins 2,000 others', async () => {
   const { storeMessage, emitSocketEvent } = await renderChat({

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Schemas } from '@api/types';
+import { isSameRoute } from '@app/navigation/isSameRoute';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { QueryState } from '@components/QueryState';
@@ -20,6 +21,16 @@ function ChatHeader({ order }: { order: Schemas['OrderDetail'] }) {
   const navigation = useAppNavigation();
   const { counterpartName, title } = useOrderTexts(order);
 
+  // `popTo` would also match another order's screen, and discard everything above it.
+  function openOrder(): void {
+    const params = { orderId: order.id };
+    if (isSameRoute(navigation.getState().routes.at(-2), { name: 'OrderDetail', params })) {
+      navigation.goBack();
+    } else {
+      navigation.push('OrderDetail', params);
+    }
+  }
+
   return (
     <AppBar
       leading={<Avatar name={order.counterpart.name} uri={order.counterpart.avatarUrl} size={40} />}
@@ -30,7 +41,7 @@ function ChatHeader({ order }: { order: Schemas['OrderDetail'] }) {
           icon={ReceiptText}
           label={t('viewOrder')}
           variant="surface"
-          onPress={() => navigation.popTo('OrderDetail', { orderId: order.id })}
+          onPress={openOrder}
         />
       }
     />

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import { buildNotification } from '../../../../dev/api/builders/notifications';
-import { buildUser } from '../../../../dev/api/builders/users';
+import { buildUser, CURRENT_USER_ID } from '../../../../dev/api/builders/users';
 import { renderChat } from '../../../../dev/testing/renderChat';
 import { getCurrentRoute, renderScreen } from '../../../../dev/testing/renderScreen';
 
@@ -10,8 +10,8 @@ jest.mock('expo-haptics');
 
 const REF_ID = '00000000-0000-4000-8000-999999999999';
 
-function buildPush({ id, type, refId, role, title, body }) {
-  return { type, refId, title, body, data: { notificationId: id, role } };
+function buildPush({ id, type, refId, role, title, body }, recipientId = CURRENT_USER_ID) {
+  return { type, refId, title, body, data: { notificationId: id, role, recipientId } };
 }
 
 async function expectRoute(expectedRoute) {
@@ -24,7 +24,7 @@ describe.each([
   ['proposal_accepted', 'cook', { name: 'OrderDetail', params: { orderId: REF_ID } }],
   ['order_status', 'customer', { name: 'OrderDetail', params: { orderId: REF_ID } }],
   ['new_message', 'customer', { name: 'Chat', params: { orderId: REF_ID } }],
-  ['new_review', 'cook', { name: 'ReceivedReviews' }],
+  ['new_review', 'cook', { name: 'ReceivedReviews', params: { role: 'cook' } }],
   ['menu_published', 'customer', { name: 'KitchenDetail', params: { kitchenId: REF_ID } }],
   ['unknown_type', 'customer', { name: 'Notifications' }],
 ])('%s', (type, role, expectedRoute) => {
@@ -81,10 +81,45 @@ test("switches to the notification's role", async () => {
   expect(services.storage.getItem('role')).toContain('cook');
 });
 
-test('says so when the record is gone', async () => {
+test("opens the kitchen's reviews over the customer's", async () => {
+  const user = buildUser({ isCook: true, kitchenId: REF_ID });
+  const { services } = await renderScreen('ReceivedReviews', { user });
+
+  await act(() =>
+    services.push.emitOpen(buildPush(buildNotification({ type: 'new_review', role: 'cook' }))),
+  );
+
+  expect(await screen.findByRole('tab', { name: /kitchen/i, selected: true })).toBeOnTheScreen();
+});
+
+test('shows no banner for a push to the previous account', async () => {
+  const notification = buildNotification();
   const { services } = await renderScreen('Profile');
 
-  await act(() => services.push.emitOpen(buildPush(buildNotification({ type: 'new_message' }))));
+  await act(() => services.push.emitMessage(buildPush(notification, 'previous-user')));
+
+  expect(screen.queryByText(notification.title)).not.toBeOnTheScreen();
+});
+
+test('does not open a push to the previous account', async () => {
+  const { services } = await renderScreen('Profile');
+
+  await act(() => services.push.emitOpen(buildPush(buildNotification(), 'previous-user')));
+
+  expect(getCurrentRoute().name).toBe('Profile');
+});
+
+test.each([
+  ['new_craving_nearby', 'cook'],
+  ['new_proposal', 'customer'],
+  ['proposal_accepted', 'cook'],
+  ['order_status', 'customer'],
+  ['new_message', 'customer'],
+  ['menu_published', 'customer'],
+])('says so when the record of %s is gone', async (type, role) => {
+  const { services } = await renderScreen('Profile', { role });
+
+  await act(() => services.push.emitOpen(buildPush(buildNotification({ type, role }))));
 
   expect(await screen.findByText('We could not find that.')).toBeOnTheScreen();
 });

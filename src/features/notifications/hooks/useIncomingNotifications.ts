@@ -10,7 +10,12 @@ import { useToast } from '@components/ui';
 import { usePlatform } from '@platform/PlatformContext';
 import type { PushMessage } from '@platform/types';
 
-import { getNotificationIcon, parsePushMessage, type NotificationLink } from '../notificationTypes';
+import {
+  getNotificationIcon,
+  isPushForAnotherUser,
+  parsePushMessage,
+  type NotificationLink,
+} from '../notificationTypes';
 import { useOpenNotification } from './useOpenNotification';
 
 function isForOpenScreen({ type, refId }: NotificationLink): boolean {
@@ -24,7 +29,7 @@ function isForOpenScreen({ type, refId }: NotificationLink): boolean {
 /** Shows foreground notifications as a banner, and opens the ones that the user taps. */
 export function useIncomingNotifications(): void {
   const { push } = usePlatform();
-  const { notificationSettings } = useCurrentUser();
+  const { id: userId, notificationSettings } = useCurrentUser();
   const queryClient = useQueryClient();
   const showToast = useToast();
   const openNotification = useOpenNotification();
@@ -41,7 +46,7 @@ export function useIncomingNotifications(): void {
 
   function showBanner(notification: NotificationLink, title: string, message: string): void {
     const isMuted = notificationSettings[notification.type] === false;
-    if (isMuted || isForOpenScreen(notification) || AppState.currentState === 'background') {
+    if (isMuted || isForOpenScreen(notification)) {
       return;
     }
     const icon = getNotificationIcon(notification.type);
@@ -49,14 +54,15 @@ export function useIncomingNotifications(): void {
   }
 
   useSocketEvent('notification:new', notification => {
-    if (!registerArrival(notification).isRepeat) {
+    // In the background the push alerts instead, also if it arrives after the app has returned.
+    if (AppState.currentState !== 'background' && !registerArrival(notification).isRepeat) {
       showBanner(notification, notification.title, notification.body);
     }
   });
 
   const handlePush = useEffectEvent((message: PushMessage) => {
     const notification = parsePushMessage(message);
-    if (registerArrival(notification).isRepeat) {
+    if (isPushForAnotherUser(message, userId) || registerArrival(notification).isRepeat) {
       return;
     }
     // The socket event is late or lost, and a `chat:message` may be lost with it.
@@ -68,8 +74,10 @@ export function useIncomingNotifications(): void {
   useEffect(() => push.onMessage(message => handlePush(message)), [push]);
 
   // `push` keeps a tap until a listener exists, so one made before sign-in opens after it.
-  const handleOpen = useEffectEvent((message: PushMessage) =>
-    openNotification(parsePushMessage(message)),
-  );
+  const handleOpen = useEffectEvent((message: PushMessage) => {
+    if (!isPushForAnotherUser(message, userId)) {
+      openNotification(parsePushMessage(message));
+    }
+  });
   useEffect(() => push.onOpen(message => handleOpen(message)), [push]);
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -14,9 +15,11 @@ import { queryRoots } from '@api/queryRoots';
 export function useNotifications() {
   // The server writes the texts, in the language of the request.
   const { language } = useTranslation().i18n;
-  return useInfiniteQuery(
-    buildPagedQueryOptions([...queryRoots.notifications, 'list', language], fetchNotifications),
-  );
+  const isFocused = useIsFocused();
+  return useInfiniteQuery({
+    ...buildPagedQueryOptions([...queryRoots.notifications, 'list', language], fetchNotifications),
+    refetchInterval: isFocused && LIVE_REFETCH_INTERVAL_MS,
+  });
 }
 
 export function useUnreadNotificationCount(): number {

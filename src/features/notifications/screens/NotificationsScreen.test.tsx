@@ -38,15 +38,16 @@ test('opens a notification and marks only that one read', async () => {
   expect(getCurrentRoute()).toEqual({ name: 'Chat', params: { orderId: notifications[0].refId } });
 });
 
-test('marks every notification read on exit', async () => {
-  const notifications = [buildNotification()];
+test('marks only the listed notifications read on exit', async () => {
+  const notifications = [buildNotification({ createdAt: subDays(new Date(), 1).toISOString() })];
   await renderScreen('Notifications', { notifications });
   await screen.findByText('1 unread');
   await screen.findByText(notifications[0].title);
+  notifications.unshift(buildNotification());
 
   await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
 
-  await waitFor(() => expect(notifications[0].read).toBe(true));
+  await waitFor(() => expect(notifications.map(({ read }) => read)).toEqual([false, true]));
 });
 
 test('marks nothing read when the list did not load', async () => {

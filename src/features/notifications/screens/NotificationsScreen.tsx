@@ -43,11 +43,17 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const openNotification = useOpenNotification();
   const rows = useMemo(() => buildRows(flattenPages(query.data)), [query.data]);
 
-  // Marking on exit keeps the unread dots visible while the user reads the list.
-  const hasSeenUnread = query.isSuccess && unreadCount > 0;
+  // Marking on exit keeps the unread dots visible while the user reads the list. A notification
+  // that the list has not shown must stay unread, or its pending push would be dropped too.
+  const createdUntil = rows[0]?.notification.createdAt;
   useEffect(
-    () => (hasSeenUnread ? navigation.addListener('beforeRemove', () => markRead({})) : undefined),
-    [navigation, hasSeenUnread, markRead],
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (createdUntil && unreadCount > 0 && navigation.isFocused()) {
+          markRead({ createdUntil });
+        }
+      }),
+    [navigation, createdUntil, unreadCount, markRead],
   );
 
   const renderRow = useCallback(
@@ -91,7 +97,6 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
             illustration={<BellIllustration />}
             title={t('empty.title')}
             message={t('empty.message')}
-            style={styles.empty}
           />
         }
       />
@@ -101,5 +106,4 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
 
 const styles = StyleSheet.create({
   day: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
-  empty: { paddingTop: 2 * spacing.xxxl },
 });

@@ -21,6 +21,6 @@ export function useOrders(role: Role, state: OrderListState) {
       refreshCachedDetails(queryClient, page.items);
       return page;
     }),
-    refetchInterval: isCookQueue && isFocused && LIVE_REFETCH_INTERVAL_MS,
+    refetchInterval: state === 'active' && isFocused && LIVE_REFETCH_INTERVAL_MS,
   });
 }

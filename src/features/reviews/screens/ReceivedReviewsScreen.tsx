@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '@api/useCurrentUser';
+import type { ScreenProps } from '@app/navigation/routes';
 import { useRole } from '@app/store/roleStore';
 import { spacing } from '@app/theme';
 import { ChatIllustration } from '@components/illustrations';
@@ -15,12 +16,12 @@ import { useCustomerReviews } from '../hooks/useCustomerReviews';
 import { useKitchenReviews } from '../hooks/useKitchenReviews';
 import type { ReviewTargetType } from '../scores';
 
-export function ReceivedReviewsScreen() {
+export function ReceivedReviewsScreen({ route }: ScreenProps<'ReceivedReviews'>) {
   const { t } = useTranslation('reviews');
   const { kitchenId } = useCurrentUser();
   const role = useRole();
   const [targetType, setTargetType] = useState<ReviewTargetType>(
-    role === 'cook' ? 'kitchen' : 'customer',
+    (route.params?.role ?? role) === 'cook' ? 'kitchen' : 'customer',
   );
 
   return (

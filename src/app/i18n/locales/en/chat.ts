@@ -20,7 +20,8 @@ export const chat: Translation<typeof spanish> = {
     notAccepted: 'The chat opens when the kitchen accepts the order.',
     closed: 'This chat is closed to new messages.',
   },
-  actions: { options: 'Show options', resend: 'Send again', discard: 'Delete message' },
+  options: { received: 'Report or block', refused: 'Send again or delete' },
+  actions: { resend: 'Send again', discard: 'Delete message' },
   quickReplies: {
     arrived: "I'm here",
     comingOver: 'On my way',

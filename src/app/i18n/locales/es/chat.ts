@@ -17,7 +17,8 @@ export const chat = {
     notAccepted: 'El chat se abre cuando la cocina acepta el pedido.',
     closed: 'Este chat ya se cerró y no recibe más mensajes.',
   },
-  actions: { options: 'Ver opciones', resend: 'Enviar otra vez', discard: 'Borrar mensaje' },
+  options: { received: 'Reportar o bloquear', refused: 'Enviar otra vez o borrar' },
+  actions: { resend: 'Enviar otra vez', discard: 'Borrar mensaje' },
   quickReplies: {
     arrived: 'Ya llegué',
     comingOver: 'Voy para allá',
