@@ -9,7 +9,7 @@ test('map', async ({ phone, runScene, createNeighbours, createCustomer }) => {
   visitor.location = SEED_CENTER;
 
   await runScene('seeded neighbourhood', async () => {
-    await captureQueryStates(phone, visitor, 'Map');
+    await captureQueryStates(phone, visitor, 'Map', undefined, { maxPageCount: 1 });
     await phone.tap('map:sheet.expand');
     await phone.capture('Map list expanded');
     await phone.tap('map:filters.vegetarian');

@@ -27,16 +27,17 @@ test('menu-forms', async ({ phone, runScene, createNeighbours, createCook, creat
   });
 
   await runScene('photo sources', async () => {
-    await phone.openRoute(await createCook(), 'DishForm');
+    const cook = await createCook();
+    await phone.openRoute(cook, 'DishForm');
     await phone.tap('media:photo.add');
     await phone.capture('Photo source sheet');
     await phone.tap('media:source.camera');
     await phone.capture('Camera');
     await phone.tap('media:camera.capture');
     await phone.capture('Camera preview');
-    await phone.tap('media:camera.retake', 'common:actions.close');
+    await phone.openRoute(cook, 'DishForm');
     await phone.configureService('camera', { isPermissionGranted: false });
-    await phone.tap('media:source.camera');
+    await phone.tap('media:photo.add', 'media:source.camera');
     await phone.capture('Camera permission refused');
   });
 

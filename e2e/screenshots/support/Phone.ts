@@ -112,9 +112,9 @@ export class Phone {
   }
 
   /** Captures a scrolling screen page by page, and leaves it scrolled to the end. */
-  async captureAllPages(name: string) {
+  async captureAllPages(name: string, maxPageCount = MAX_PAGE_COUNT) {
     await this.capture(name);
-    for (let pageNumber = 2; pageNumber <= MAX_PAGE_COUNT; pageNumber += 1) {
+    for (let pageNumber = 2; pageNumber <= maxPageCount; pageNumber += 1) {
       if (!(await this.page.evaluate(scrollToNextPage))) {
         return;
       }

@@ -22,6 +22,7 @@ export async function captureQueryStates(
   account: Account,
   routeName: string,
   params?: object,
+  { maxPageCount }: { maxPageCount?: number } = {},
 ) {
   const { network } = phone;
   await phone.signOut();
@@ -43,7 +44,7 @@ export async function captureQueryStates(
   await network.setOnline(false);
   await phone.capture(`${routeName} offline with cache`);
   await network.setOnline(true);
-  await phone.captureAllPages(`${routeName} content`);
+  await phone.captureAllPages(`${routeName} content`, maxPageCount);
 }
 
 /** Taps `submitKey` and captures the wait and a refusal. The request never reaches the server. */
