@@ -8,6 +8,7 @@ import { ProfileSetupScreen } from '@features/auth/screens/ProfileSetupScreen';
 import { SignInScreen } from '@features/auth/screens/SignInScreen';
 import { AreaPickerScreen } from '@features/location/screens/AreaPickerScreen';
 import { LocationGateScreen } from '@features/location/screens/LocationGateScreen';
+import { useReopenDraftForm } from '@features/media/hooks/useReopenDraftForm';
 
 import { SessionTasks } from '../BackgroundTasks';
 import { SplashScreen } from '../SplashScreen';
@@ -60,7 +61,10 @@ function SignedInStack({ isReady }: { isReady: boolean }) {
   const user = useCurrentUser();
   const hasProfile = Boolean(user.displayName && user.phoneE164);
   const hasArea = useLocationStore(state => state.area !== null);
-  useOpenPendingRoute(isReady && hasProfile && hasArea);
+  const canNavigate = isReady && hasProfile && hasArea;
+  // First, so that a tapped push or link opens above the form.
+  useReopenDraftForm(canNavigate);
+  useOpenPendingRoute(canNavigate);
 
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>

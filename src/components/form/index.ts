@@ -7,4 +7,4 @@ export {
   phoneField,
   requiredText,
 } from './fields';
-export { useForm, type Form } from './useForm';
+export { useForm, type Form, type FormOptions } from './useForm';

@@ -13,9 +13,11 @@ type TextFieldName<Values> = {
 }[FieldName<Values>];
 type FieldErrors = Record<string, string>;
 
-interface FormOptions<Values, Parsed> {
+export interface FormOptions<Values, Parsed> {
   schema: z.ZodType<Parsed, Values>;
   initialValues: NoInfer<Values>;
+  /** Replaces `initialValues`, and counts as an unsaved change when it differs from them. */
+  restoredValues?: NoInfer<Values>;
   /** A rejection is displayed in the form, which keeps its values. */
   onSubmit: (parsed: Parsed) => unknown;
 }
@@ -53,6 +55,7 @@ function getFieldErrors(schema: z.ZodType, values: unknown): FieldErrors {
 export function useForm<Values extends FormikValues, Parsed>({
   schema,
   initialValues,
+  restoredValues,
   onSubmit,
 }: FormOptions<Values, Parsed>): Form<Values> {
   const { t } = useTranslation();
@@ -61,6 +64,10 @@ export function useForm<Values extends FormikValues, Parsed>({
   const [serverErrors, setServerErrors] = useState<FieldErrors>({});
   const [submitError, setSubmitError] = useState<string>();
   const [savedValues, setSavedValues] = useState<Values>();
+  const [hasRestoredChanges, setHasRestoredChanges] = useState(
+    () =>
+      Boolean(restoredValues) && JSON.stringify(restoredValues) !== JSON.stringify(initialValues),
+  );
 
   function focusField(name: string): void {
     inputs.current.get(name)?.focus();
@@ -74,7 +81,7 @@ export function useForm<Values extends FormikValues, Parsed>({
   }
 
   const formik = useFormik<Values>({
-    initialValues,
+    initialValues: restoredValues ?? initialValues,
     // Errors are derived from the values on each render, so they cannot lag behind them.
     validateOnChange: false,
     validateOnBlur: false,
@@ -132,14 +139,17 @@ export function useForm<Values extends FormikValues, Parsed>({
 
   function resetForm(values: Values = initialValues): void {
     clearSubmitErrors();
+    setHasRestoredChanges(false);
     formik.resetForm({ values });
   }
+
+  const isModified = formik.dirty || hasRestoredChanges;
 
   return {
     values: formik.values,
     isSubmitting: formik.isSubmitting,
     // False during submission, so that onSubmit can navigate away without a confirmation.
-    hasUnsavedChanges: formik.dirty && formik.values !== savedValues && !formik.isSubmitting,
+    hasUnsavedChanges: isModified && formik.values !== savedValues && !formik.isSubmitting,
     submitError,
     getError,
     getFieldProps,

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import { useIsOffline } from '@api/useIsOffline';
 import { createStyles } from '@app/theme';
-import { DiscardChangesDialog, useForm } from '@components/form';
+import { DiscardChangesDialog } from '@components/form';
 import { TimeField } from '@components/TimeField';
 import { Button, FormScreen, TextField } from '@components/ui';
 import { PhotoField } from '@features/media/components/PhotoField';
-import { useDraftAutosave, useFormDraft } from '@features/media/hooks/useFormDraft';
+import { useDraftForm } from '@features/media/hooks/useDraftForm';
 import { usePhotoUploads } from '@features/media/hooks/usePhotoUploads';
 
 import {
@@ -27,26 +27,23 @@ import { ExpiryNote } from './ExpiryNote';
 
 interface CravingFormProps {
   defaultValues: CravingFormValues;
-  draftKey: string;
   onPosted: () => void;
 }
 
-export function CravingForm({ defaultValues, draftKey, onPosted }: CravingFormProps) {
+export function CravingForm({ defaultValues, onPosted }: CravingFormProps) {
   const { t } = useTranslation('cravings');
   const styles = useStyles();
   const isOffline = useIsOffline();
   const createCraving = useCreateCraving();
   const { isReviewed, scrollRef, handleSectionLayout, handleScroll, scrollToPin } = usePinReview();
-  const draft = useFormDraft<CravingFormValues>(draftKey);
-  const form = useForm({
+  const form = useDraftForm({
     schema: cravingSchema,
-    initialValues: draft.restoredValues ?? defaultValues,
+    initialValues: defaultValues,
     onSubmit: async craving => {
       await createCraving.mutateAsync(craving);
       onPosted();
     },
   });
-  useDraftAutosave(draft, form.values);
   const { text, photoUrl, wantedBy } = form.values;
   const photos = usePhotoUploads({
     urls: photoUrl ? [photoUrl] : [],

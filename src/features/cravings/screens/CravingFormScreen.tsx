@@ -49,7 +49,6 @@ function NewCravingForm({ text, onPosted }: { text?: string; onPosted: () => voi
   return (
     <CravingForm
       defaultValues={buildCravingValues({ area, address: addresses.data?.[0], text })}
-      draftKey="craving:new"
       onPosted={onPosted}
     />
   );
@@ -64,7 +63,6 @@ function RepostForm({ cravingId, onPosted }: { cravingId: string; onPosted: () =
       {repostedCraving => (
         <CravingForm
           defaultValues={buildCravingValues({ area, repostedCraving })}
-          draftKey={`craving:${cravingId}`}
           onPosted={onPosted}
         />
       )}

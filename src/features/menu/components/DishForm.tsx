@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { MenuDish } from '@api/endpoints/menu';
 import { useIsOffline } from '@api/useIsOffline';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { DiscardChangesDialog, useForm } from '@components/form';
+import { DiscardChangesDialog } from '@components/form';
 import { AppBar, Button, FormScreen, TextField, useToast } from '@components/ui';
 import { PhotoField } from '@features/media/components/PhotoField';
-import { useDraftAutosave, useFormDraft } from '@features/media/hooks/useFormDraft';
+import { useDraftForm } from '@features/media/hooks/useDraftForm';
 import { usePhotoUploads } from '@features/media/hooks/usePhotoUploads';
 
 import {
@@ -16,7 +16,6 @@ import {
   MAX_DESCRIPTION_LENGTH,
   MAX_PHOTO_COUNT,
   MAX_TITLE_LENGTH,
-  type DishFormValues,
 } from '../dishSchema';
 import { useSaveDish } from '../hooks/useOwnDishes';
 import { DishExtrasFields } from './DishExtrasFields';
@@ -34,10 +33,9 @@ export function DishForm({ dish, children }: DishFormProps) {
   const showToast = useToast();
   const isOffline = useIsOffline();
   const { mutateAsync: saveDish } = useSaveDish(dish);
-  const draft = useFormDraft<DishFormValues>(`dish:${dish?.id ?? 'new'}`);
-  const form = useForm({
+  const form = useDraftForm({
     schema: dishSchema,
-    initialValues: draft.restoredValues ?? buildDishValues(dish),
+    initialValues: buildDishValues(dish),
     onSubmit: async body => {
       await saveDish(body);
       navigation.goBack();
@@ -47,7 +45,6 @@ export function DishForm({ dish, children }: DishFormProps) {
       });
     },
   });
-  useDraftAutosave(draft, form.values);
   const photos = usePhotoUploads({
     urls: form.values.photoUrls,
     onChange: urls => form.setValue('photoUrls', urls),

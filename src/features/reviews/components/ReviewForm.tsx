@@ -6,10 +6,10 @@ import type { Schemas } from '@api/types';
 import { useIsOffline } from '@api/useIsOffline';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme';
-import { DiscardChangesDialog, optionalText, useForm } from '@components/form';
+import { DiscardChangesDialog, optionalText } from '@components/form';
 import { AppBar, Button, Card, FormScreen, Photo, Text, TextField, useToast } from '@components/ui';
 import { PhotoField } from '@features/media/components/PhotoField';
-import { useDraftAutosave, useFormDraft } from '@features/media/hooks/useFormDraft';
+import { useDraftForm } from '@features/media/hooks/useDraftForm';
 import { usePhotoUploads } from '@features/media/hooks/usePhotoUploads';
 
 import { useSaveReview } from '../hooks/useSaveReview';
@@ -24,22 +24,18 @@ const reviewSchema = z.object({
   photoUrl: z.string().nullable(),
 });
 
-type ReviewValues = z.input<typeof reviewSchema>;
-type Order = Schemas['OrderDetail'];
-
 export function ReviewForm({ order, initialScore }: { order: Order; initialScore?: number }) {
   const { t } = useTranslation('reviews');
   const navigation = useAppNavigation();
   const showToast = useToast();
   const isOffline = useIsOffline();
   const saveReview = useSaveReview(order);
-  const draft = useFormDraft<ReviewValues>(`review:${order.id}`);
   const { review } = order;
   const targetType = order.role === 'customer' ? 'kitchen' : 'customer';
 
-  const form = useForm({
+  const form = useDraftForm({
     schema: reviewSchema,
-    initialValues: draft.restoredValues ?? {
+    initialValues: {
       emojiScore: review?.emojiScore ?? initialScore ?? null,
       comment: review?.comment ?? '',
       photoUrl: review?.photoUrl ?? null,
@@ -50,7 +46,6 @@ export function ReviewForm({ order, initialScore }: { order: Order; initialScore
       navigation.goBack();
     },
   });
-  useDraftAutosave(draft, form.values);
   const { emojiScore, photoUrl } = form.values;
   const photos = usePhotoUploads({
     urls: photoUrl ? [photoUrl] : [],
