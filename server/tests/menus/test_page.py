@@ -98,3 +98,10 @@ async def test_hidden_kitchen_gets_not_found_page(client, session):
     assert response.status_code == 404
     assert "No encontramos esta cocina" in response.text
     assert "Mary" not in response.text
+
+
+async def test_truncated_link_gets_not_found_page(client):
+    response = await client.get("/menus/3f2b8c1e-77")
+
+    assert response.status_code == 404
+    assert "No encontramos esta cocina" in response.text
