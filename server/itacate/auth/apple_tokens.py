@@ -1,6 +1,8 @@
 """Apple's REST API: authorization code exchange and token revocation."""
 
 from datetime import UTC, datetime, timedelta
+from functools import cache
+from ssl import SSLContext
 
 import httpx2
 import jwt
@@ -19,6 +21,12 @@ class AppleTokenRejectedError(Exception):
 
 class _TokenResponse(BaseModel):
     refresh_token: str
+
+
+@cache
+def _load_ssl_context() -> SSLContext:
+    """Loading the root certificates blocks the event loop for tens of milliseconds."""
+    return httpx2.create_ssl_context()
 
 
 class AppleTokenClient:
@@ -67,7 +75,10 @@ class AppleTokenClient:
         credentials = {"client_id": client_id, "client_secret": self._sign_client_secret(client_id)}
         try:
             async with httpx2.AsyncClient(
-                base_url=self._api_url, timeout=PROVIDER_TIMEOUT_SECONDS, transport=self._transport
+                base_url=self._api_url,
+                timeout=PROVIDER_TIMEOUT_SECONDS,
+                transport=self._transport,
+                verify=_load_ssl_context(),
             ) as client:
                 response = await client.post(path, data=form | credentials)
         except httpx2.HTTPError as error:

@@ -5,7 +5,8 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import Uuid, bindparam
-from sqlmodel import and_, case, col, or_, select, tuple_
+from sqlalchemy.orm import aliased
+from sqlmodel import case, col, literal_column, or_, select, true, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -29,14 +30,25 @@ _COUNTERPART_ID = case(
     (col(Order.customer_id) == _VIEWER_ID, Order.cook_id), else_=Order.customer_id
 )
 
+# The LIMIT forces one lookup per order. With a plain join, a prepared statement's generic plan
+# reads every review that the viewer has written.
+_OwnReview = aliased(
+    Review,
+    select(Review)
+    .where(Review.order_id == Order.id, Review.author_id == _VIEWER_ID)
+    .limit(literal_column("1"))
+    .lateral(),
+)
+_IS_BLOCKED = build_blocked_condition(col(User.id), _VIEWER_ID)
+
 # The columns are `OrderRow`'s fields, in order.
 _SELECT_ORDER_ROWS: OrderRowSelect = (
-    Select(Order, Kitchen, User, Dish, Review, build_blocked_condition(col(User.id), _VIEWER_ID))
+    Select(Order, Kitchen, User, Dish, _OwnReview, _IS_BLOCKED)
     .select_from(Order)
     .join(Kitchen, col(Kitchen.id) == Order.kitchen_id)
     .join(User, col(User.id) == _COUNTERPART_ID)
     .outerjoin(Dish, col(Dish.id) == Order.dish_id)
-    .outerjoin(Review, and_(Review.order_id == Order.id, Review.author_id == _VIEWER_ID))
+    .outerjoin(_OwnReview, true())
 )
 
 _QUEUE_KEY_ADAPTER: TypeAdapter[tuple[bool, Timestamp, UUID]] = TypeAdapter(
