@@ -1,6 +1,6 @@
-/** Runs its arguments in the server's virtual environment, with the settings of `.env`. */
+/** Runs its arguments in the server's virtual environment, with `.env` over the dev defaults. */
 import { runServerCommand } from './lib/commands.ts';
 import { loadEnvironmentFile } from './lib/environment.ts';
 
 loadEnvironmentFile();
-runServerCommand(process.argv.slice(2));
+runServerCommand(['python', '-m', 'dev.run', ...process.argv.slice(2)]);
