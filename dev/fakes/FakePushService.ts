@@ -14,6 +14,7 @@ export class FakePushService implements PushService {
   /** The user's answer to the permission prompt. */
   isPermissionGrantedOnRequest = true;
   token = 'fake-push-token';
+  dismissAllCount = 0;
 
   private launchMessage: PushMessage | null = null;
   private readonly messageListeners = new ListenerSet<PushMessage>();
@@ -28,6 +29,11 @@ export class FakePushService implements PushService {
   };
 
   getPermissionStatus = (): Promise<PermissionStatus> => Promise.resolve(this.permissionStatus);
+
+  dismissAll = (): Promise<void> => {
+    this.dismissAllCount += 1;
+    return Promise.resolve();
+  };
 
   onMessage = this.messageListeners.add;
 

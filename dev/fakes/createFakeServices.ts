@@ -1,5 +1,6 @@
 import type { PlatformServices } from '@platform/types';
 
+import { FakeAppearance } from './FakeAppearance';
 import { FakeCamera } from './FakeCamera';
 import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
@@ -47,6 +48,7 @@ export function createFakeServices(createPhotoUri: () => string = createFileUri)
     network: new FakeNetwork(),
     push: new FakePushService(),
     links: new FakeLinks(),
+    appearance: new FakeAppearance(),
     crashReporter: new FakeCrashReporter(),
   };
 }

@@ -12,6 +12,7 @@ import type { PlatformServices } from '@platform/types';
 import { connectServices } from '../connectServices';
 import { usePreferencesStore } from '../store/preferencesStore';
 import { ThemeProvider, useTheme } from '../theme';
+import { useSystemPreferences } from '../useSystemPreferences';
 
 interface AppProvidersProps {
   services: PlatformServices;
@@ -23,6 +24,7 @@ export function AppProviders({ services, children }: AppProvidersProps) {
   useState(() => connectServices(services));
   const themePreference = usePreferencesStore(state => state.theme);
   const isOffline = useIsOffline();
+  useSystemPreferences(services.appearance);
 
   return (
     <PlatformProvider services={services}>

@@ -1,5 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import { endSession, startSession } from '@app/store/sessionStore';
+
+import { buildUser } from '../../../dev/api/builders/users';
 import { Button, ToastProvider, useToast } from '.';
 
 function ToastTrigger({ options }) {
@@ -32,4 +35,13 @@ test('runs its action and hides when pressed', async () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('New order')).not.toBeOnTheScreen();
+});
+
+test('hides when the session ends', async () => {
+  startSession({ token: 'token', user: buildUser() });
+  await renderToast({ message: 'New message' });
+
+  await act(() => endSession('signedOut'));
+
+  expect(screen.queryByText('New message')).not.toBeOnTheScreen();
 });

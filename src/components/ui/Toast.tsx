@@ -10,6 +10,7 @@ import {
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSessionCleanup } from '@app/store/sessionStore';
 import { createStyles, spacing } from '@app/theme';
 
 import { FadeInView } from './FadeInView';
@@ -59,6 +60,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     setOutletIds(current => [...current, outletId]);
     return () => setOutletIds(current => current.filter(id => id !== outletId));
   }, []);
+
+  // A toast can hold a private message of the account that signs out.
+  useSessionCleanup(() => setToast(null));
 
   useEffect(() => {
     if (!toast) return;

@@ -1,12 +1,19 @@
 import { useEffect, useState } from 'react';
 
-/** The current epoch time in milliseconds, refreshed every intervalMs. */
+import { getServerTime, useClockStore } from '@app/store/clockStore';
+
+/** The server's epoch time in milliseconds, refreshed every intervalMs. */
 export function useNow(intervalMs: number): number {
-  const [now, setNow] = useState(Date.now);
+  const [now, setNow] = useState(getServerTime);
 
   useEffect(() => {
-    const interval = setInterval(() => setNow(Date.now()), intervalMs);
-    return () => clearInterval(interval);
+    const updateNow = () => setNow(getServerTime());
+    const interval = setInterval(updateNow, intervalMs);
+    const unsubscribe = useClockStore.subscribe(updateNow);
+    return () => {
+      clearInterval(interval);
+      unsubscribe();
+    };
   }, [intervalMs]);
 
   return now;

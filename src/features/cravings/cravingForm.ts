@@ -1,12 +1,14 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { z } from 'zod';
 
 import type { SavedAddress } from '@api/endpoints/addresses';
 import type { Craving } from '@api/endpoints/cravings';
 import { i18n } from '@app/i18n';
+import { getServerTime } from '@app/store/clockStore';
 import type { Area } from '@app/store/locationStore';
 import { optionalMoneyField, requiredText } from '@components/form';
 import { addressDetailsField, pinField } from '@features/addresses/addressFields';
+import { formatMoneyInput } from '@utils/money';
 import { countCharacters } from '@utils/text';
 
 import { futureTimeField, PRICE_RANGE } from './fields';
@@ -58,8 +60,8 @@ export function buildCravingValues({
   return {
     text: repostedCraving?.text ?? text,
     photoUrl: repostedCraving?.photoUrl ?? null,
-    budgetMxn: String(repostedCraving?.budgetMxn ?? ''),
-    wantedBy: addMinutes(new Date(), DEFAULT_OFFSET_MINUTES),
+    budgetMxn: formatMoneyInput(repostedCraving?.budgetMxn),
+    wantedBy: addMinutes(getServerTime(), DEFAULT_OFFSET_MINUTES),
     fulfilment: repostedCraving?.fulfilment ?? 'delivery',
     pin: lat === null || lng === null ? null : { lat, lng },
     addressDetails: (repostedCraving ?? address)?.addressDetails ?? '',

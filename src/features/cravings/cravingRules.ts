@@ -1,6 +1,8 @@
-import { addHours, min } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { min } from 'date-fns/min';
 
 import type { Craving, Proposal } from '@api/endpoints/cravings';
+import { getServerTime } from '@app/store/clockStore';
 
 export const REACH_METERS = 1000;
 const MAX_LIFETIME_HOURS = 24;
@@ -22,7 +24,7 @@ export function removeGrantedPin(craving: Craving): Craving {
 
 /** Repeats the server's expiry rule, so that it also holds offline. */
 export function applyExpiry(craving: Craving): Craving {
-  if (craving.status !== 'open' || Date.parse(craving.expiresAt) > Date.now()) {
+  if (craving.status !== 'open' || Date.parse(craving.expiresAt) > getServerTime()) {
     return craving;
   }
   return {

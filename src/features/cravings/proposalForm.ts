@@ -1,9 +1,11 @@
-import { addMinutes, differenceInMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { z } from 'zod';
 
 import type { Craving } from '@api/endpoints/cravings';
+import { getServerTime } from '@app/store/clockStore';
 import { moneyField, optionalMoneyField, optionalText } from '@components/form';
-import { calculateTotal } from '@utils/money';
+import { calculateTotal, formatMoneyInput } from '@utils/money';
 
 import { futureTimeField, PRICE_RANGE } from './fields';
 
@@ -36,12 +38,12 @@ export function splitBudget(budgetMxn: number, deliveryText: string): AmountValu
   const deliveryMxn = amountsSchema.shape.deliveryMxn.safeParse(deliveryText).data ?? 0;
   const priceMxn = calculateTotal(budgetMxn, 1, -deliveryMxn);
   return priceMxn < PRICE_RANGE.min
-    ? { priceMxn: String(budgetMxn), deliveryMxn: '0' }
-    : { priceMxn: String(priceMxn), deliveryMxn: String(deliveryMxn) };
+    ? { priceMxn: formatMoneyInput(budgetMxn), deliveryMxn: '0' }
+    : { priceMxn: formatMoneyInput(priceMxn), deliveryMxn: formatMoneyInput(deliveryMxn) };
 }
 
 function suggestReadyTime(wantedBy: Date): Date {
-  const now = new Date();
+  const now = getServerTime();
   const leadMinutes = differenceInMinutes(wantedBy, now);
   const offsetMinutes = READY_AT_OFFSET_MINUTES.filter(offset => offset <= leadMinutes).at(-1);
   return offsetMinutes === undefined || leadMinutes > MAX_IMMEDIATE_LEAD_MINUTES
@@ -49,15 +51,28 @@ function suggestReadyTime(wantedBy: Date): Date {
     : addMinutes(now, offsetMinutes);
 }
 
-/** Starts on time and at the customer's budget, so that one tap sends a proposal. */
+/**
+ * Starts on time and at the customer's budget, so that one tap sends a proposal. After a withdrawal
+ * it starts from the withdrawn terms, which the cook usually wants to correct.
+ */
 export function buildProposalValues(
   craving: Craving,
   defaultDeliveryMxn: number,
 ): ProposalFormValues {
-  const deliveryMxn = String(craving.fulfilment === 'delivery' ? defaultDeliveryMxn : 0);
+  const readyAt = suggestReadyTime(new Date(craving.wantedBy));
+  const [withdrawnProposal] = craving.proposals;
+  if (withdrawnProposal) {
+    return {
+      priceMxn: formatMoneyInput(withdrawnProposal.priceMxn),
+      deliveryMxn: formatMoneyInput(withdrawnProposal.deliveryMxn),
+      readyAt,
+      message: withdrawnProposal.message,
+    };
+  }
+  const deliveryMxn = formatMoneyInput(craving.fulfilment === 'delivery' ? defaultDeliveryMxn : 0);
   const amounts =
     craving.budgetMxn === null
       ? { priceMxn: '', deliveryMxn }
       : splitBudget(craving.budgetMxn, deliveryMxn);
-  return { ...amounts, readyAt: suggestReadyTime(new Date(craving.wantedBy)), message: '' };
+  return { ...amounts, readyAt, message: '' };
 }

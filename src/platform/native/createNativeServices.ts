@@ -1,4 +1,5 @@
 import type { PlatformServices, SignInService } from '../types';
+import { appearanceService } from './appearance';
 import { cameraService } from './camera';
 import { createCrashReporter } from './crashReporter';
 import { dateTimePickerService } from './dateTimePicker';
@@ -31,6 +32,7 @@ export async function createNativeServices(
     network: createNetworkService(apiUrl),
     push: createPushService(),
     links: linkService,
+    appearance: appearanceService,
     storage: await openStorage(crashReporter),
   };
 }

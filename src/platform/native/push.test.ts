@@ -87,7 +87,17 @@ test.each([
 test('shows no system banner in the foreground', async () => {
   const [handler] = Notifications.setNotificationHandler.mock.lastCall;
 
-  expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: false });
+  expect(await handler.handleNotification(buildNotification())).toMatchObject({
+    shouldShowBanner: false,
+    shouldPlaySound: false,
+  });
+});
+
+test('plays the sound of a new order in the foreground', async () => {
+  const [handler] = Notifications.setNotificationHandler.mock.lastCall;
+  const notification = buildNotification({ ...payload, channel: 'new_orders' });
+
+  expect(await handler.handleNotification(notification)).toMatchObject({ shouldPlaySound: true });
 });
 
 test('delivers only the foreground messages that have a payload', () => {

@@ -7,6 +7,7 @@ import { i18n } from '@app/i18n';
 import type { PermissionStatus, PushMessage, PushService } from '../types';
 import { isFirebaseConfigured } from './firebase';
 
+const NEW_ORDERS_CHANNEL_ID = 'new_orders';
 const NEW_ORDER_VIBRATION_MS = [0, 600, 250, 600, 250, 600];
 
 const payloadSchema = z.looseObject({ type: z.string(), refId: z.string() });
@@ -23,7 +24,7 @@ async function createAndroidChannels(): Promise<void> {
     name: i18n.t('media:pushChannels.default'),
     importance: Notifications.AndroidImportance.HIGH,
   });
-  await Notifications.setNotificationChannelAsync('new_orders', {
+  await Notifications.setNotificationChannelAsync(NEW_ORDERS_CHANNEL_ID, {
     name: i18n.t('media:pushChannels.newOrders'),
     importance: Notifications.AndroidImportance.MAX,
     enableVibrate: true,
@@ -55,13 +56,13 @@ async function getPermissionStatus(): Promise<PermissionStatus> {
 export function createPushService(): PushService {
   const openedKeys = new Set<string>();
 
-  // In the foreground the app shows its own banner.
+  // In the foreground the app shows its own banner, which a busy cook would miss without a sound.
   Notifications.setNotificationHandler({
-    handleNotification: () =>
+    handleNotification: ({ request }) =>
       Promise.resolve({
         shouldShowBanner: false,
         shouldShowList: false,
-        shouldPlaySound: false,
+        shouldPlaySound: request.content.data?.channel === NEW_ORDERS_CHANNEL_ID,
         shouldSetBadge: false,
       }),
   });
@@ -70,6 +71,7 @@ export function createPushService(): PushService {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     register,
     getPermissionStatus,
+    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 
     onMessage: listener => {
       const subscription = Notifications.addNotificationReceivedListener(notification => {

@@ -6,6 +6,7 @@ import type { PushService } from './push';
 import type { SignInService } from './signIn';
 import type {
   AppConfig,
+  AppearanceService,
   CrashReporter,
   LinkService,
   NetworkService,
@@ -35,5 +36,6 @@ export interface PlatformServices {
   network: NetworkService;
   push: PushService;
   links: LinkService;
+  appearance: AppearanceService;
   crashReporter: CrashReporter;
 }

@@ -23,6 +23,8 @@ export interface PushService {
   /** The user tapped a push. The tap that launched the app goes to the first listener, once. */
   onOpen(listener: (message: PushMessage) => void): Unsubscribe;
   onTokenChange(listener: (token: string) => void): Unsubscribe;
+  /** Removes this app's delivered notifications from the system tray. */
+  dismissAll(): Promise<void>;
   /** Never shows the permission prompt. */
   getPermissionStatus(): Promise<PermissionStatus>;
 }

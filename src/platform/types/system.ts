@@ -27,6 +27,11 @@ export interface LinkService {
   onUrl(listener: (url: string) => void): Unsubscribe;
 }
 
+export interface AppearanceService {
+  /** Sets the scheme of what the system draws for the app: dialogs, pickers and share sheets. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
+}
+
 export interface CrashReporter {
   /** Reports a handled error, without any property other than its name, message and stack. */
   recordError(error: unknown): void;

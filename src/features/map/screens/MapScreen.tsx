@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import type { KitchenPin } from '@api/endpoints/kitchens';
+import { useBackButton } from '@app/navigation/useBackButton';
 import { useArea } from '@app/store/locationStore';
 import { triggerHaptic } from '@components/ui';
 import type { MapHandle } from '@platform/types';
@@ -65,6 +66,8 @@ export function MapScreen() {
     mapRef.current?.moveTo(pin);
     sheetRef.current?.snapToIndex(SNAP_INDEX.half);
   }, []);
+
+  useBackButton(isExpanded || searchText !== null, () => changeSearchText(null));
 
   function changeSearchText(text: string | null): void {
     setSelection(null);

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { endSession } from '@app/store/sessionStore';
+
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 
 function grantPermission({ services }) {
@@ -53,4 +55,12 @@ test('registers the token when the connection returns', async () => {
   await setOnline(true);
 
   await expectRegisteredTokens(api, ['fake-push-token']);
+});
+
+test('clears the system tray when the session ends', async () => {
+  const { services } = await renderScreen('Profile');
+
+  await act(() => endSession('signedOut'));
+
+  expect(services.push.dismissAllCount).toBe(1);
 });

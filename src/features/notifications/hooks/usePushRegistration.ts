@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { updatePushToken } from '@api/endpoints/notifications';
 import { useIsOffline } from '@api/useIsOffline';
-import { useSessionStore } from '@app/store/sessionStore';
+import { useSessionCleanup, useSessionStore } from '@app/store/sessionStore';
 import { usePlatform } from '@platform/PlatformContext';
 
 import { usePushPermissionStatus } from './usePushPermission';
@@ -25,6 +25,9 @@ export function usePushRegistration(): void {
     },
     retry: MAX_RETRY_COUNT,
   });
+
+  // The next account on this phone must not read the previous account's notifications.
+  useSessionCleanup(() => void push.dismissAll());
 
   useEffect(() => {
     if (!isGranted || isOffline) {

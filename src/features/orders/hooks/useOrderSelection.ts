@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { MAX_ADVANCE_COUNT, type Order, type OrderAdvance } from '@api/endpoints/orders';
+import { useBackButton } from '@app/navigation/useBackButton';
 
 import { getAdvanceStatus } from '../orderStatus';
 
@@ -37,10 +38,13 @@ export function useOrderSelection(activeOrders: Order[]): OrderSelection {
     ]);
   }, []);
 
+  const clearSelection = () => setStoredUpdates([]);
+  useBackButton(updates.length > 0, clearSelection);
+
   return {
     updates,
     isSelected: order => selectedIds.has(order.id),
     setSelected,
-    clearSelection: () => setStoredUpdates([]),
+    clearSelection,
   };
 }

@@ -24,6 +24,8 @@ const reviewSchema = z.object({
   photoUrl: z.string().nullable(),
 });
 
+type Order = Schemas['OrderDetail'];
+
 export function ReviewForm({ order, initialScore }: { order: Order; initialScore?: number }) {
   const { t } = useTranslation('reviews');
   const navigation = useAppNavigation();
