@@ -5,7 +5,7 @@ test('counts an emoji as one character', () => {
 });
 
 test.each([
-  ['  ángela   del Río', 'ÁD'],
+  ['  ángela   del Río', 'ÁR'],
   ['🌮 Tacos', '🌮T'],
   ['La Cocina de Lupita', 'CL'],
   ['', ''],
