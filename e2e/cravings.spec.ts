@@ -63,7 +63,7 @@ test('the exact pin and Directions appear only after applying', async ({
 
   await expect(page.getByRole('img', { name: 'Exact location' }).last()).toBeVisible();
   expect(await page.evaluate(() => window.itacate.links.openedUrls)).toEqual([
-    `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lng}`,
+    `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`,
   ]);
 });
 

@@ -1,9 +1,16 @@
+import { Platform } from 'react-native';
+
 import { buildDirectionsUrl, buildWhatsAppUrl, resolveMediaUrl } from './urls';
 
-test('directions lead to the coordinates', () => {
-  const url = new URL(buildDirectionsUrl({ lat: 19.3953, lng: -99.155 }));
+afterEach(() => jest.restoreAllMocks());
 
-  expect(url.searchParams.get('destination')).toBe('19.3953,-99.155');
+test.each([
+  ['ios', 'https://maps.apple.com/?daddr=19.3953,-99.155'],
+  ['android', 'https://www.google.com/maps/dir/?api=1&destination=19.3953,-99.155'],
+] as const)('directions on %s open %s', (os, expectedUrl) => {
+  jest.replaceProperty(Platform, 'OS', os);
+
+  expect(buildDirectionsUrl({ lat: 19.3953, lng: -99.155 })).toBe(expectedUrl);
 });
 
 test('a WhatsApp URL holds only the digits of the phone number', () => {

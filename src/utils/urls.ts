@@ -1,9 +1,13 @@
+import { Platform } from 'react-native';
+
 import type { Coordinates } from './distance';
 
-/** A universal link: it opens the Google Maps app where installed and the browser elsewhere. */
+/** Opens the system's maps app. An HTTPS link needs no declared scheme and falls back to a browser. */
 export function buildDirectionsUrl({ lat, lng }: Coordinates): string {
-  const destination = encodeURIComponent(`${lat},${lng}`);
-  return `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
+  const destination = `${lat},${lng}`;
+  return Platform.OS === 'ios'
+    ? `https://maps.apple.com/?daddr=${destination}`
+    : `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
 }
 
 export function buildWhatsAppUrl(phone: string, text?: string): string {

@@ -75,7 +75,7 @@ test.each([
 
   await pressButton('Directions');
 
-  expect(services.links.openedUrls).toEqual([expect.stringContaining('destination=19.4%2C-99.1')]);
+  expect(services.links.openedUrls).toEqual([expect.stringContaining('=19.4,-99.1')]);
 });
 
 test('gives the customer no directions for a delivery', async () => {
