@@ -70,6 +70,8 @@ function buildFailure(config: InternalAxiosRequestConfig, failure: Failure): Axi
 /** An axios adapter that stores and returns records. It repeats no business rule. */
 export class FakeApi {
   readonly requests: RecordedRequest[] = [];
+  /** The server's clock minus the device's. */
+  clockOffsetMs = 0;
   private readonly routes = [...allRoutes];
   private readonly failures = new Map<string, Failure>();
   private readonly delays = new Map<string, Promise<void>>();
@@ -132,7 +134,8 @@ export class FakeApi {
         throw new FakeHttpError(501, { code: 'not_implemented', message });
       }
       const body = route.handle({ ...request, database: this.database } as never);
-      return buildResponse(config, body === undefined ? 204 : 200, body);
+      const headers = { date: new Date(Date.now() + this.clockOffsetMs).toUTCString() };
+      return { ...buildResponse(config, body === undefined ? 204 : 200, body), headers };
     } catch (error) {
       throw error instanceof FakeHttpError
         ? buildHttpError(config, error.status, error.body)

@@ -10,4 +10,10 @@ apply_development_defaults()
 
 app = create_app(create_fake_identity_verifiers())
 # The browser preview is served from another origin; phones need no CORS.
-app.add_middleware(CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"])
+app.add_middleware(
+    CORSMiddleware,
+    allow_origins=["*"],
+    allow_methods=["*"],
+    allow_headers=["*"],
+    expose_headers=["Date"],
+)

@@ -1,6 +1,7 @@
 import axios, { isAxiosError, isCancel } from 'axios';
 
 import { i18n } from '@app/i18n';
+import { synchronizeClock } from '@app/store/clockStore';
 import { endSession, useSessionStore } from '@app/store/sessionStore';
 
 import { convertAxiosError } from './ApiError';
@@ -22,12 +23,24 @@ function getSessionAuthorization(): string | undefined {
   return session ? buildAuthorizationHeader(session.token).Authorization : undefined;
 }
 
+const sendTimes = new WeakMap<object, number>();
+
 apiClient.interceptors.request.use(config => {
+  sendTimes.set(config, Date.now());
   config.headers.set('Accept-Language', i18n.language);
   if (!config.headers.has('Authorization')) {
     config.headers.set('Authorization', getSessionAuthorization());
   }
   return config;
+});
+
+apiClient.interceptors.response.use(response => {
+  const sentAt = sendTimes.get(response.config);
+  const dateHeader: unknown = response.headers.date;
+  if (sentAt !== undefined && typeof dateHeader === 'string') {
+    synchronizeClock(dateHeader, sentAt);
+  }
+  return response;
 });
 
 apiClient.interceptors.response.use(undefined, (error: unknown) => {

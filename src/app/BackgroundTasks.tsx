@@ -5,6 +5,7 @@ import { useLiveInvalidation } from '@api/useLiveInvalidation';
 import { useProviderSignOut } from '@features/auth/hooks/useProviderSignOut';
 import { useSessionRevocation } from '@features/auth/signOut';
 import { useChatSync } from '@features/chat/hooks/useChatSync';
+import { useGrantedPins } from '@features/cravings/hooks/useGrantedPins';
 import { useAreaSync } from '@features/location/hooks/useAreaSync';
 import { useIncomingNotifications } from '@features/notifications/hooks/useIncomingNotifications';
 import { usePushRegistration } from '@features/notifications/hooks/usePushRegistration';
@@ -27,6 +28,7 @@ export function SessionTasks() {
   useLiveInvalidation();
   useAreaSync();
   useChatSync();
+  useGrantedPins();
   useIncomingNotifications();
   usePushRegistration();
   return null;

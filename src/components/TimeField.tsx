@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { useFormatters } from '@app/i18n';
+import { getServerTime } from '@app/store/clockStore';
 import { createStyles } from '@app/theme';
 import { Chip, ChipGroup, FieldError, Icon, PressableScale, Text } from '@components/ui';
 
@@ -27,7 +28,8 @@ interface TimeFieldProps {
 }
 
 function getOffset(value: Date | null, offsetMinutes: readonly number[]): number | undefined {
-  const minutesFromNow = value && Math.round((value.getTime() - Date.now()) / millisecondsInMinute);
+  const minutesFromNow =
+    value && Math.round((value.getTime() - getServerTime()) / millisecondsInMinute);
   return offsetMinutes.find(offset => offset === minutesFromNow);
 }
 
@@ -54,7 +56,7 @@ export function TimeField({
   }
 
   const openPicker = () => {
-    const earliestDate = max([new Date(), minimumDate ?? 0]);
+    const earliestDate = max([getServerTime(), minimumDate ?? 0]);
     const suggestion = roundToNearestMinutes(earliestDate, {
       nearestTo: 15,
       roundingMethod: 'ceil',
@@ -84,7 +86,7 @@ export function TimeField({
                   duration: format.duration(offset * millisecondsInMinute),
                 })}
                 selected={offset === match.offset}
-                onPress={() => onChange(addMinutes(new Date(), offset))}
+                onPress={() => onChange(addMinutes(getServerTime(), offset))}
               />
             ))}
             <Chip

@@ -28,6 +28,11 @@ export function formatMoney(amount: number): string {
   return `${amount < 0 ? '-' : ''}$${format.format(Math.abs(amount))}`;
 }
 
+/** The text that prefills a money field. */
+export function formatMoneyInput(amount: number | null = null): string {
+  return amount === null ? '' : amount.toFixed(Number.isInteger(amount) ? 0 : 2);
+}
+
 /** Adds in cents, because 19.9 * 3 + 10 is not 69.7 in floating point. */
 export function calculateTotal(unitPrice: number, quantity: number, extraAmount = 0): number {
   return (convertToCents(unitPrice) * quantity + convertToCents(extraAmount)) / 100;

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 
+import { getServerTime } from '@app/store/clockStore';
 import { formatDuration } from '@utils/time';
 
 import { i18n, type Language } from './i18n';
@@ -35,13 +36,13 @@ export function createFormatters(language: Language): Formatters {
     return timeFormat.format(new Date(value));
   }
 
-  function formatDate(value: DateInput, now: DateInput = Date.now()): string {
+  function formatDate(value: DateInput, now: DateInput = getServerTime()): string {
     const date = new Date(value);
     const isCurrentYear = date.getFullYear() === new Date(now).getFullYear();
     return (isCurrentYear ? dateFormat : dateWithYearFormat).format(date);
   }
 
-  function formatDay(value: DateInput, now: DateInput = Date.now()): string {
+  function formatDay(value: DateInput, now: DateInput = getServerTime()): string {
     const dayOffset = differenceInCalendarDays(value, now);
     if (dayOffset === 0) return t('time.today');
     if (dayOffset === -1) return t('time.yesterday');
@@ -49,11 +50,11 @@ export function createFormatters(language: Language): Formatters {
     return formatDate(value, now);
   }
 
-  function formatDateTime(value: DateInput, now: DateInput = Date.now()): string {
+  function formatDateTime(value: DateInput, now: DateInput = getServerTime()): string {
     return t('time.dayAndTime', { day: formatDay(value, now), time: formatTime(value) });
   }
 
-  function formatRelative(value: DateInput, now: DateInput = Date.now()): string {
+  function formatRelative(value: DateInput, now: DateInput = getServerTime()): string {
     const minutes = differenceInMinutes(now, value);
     const hours = Math.floor(minutes / 60);
     const days = differenceInCalendarDays(now, value);

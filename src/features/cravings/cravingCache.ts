@@ -14,13 +14,14 @@ const DETAILS_KEY = [...queryRoots.cravings, 'detail'];
 
 export const cravingKeys = {
   list: (name: CravingListName) => [...LISTS_KEY, name],
+  granted: [...queryRoots.cravings, 'granted'],
   ownDetail: (cravingId: string) => [...DETAILS_KEY, 'own', cravingId],
   cookDetail: (cravingId: string) => [...DETAILS_KEY, 'cook', cravingId],
 };
 
 /**
  * A grant can end while a persisted or inactive query is not refetched, so such a query never
- * stores a granted pin. Only `useCookCraving` holds one.
+ * stores a granted pin. Only `useCookCraving` and `useGrantedPins` hold one.
  */
 export function convertToPersistable(craving: Craving): Craving {
   return removeGrantedPin(applyExpiry(craving));
@@ -38,6 +39,15 @@ export function findListedCraving(
     .find(craving => craving.id === cravingId);
 }
 
+export function findGrantedCraving(
+  queryClient: QueryClient,
+  cravingId: string,
+): Craving | undefined {
+  return queryClient
+    .getQueryData<Craving[]>(cravingKeys.granted)
+    ?.find(({ id }) => id === cravingId);
+}
+
 /** Applies `update` to every cached copy of every craving, then refetches them. */
 export async function updateCachedCravings(
   queryClient: QueryClient,
@@ -46,6 +56,7 @@ export async function updateCachedCravings(
   // A response that is already in flight would overwrite the update.
   await queryClient.cancelQueries({ queryKey: queryRoots.cravings });
   queryClient.setQueriesData<Craving>({ queryKey: DETAILS_KEY }, data => data && update(data));
+  queryClient.setQueryData<Craving[]>(cravingKeys.granted, data => data?.map(update));
   queryClient.setQueriesData<InfiniteData<Page<Craving>>>(
     { queryKey: LISTS_KEY },
     data =>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOffline } from '@api/useIsOffline';
+import { getServerTime } from '@app/store/clockStore';
 import { createStyles } from '@app/theme';
 import { DiscardChangesDialog } from '@components/form';
 import { TimeField } from '@components/TimeField';
@@ -101,7 +102,7 @@ export function CravingForm({ defaultValues, onPosted }: CravingFormProps) {
           label={t('form.wantedBy')}
           value={wantedBy}
           offsetMinutes={WANTED_BY_OFFSET_MINUTES}
-          minimumDate={new Date()}
+          minimumDate={new Date(getServerTime())}
           error={form.getError('wantedBy')}
           onChange={time => form.setValue('wantedBy', time)}
         />

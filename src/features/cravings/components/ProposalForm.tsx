@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { Craving, ProposalInput } from '@api/endpoints/cravings';
 import { useIsOffline } from '@api/useIsOffline';
 import { useFormatters } from '@app/i18n';
+import { getServerTime } from '@app/store/clockStore';
 import { createStyles } from '@app/theme';
 import { DiscardChangesDialog, useForm } from '@components/form';
 import { TimeField } from '@components/TimeField';
@@ -121,7 +122,7 @@ export function ProposalForm({ craving, defaultDeliveryMxn, onSubmit }: Proposal
           label={t('offer.readyAt')}
           value={form.values.readyAt}
           offsetMinutes={READY_AT_OFFSET_MINUTES}
-          minimumDate={new Date()}
+          minimumDate={new Date(getServerTime())}
           error={form.getError('readyAt')}
           onChange={time => form.setValue('readyAt', time)}
         />

@@ -4,17 +4,20 @@ import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-
 import { fetchCraving, type Craving } from '@api/endpoints/cravings';
 import { LIVE_REFETCH_INTERVAL_MS } from '@api/queryClient';
 
-import { convertToPersistable, cravingKeys, findListedCraving } from '../cravingCache';
+import {
+  convertToPersistable,
+  cravingKeys,
+  findGrantedCraving,
+  findListedCraving,
+} from '../cravingCache';
 import { applyExpiry } from '../cravingRules';
 import { useCravingExpiry } from './useCravingExpiry';
 
-function useLiveCraving(cravingId: string, options: UseQueryOptions<Craving>) {
-  const queryClient = useQueryClient();
+/** `options.initialData` opens a listed craving at once, also offline. */
+function useLiveCraving(options: UseQueryOptions<Craving>) {
   const isFocused = useIsFocused();
   const query = useQuery({
     ...options,
-    // A listed craving opens at once, also offline.
-    initialData: () => findListedCraving(queryClient, cravingId),
     initialDataUpdatedAt: 0,
     refetchInterval: ({ state }) =>
       isFocused && state.data?.status === 'open' && LIVE_REFETCH_INTERVAL_MS,
@@ -24,17 +27,22 @@ function useLiveCraving(cravingId: string, options: UseQueryOptions<Craving>) {
 }
 
 export function useOwnCraving(cravingId: string) {
-  return useLiveCraving(cravingId, {
+  const queryClient = useQueryClient();
+  return useLiveCraving({
     queryKey: cravingKeys.ownDetail(cravingId),
     queryFn: async ({ signal }) => convertToPersistable(await fetchCraving(cravingId, signal)),
+    initialData: () => findListedCraving(queryClient, cravingId),
   });
 }
 
-/** The only query that holds a granted pin. It is never persisted, and ends with its screen. */
+/** Can hold a granted pin, so it is never persisted, and ends with its screen. */
 export function useCookCraving(cravingId: string) {
-  return useLiveCraving(cravingId, {
+  const queryClient = useQueryClient();
+  return useLiveCraving({
     queryKey: cravingKeys.cookDetail(cravingId),
     queryFn: async ({ signal }) => applyExpiry(await fetchCraving(cravingId, signal)),
+    initialData: () =>
+      findGrantedCraving(queryClient, cravingId) ?? findListedCraving(queryClient, cravingId),
     gcTime: 0,
     meta: { persist: false },
   });

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import type { Craving } from '@api/endpoints/cravings';
+import { getServerTime, useClockStore } from '@app/store/clockStore';
 
 import { updateCachedCravings } from '../cravingCache';
 import { applyExpiry } from '../cravingRules';
@@ -24,7 +25,7 @@ export function useCravingExpiry(cravings: Craving[]): void {
 
     function checkExpiry(): void {
       clearTimeout(timeout);
-      const remainingMs = nextExpiryMs - Date.now();
+      const remainingMs = nextExpiryMs - getServerTime();
       if (remainingMs > 0) {
         timeout = setTimeout(checkExpiry, remainingMs);
       } else {
@@ -35,8 +36,10 @@ export function useCravingExpiry(cravings: Craving[]): void {
     checkExpiry();
     // Timers do not advance while the app is suspended.
     const subscription = AppState.addEventListener('change', checkExpiry);
+    const unsubscribeFromClock = useClockStore.subscribe(checkExpiry);
     return () => {
       clearTimeout(timeout);
+      unsubscribeFromClock();
       subscription.remove();
     };
   }, [nextExpiryMs, queryClient]);
