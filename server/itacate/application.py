@@ -16,6 +16,14 @@ from itacate.realtime.server import SocketServer
 from itacate.routers import ROUTERS
 
 MAX_JSON_BODY_BYTES = 64 * 1024
+GC_ALLOCATION_THRESHOLD = 20_000
+
+
+def configure_garbage_collector() -> None:
+    # Otherwise every full collection pauses all requests to traverse the imported modules.
+    gc.freeze()
+    # The default of 700 allocations makes each collection traverse the requests in progress.
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def create_app(identity_verifiers: IdentityVerifiers) -> FastAPI:
@@ -26,8 +34,7 @@ def create_app(identity_verifiers: IdentityVerifiers) -> FastAPI:
 
     @asynccontextmanager
     async def manage_runtime(_app: FastAPI) -> AsyncIterator[None]:
-        # Otherwise every full collection pauses all requests to traverse the imported modules.
-        gc.freeze()
+        configure_garbage_collector()
         session_monitor = asyncio.create_task(socket_server.monitor_sessions())
         yield
         session_monitor.cancel()

@@ -24,6 +24,7 @@ _DISH_KEY_ADAPTER: TypeAdapter[DishKey] = TypeAdapter(DishKey)
 _FIRST_PIN_KEY: PinKey = (-1, UUID(int=0))
 _FIRST_DISH_KEY: DishKey = (-1, UUID(int=0), -1, UUID(int=0))
 
+# Pages are constructed without validation, since the statements fix every type.
 _NearbyDishPage = Page[NearbyDish]
 _KitchenPinPage = Page[KitchenPin]
 
@@ -116,7 +117,8 @@ async def list_nearby_dishes(
     rows, next_cursor = split_page(
         result.all(), query.limit, lambda row: (row.distance, row.kitchen_id, row.price_mxn, row.id)
     )
-    return _NearbyDishPage(items=list(map(build_nearby_dish, rows)), next_cursor=next_cursor)
+    items = [build_nearby_dish(row) for row in rows]
+    return _NearbyDishPage.model_construct(items=items, next_cursor=next_cursor)
 
 
 async def list_kitchen_pins(
@@ -132,4 +134,5 @@ async def list_kitchen_pins(
     connection = await session.connection()
     result = await connection.execute(KITCHEN_PINS_STATEMENT, parameters)
     rows, next_cursor = split_page(result.all(), query.limit, lambda row: (row.distance, row.id))
-    return _KitchenPinPage(items=list(map(build_kitchen_pin, rows)), next_cursor=next_cursor)
+    items = [build_kitchen_pin(row) for row in rows]
+    return _KitchenPinPage.model_construct(items=items, next_cursor=next_cursor)

@@ -4,8 +4,9 @@ Every filter is always present and has a parameter value that disables it. Kitch
 a subquery and their dishes joined laterally, so PostgreSQL stops reading dishes at the page's end.
 """
 
-from sqlalchemy import Boolean, Double, Integer, String, Uuid, all_, bindparam, select
+from sqlalchemy import Boolean, Double, Integer, String, Uuid, all_, bindparam, select, type_coerce
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.types import NullType
 from sqlmodel import UTCDateTime, and_, cast, col, func, literal_column, or_, true, tuple_
 
 from itacate.core.geo import build_box_condition, build_distance_expression
@@ -132,7 +133,16 @@ _candidates = (
 )
 
 NEARBY_DISHES_STATEMENT = (
-    select(_candidates)
+    select(
+        cast(_candidates.c.id, String),
+        *_candidates.c["title", "price_mxn"],
+        # Without a type, SQLAlchemy does not copy each array that asyncpg has decoded.
+        type_coerce(_candidates.c.photo_urls, NullType),
+        *_candidates.c["portions_left", "is_vegetarian", "spice_level", "distance"],
+        cast(_candidates.c.kitchen_id, String),
+        *_candidates.c["kitchen_name", "rating_avg", "rating_count"],
+        *_candidates.c["offers_delivery", "default_delivery_mxn", "delivers_to_me"],
+    )
     .order_by(*_candidates.c["distance", "kitchen_id", "price_mxn", "id"])
     .limit(_fetch_count)
 )
@@ -145,7 +155,7 @@ _menus = (
 
 KITCHEN_PINS_STATEMENT = (
     select(
-        _kitchens.c.id,
+        cast(_kitchens.c.id, String),
         _kitchens.c.name,
         _kitchens.c.lat,
         _kitchens.c.lng,

@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, WithJsonSchema
 from typing_extensions import TypedDict
 
 from itacate.core.geo import Latitude, Longitude
@@ -30,12 +30,13 @@ class MapQuery(PageQuery, ViewerPosition):
     is_vegetarian: bool = Field(default=False, description="False does not filter.")
 
 
-# The map's items are TypedDicts, which validate twice as fast as models and take their aliases
-# from `Page`. They hold money as floats, since `Money` would cost a Python call per value.
+# The map's items are TypedDicts, which need no constructor call and take their aliases from
+# `Page`. They hold floats and text, since `Money` and `UUID` cost Python calls per value.
+UuidText = Annotated[str, WithJsonSchema({"type": "string", "format": "uuid"})]
 
 
 class NearbyDishKitchen(TypedDict):
-    id: UUID
+    id: UuidText
     name: str
     rating_avg: float | None
     rating_count: int
@@ -45,7 +46,7 @@ class NearbyDishKitchen(TypedDict):
 
 
 class NearbyDish(TypedDict):
-    id: UUID
+    id: UuidText
     title: str
     price_mxn: float
     photo_urls: list[str]
@@ -58,7 +59,7 @@ class NearbyDish(TypedDict):
 
 
 class KitchenPin(TypedDict):
-    id: UUID
+    id: UuidText
     name: str
     lat: float
     lng: float
