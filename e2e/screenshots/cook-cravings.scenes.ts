@@ -26,6 +26,12 @@ test('cook-cravings', async ({ phone, runScene, createNeighbours }) => {
     await phone.captureAllPages('Proposal sent');
     await phone.tap('cravings:withdraw.action');
     await phone.capture('Withdraw dialog');
+    await phone.tap('cravings:withdraw.confirm');
+    await phone.revealText('cravings:outcome.withdrawn.title');
+    await phone.capture('Proposal withdrawn');
+    await customer.request('POST', `/cravings/${params.cravingId}/cancel`);
+    await phone.openRoute(cook, 'ProposalForm', params);
+    await phone.capture('Proposal closed');
   });
 
   await runScene('outcome', async () => {

@@ -47,6 +47,13 @@ test('customer-cravings', async ({ phone, runScene, createNeighbours, createCook
     await phone.capture('CravingDetail cancelled');
   });
 
+  await runScene('no kitchens', async () => {
+    const { lat, lng } = cook.kitchen;
+    const craving = await customer.postCraving({ lat: lat + 0.02, lng });
+    await phone.openRoute(customer, 'CravingDetail', { cravingId: craving.id });
+    await phone.capture('CravingDetail without kitchens');
+  });
+
   await runScene('longest', async () => {
     const longest = await createNeighbours(LONGEST_CONTENT);
     const craving = await longest.postCraving();

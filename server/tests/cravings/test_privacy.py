@@ -3,11 +3,15 @@
 import json
 from base64 import urlsafe_b64decode
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 
-from itacate.core.events import SocketEvent, get_user_room
+from itacate.core.events import SocketEvent, commit_and_publish_events, get_user_room
 from itacate.cravings.tasks import expire_cravings
+from itacate.moderation.content import set_content_visibility
+from itacate.moderation.models import ReportTargetType
+from itacate.moderation.suspension import suspend_account
 from tests.support.cravings import (
     accept_proposal,
     cancel_craving,
@@ -36,6 +40,7 @@ class CookSession:
         self.customer_id = customer_id
         self.cook_id = cook_id
         self.proposal_request = None
+        self.order_id = None
 
     async def post_craving(self):
         response = await post_craving(
@@ -73,13 +78,17 @@ class CookSession:
         await self.pass_expiry()
         await expire_cravings(self.session)
 
+    async def accept(self):
+        response = await accept_proposal(self.client, self.proposal_id, self.customer_id)
+        self.order_id = response.json()["id"]
+
     async def lock_order_chat(self):
-        order = (await accept_proposal(self.client, self.proposal_id, self.customer_id)).json()
-        await patch_order_status(self.client, order["id"], self.customer_id, "cancelled")
+        await self.accept()
+        await patch_order_status(self.client, self.order_id, self.customer_id, "cancelled")
         self.time_machine.shift(timedelta(hours=48))
 
     async def block_after_acceptance(self):
-        await accept_proposal(self.client, self.proposal_id, self.customer_id)
+        await self.accept()
         await self.block()
 
     async def block(self):
@@ -88,6 +97,24 @@ class CookSession:
             "/me/blocks", json={"userId": str(self.cook_id)}, headers=headers
         )
         response.raise_for_status()
+
+    async def hide_craving(self):
+        await set_content_visibility(
+            self.session, ReportTargetType.CRAVING, UUID(self.craving_id), is_hidden=True
+        )
+        await commit_and_publish_events(self.session)
+
+    async def suspend_customer(self):
+        await suspend_account(self.session, self.customer_id)
+        await commit_and_publish_events(self.session)
+
+    async def delete_customer(self):
+        response = await self.client.delete("/me", headers=get_auth_headers(self.customer_id))
+        response.raise_for_status()
+
+    async def delete_customer_after_acceptance(self):
+        await self.accept()
+        await self.delete_customer()
 
     async def collect_payloads(self):
         paths = [
@@ -98,6 +125,8 @@ class CookSession:
             "/orders?role=cook&state=history",
             "/notifications",
         ]
+        if self.order_id:
+            paths.append(f"/orders/{self.order_id}")
         headers = get_auth_headers(self.cook_id)
         responses = [await self.client.get(path, headers=headers) for path in paths]
         if self.proposal_request:
@@ -160,6 +189,10 @@ async def test_applying_reveals_only_the_pin(cook_session):
         CookSession.lock_order_chat,
         CookSession.block,
         CookSession.block_after_acceptance,
+        CookSession.hide_craving,
+        CookSession.suspend_customer,
+        CookSession.delete_customer,
+        CookSession.delete_customer_after_acceptance,
     ],
 )
 async def test_nothing_private_is_sent_after_losing_access(cook_session, remove_grant):

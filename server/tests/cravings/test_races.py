@@ -21,6 +21,12 @@ async def run_after_delay(delay_seconds, coroutine):
     return await coroutine
 
 
+async def wait_for_completions(tasks, count):
+    while sum(task.done() for task in tasks) < count:
+        running_tasks = [task for task in tasks if not task.done()]
+        await asyncio.wait(running_tasks, return_when=asyncio.FIRST_COMPLETED)
+
+
 async def force_expiry(runtime, craving_id):
     async with runtime.open_session() as session:
         craving = await session.get_one(Craving, craving_id)
@@ -35,20 +41,25 @@ async def test_racing_writes_leave_one_consistent_outcome(
 ):
     kitchens = [await create_kitchen(session) for _ in range(4)]
     proposals = [await create_proposal(session, craving, kitchen) for kitchen in kitchens[:2]]
-    operations = [
-        *(accept_proposal(client, proposal.id, customer.id) for proposal in proposals),
-        withdraw_proposal(client, proposals[0].id, kitchens[0].owner_id),
-        cancel_craving(client, craving.id, customer.id),
-        *(post_proposal(client, craving.id, kitchen.owner_id) for kitchen in kitchens[2:]),
-        force_expiry(runtime, craving.id),
-    ]
     generator = random.Random(seed)
 
+    def start_operation(coroutine):
+        delay_seconds = generator.uniform(0, MAX_START_DELAY_SECONDS)
+        return asyncio.create_task(run_after_delay(delay_seconds, coroutine))
+
+    requests = [
+        *(accept_proposal(client, proposal.id, customer.id) for proposal in proposals),
+        withdraw_proposal(client, proposals[0].id, kitchens[0].owner_id),
+        *(post_proposal(client, craving.id, kitchen.owner_id) for kitchen in kitchens[2:]),
+    ]
+    tasks = [start_operation(request) for request in requests]
+    # Cancellation and expiry need the fewest queries. If they always started with the other
+    # requests, an acceptance would almost never win.
+    await wait_for_completions(tasks, count=seed % len(tasks))
     *responses, _ = await asyncio.gather(
-        *(
-            run_after_delay(generator.uniform(0, MAX_START_DELAY_SECONDS), item)
-            for item in operations
-        )
+        *tasks,
+        start_operation(cancel_craving(client, craving.id, customer.id)),
+        start_operation(force_expiry(runtime, craving.id)),
     )
     # The task skips a locked row and expires it on its next run.
     await expire_cravings(session)

@@ -11,6 +11,7 @@ interface PhotoProps {
   uri?: string | null;
   size?: number;
   radius?: number;
+  contentFit?: 'cover' | 'contain';
   /** Omit it for a photo that only decorates the text beside it. */
   accessibilityLabel?: string;
   /** Replaces the logo shown when uri is missing or fails to load. */
@@ -23,6 +24,7 @@ export function Photo({
   uri,
   size,
   radius = radii.thumbnail,
+  contentFit = 'cover',
   accessibilityLabel,
   fallback,
   children,
@@ -45,7 +47,7 @@ export function Photo({
           source={{ uri: resolveMediaUrl(uri, config.apiUrl) }}
           recyclingKey={uri}
           accessibilityLabel=""
-          contentFit="cover"
+          contentFit={contentFit}
           testID="photo-image"
           transition={motion.durationMs.image}
           onError={() => setFailedUri(uri)}

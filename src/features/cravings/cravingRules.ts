@@ -3,6 +3,7 @@ import { min } from 'date-fns/min';
 
 import type { Craving, Proposal } from '@api/endpoints/cravings';
 import { getServerTime } from '@app/store/clockStore';
+import type { Coordinates } from '@platform/types';
 
 export const REACH_METERS = 1000;
 const MAX_LIFETIME_HOURS = 24;
@@ -15,6 +16,11 @@ export function calculateExpiry(wantedBy: Date, now: number): Date {
 
 export function getPendingProposals(craving: Craving): Proposal[] {
   return craving.proposals.filter(proposal => proposal.status === 'pending');
+}
+
+/** Null for a cook without the grant. */
+export function getCravingPin({ lat, lng }: Craving): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
 }
 
 /** The owner keeps the pin. */

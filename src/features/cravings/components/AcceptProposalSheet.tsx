@@ -1,5 +1,6 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@api/ApiError';
@@ -68,6 +69,7 @@ export function AcceptProposalSheet({ craving, proposal, onClose }: AcceptPropos
     >
       <ProposalBadges craving={craving} proposal={proposal} />
       <ProposalTerms craving={craving} proposal={proposal} />
+      {craving.addressDetails ? <IconNote icon={MapPin} text={craving.addressDetails} /> : null}
       <IconNote icon={HandCoins} text={t('accept.payment')} />
       {otherCount > 0 && (
         <IconNote icon={Info} text={t('accept.otherProposals', { count: otherCount })} />

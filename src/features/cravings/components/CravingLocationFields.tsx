@@ -58,7 +58,12 @@ export function CravingLocationFields({ form }: { form: Form<CravingFormValues> 
         onChange={coordinates => form.setValue('pin', coordinates)}
       />
       <ReachNotice pin={pin} />
-      {hasDetailsField && <AddressDetailsField {...form.getFieldProps('addressDetails')} />}
+      {hasDetailsField && (
+        <AddressDetailsField
+          hint={t('form.addressHint')}
+          {...form.getFieldProps('addressDetails')}
+        />
+      )}
     </View>
   );
 }

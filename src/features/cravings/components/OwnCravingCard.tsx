@@ -35,7 +35,7 @@ export const OwnCravingCard = memo(function OwnCravingCard({ craving }: { cravin
       photoFallback={<CravingPhotoFallback />}
       title={craving.text}
       subtitle={`${t('ownCard.overline')} · ${priceLabel}`}
-      caption={`${labels.wantedBy} · ${labels.fulfilment}`}
+      caption={labels.schedule}
       badges={
         <>
           <Badge label={statusLabel} icon={icon} tone={hasProposals ? 'accent' : tone} />

@@ -17,6 +17,7 @@ import {
 import { PushPermissionCard } from '@features/notifications/components/PushPermissionCard';
 
 import { OUTCOME_APPEARANCES } from '../cravingAppearance';
+import { getCravingPin } from '../cravingRules';
 import { useWithdrawProposal } from '../hooks/useProposalMutations';
 import { ConfirmedAction } from './ConfirmedAction';
 import { CravingSummary } from './CravingSummary';
@@ -44,8 +45,7 @@ export function PendingProposal({
   const { t } = useTranslation(['cravings', 'common']);
   const styles = useStyles();
   const withdrawProposal = useWithdrawProposal(proposal.id);
-  const { lat, lng } = craving;
-  const pin = lat === null || lng === null ? null : { lat, lng };
+  const pin = getCravingPin(craving);
   const confirmation = { title: t('offer.sentTitle'), message: t('offer.sentMessage') };
 
   return (

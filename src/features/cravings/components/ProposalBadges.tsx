@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import Award from 'lucide-react-native/icons/award';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Tag from 'lucide-react-native/icons/tag';
@@ -9,7 +10,7 @@ import { View } from 'react-native';
 import type { Craving, Proposal } from '@api/endpoints/cravings';
 import { useFormatters } from '@app/i18n';
 import { createStyles } from '@app/theme';
-import { Badge, type IconComponent } from '@components/ui';
+import { Badge, useNow, type IconComponent } from '@components/ui';
 import { formatMoney } from '@utils/money';
 
 import type { Criterion } from '../proposalRanking';
@@ -32,13 +33,18 @@ export function ProposalBadges({ craving, proposal, leadingCriteria = [] }: Prop
   const styles = useStyles();
   const excessMxn = proposal.totalMxn - (craving.budgetMxn ?? 0);
   const delayMs = Date.parse(proposal.readyAt) - Date.parse(craving.wantedBy);
+  const now = useNow(millisecondsInMinute);
+  const isReadyTimePast = proposal.status === 'pending' && Date.parse(proposal.readyAt) < now;
+  const criteria = leadingCriteria.filter(
+    criterion => criterion !== 'readyTime' || !isReadyTimePast,
+  );
 
-  if (leadingCriteria.length === 0 && !proposal.isOverBudget && !proposal.isLate) {
+  if (criteria.length === 0 && !proposal.isOverBudget && !proposal.isLate && !isReadyTimePast) {
     return null;
   }
   return (
     <View style={styles.badges}>
-      {leadingCriteria.map(criterion => (
+      {criteria.map(criterion => (
         <Badge
           key={criterion}
           tone="primary"
@@ -59,6 +65,9 @@ export function ProposalBadges({ craving, proposal, leadingCriteria = [] }: Prop
           icon={ClockAlert}
           label={t('proposal.late', { duration: format.duration(delayMs) })}
         />
+      )}
+      {isReadyTimePast && (
+        <Badge tone="warning" icon={ClockAlert} label={t('proposal.pastReadyTime')} />
       )}
     </View>
   );

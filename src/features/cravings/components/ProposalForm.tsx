@@ -83,7 +83,7 @@ export function ProposalForm({ craving, defaultDeliveryMxn, onSubmit }: Proposal
         <Notice
           {...OUTCOME_APPEARANCES.withdrawn}
           title={t('outcome.withdrawn.title')}
-          message={t('outcome.withdrawn.message')}
+          message={t('offer.resend')}
         />
       )}
       <CravingSummary craving={craving} />

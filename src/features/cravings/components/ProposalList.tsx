@@ -1,4 +1,3 @@
-import Radar from 'lucide-react-native/icons/radar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,18 +5,12 @@ import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
 
 import type { Craving, Proposal } from '@api/endpoints/cravings';
 import { createStyles, motion } from '@app/theme';
-import {
-  EmptyState,
-  FadeInView,
-  Icon,
-  PulsingHalo,
-  SectionHeader,
-  SegmentedControl,
-} from '@components/ui';
+import { FadeInView, SectionHeader, SegmentedControl } from '@components/ui';
 
 import { getPendingProposals } from '../cravingRules';
 import { useProposalArrival } from '../hooks/useProposalArrival';
 import { CRITERIA, findLeadingCriteria, sortProposals, type Criterion } from '../proposalRanking';
+import { EmptyProposalList } from './EmptyProposalList';
 import { ProposalCard } from './ProposalCard';
 
 const REORDER_TRANSITION = LinearTransition.duration(motion.durationMs.slide);
@@ -35,20 +28,7 @@ export function ProposalList({ craving, onAccept }: ProposalListProps) {
   useProposalArrival(craving.proposals);
 
   if (proposals.length === 0) {
-    return (
-      <EmptyState
-        illustration={
-          <View style={styles.halo}>
-            <PulsingHalo>
-              <Icon icon={Radar} size={32} color="textAccent" />
-            </PulsingHalo>
-          </View>
-        }
-        title={t('detail.waitingTitle')}
-        message={t('detail.waitingMessage')}
-        style={styles.waiting}
-      />
-    );
+    return <EmptyProposalList craving={craving} />;
   }
   return (
     <View style={styles.list}>
@@ -80,6 +60,4 @@ export function ProposalList({ craving, onAccept }: ProposalListProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   list: { gap: spacing.md },
-  waiting: { paddingVertical: spacing.sm },
-  halo: { padding: spacing.lg },
 }));

@@ -10,7 +10,7 @@ import { CravingSummary } from './CravingSummary';
 import { OpenOrderButton } from './OpenOrderButton';
 import { ProposalHeader } from './ProposalHeader';
 import { SentProposalCard } from './SentProposalCard';
-import { StatusCard, StatusMessage } from './StatusCard';
+import { StatusCard } from './StatusCard';
 
 interface ProposalOutcomeProps {
   craving: Craving;
@@ -43,9 +43,9 @@ export function ProposalOutcome({ craving, outcome }: ProposalOutcomeProps) {
           variant="neutral"
           icon={OUTCOME_APPEARANCES[outcome].icon}
           label={t(`outcome.${outcome}.label`)}
-        >
-          <StatusMessage title={title} message={message} />
-        </StatusCard>
+          title={title}
+          message={message}
+        />
       )}
       <CravingSummary craving={craving} />
       {proposal && <SentProposalCard craving={craving} proposal={proposal} />}

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@app/theme';
@@ -8,30 +7,23 @@ interface StatusCardProps {
   variant: 'brand' | 'neutral';
   icon: IconComponent;
   label: string;
-  children: ReactNode;
+  title: string;
+  message: string;
 }
 
-export function StatusCard({ variant, icon, label, children }: StatusCardProps) {
+export function StatusCard({ variant, icon, label, title, message }: StatusCardProps) {
   const styles = useStyles();
 
   return (
     <GradientCard variant={variant} style={styles.card}>
       <Badge tone="onBrand" icon={icon} label={label} />
-      {children}
+      <View aria-live="polite" style={styles.texts}>
+        <Text variant="heading1" color="onPrimary">
+          {title}
+        </Text>
+        <Text color="onPrimaryMuted">{message}</Text>
+      </View>
     </GradientCard>
-  );
-}
-
-export function StatusMessage({ title, message }: { title: string; message: string }) {
-  const styles = useStyles();
-
-  return (
-    <View aria-live="polite" style={styles.texts}>
-      <Text variant="heading1" color="onPrimary">
-        {title}
-      </Text>
-      <Text color="onPrimaryMuted">{message}</Text>
-    </View>
   );
 }
 

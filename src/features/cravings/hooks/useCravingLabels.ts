@@ -9,6 +9,8 @@ export function useCravingLabels(craving: Craving) {
   const { t } = useTranslation('cravings');
   const format = useFormatters();
   const { budgetMxn, distanceMeters } = craving;
+  const fulfilment = t(`fulfilment.${craving.fulfilment}`);
+  const wantedBy = format.dateTime(craving.wantedBy);
 
   return {
     budget: budgetMxn === null ? t('noBudget') : t('budget', { amount: formatMoney(budgetMxn) }),
@@ -17,7 +19,8 @@ export function useCravingLabels(craving: Craving) {
     text: craving.text || t('deletedCraving'),
     distance:
       distanceMeters === null ? '' : t('distance', { distance: formatDistance(distanceMeters) }),
-    fulfilment: t(`fulfilment.${craving.fulfilment}`),
-    wantedBy: format.dateTime(craving.wantedBy),
+    fulfilment,
+    wantedBy,
+    schedule: `${wantedBy} · ${fulfilment}`,
   };
 }

@@ -169,6 +169,50 @@ test('lists a kitchen that withdrew among those that have seen the pin', async (
   expect(screen.getByText('Withdrawn · $140')).toBeOnTheScreen();
 });
 
+test('says that only the proposing kitchens have seen the pin', async () => {
+  await renderDetail(buildCravingWithProposals());
+
+  expect(
+    await screen.findByText('Only these 2 kitchens have seen your exact pin.'),
+  ).toBeOnTheScreen();
+});
+
+test('counts the kitchens that can see a craving without proposals', async () => {
+  await renderDetail(buildCraving());
+
+  expect(await screen.findByText(/^3 kitchens within 1 km can see it/)).toBeOnTheScreen();
+});
+
+test('points to the Map instead of waiting when no kitchen is in range', async () => {
+  await renderDetail(buildCraving(), {
+    prepare: ({ api }) => api.override('get', '/cravings/reach', () => ({ kitchenCount: 0 })),
+  });
+
+  await pressButton('See dishes within 3 km');
+
+  expect(getCurrentRoute().name).toBe('Map');
+});
+
+test('warns about a past ready time instead of calling it the soonest', async () => {
+  const craving = buildCravingWithProposals();
+  craving.proposals[0].readyAt = addMinutes(new Date(), -5).toISOString();
+
+  await renderDetail(craving);
+
+  expect(await screen.findByText('Ready time has passed')).toBeOnTheScreen();
+  expect(screen.queryByText('Soonest')).not.toBeOnTheScreen();
+});
+
+test('collapses the details while there are proposals to compare', async () => {
+  await renderDetail(buildCravingWithProposals({ addressDetails: 'Uxmal 214' }));
+  await screen.findByText('2 proposals');
+  expect(screen.queryByText('Uxmal 214')).not.toBeOnTheScreen();
+
+  await pressButton('Show the craving details');
+
+  expect(screen.getByText('Uxmal 214')).toBeOnTheScreen();
+});
+
 test('opens the kitchen of a proposal', async () => {
   const craving = buildCravingWithProposals();
   await renderDetail(craving);

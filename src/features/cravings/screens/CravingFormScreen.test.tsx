@@ -53,10 +53,13 @@ test('posts the text, photo and budget at the area, then opens My Orders', async
 
 test('offers to post only after the pin has scrolled into view', async () => {
   await renderScreen('CravingForm');
-  const textField = await screen.findByLabelText(TEXT_LABEL);
+  await screen.findByLabelText(TEXT_LABEL);
+  const [scrollView] = screen.container.queryAll(
+    ({ type, props }) => type === 'RCTScrollView' && props.bottomOffset !== undefined,
+  );
   expect(screen.queryByRole('button', { name: 'Post craving' })).not.toBeOnTheScreen();
 
-  await fireEvent.scroll(textField, {
+  await fireEvent.scroll(scrollView, {
     nativeEvent: { contentOffset: { y: 600 }, layoutMeasurement: { height: 600 } },
   });
 

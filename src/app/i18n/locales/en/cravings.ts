@@ -42,6 +42,7 @@ export const cravings: Translation<typeof spanish> = {
     approximatePin: 'Put the pin where you are',
     privacy:
       'Kitchens see only an approximate distance. Those that send you a proposal will see your exact pin.',
+    addressHint: 'Only the kitchen you choose will see this.',
     reviewPin: 'Check the location',
     submit: 'Post craving',
     postedTitle: 'Craving posted!',
@@ -72,6 +73,14 @@ export const cravings: Translation<typeof spanish> = {
     repost: 'Post again',
     waitingTitle: 'Waiting for proposals',
     waitingMessage: 'They appear here as soon as a kitchen replies.',
+    waitingCount_one:
+      '{{count}} kitchen within 1 km can see it. If it replies, its proposal appears here.',
+    waitingCount_other: '{{count}} kitchens within 1 km can see it. Their proposals appear here.',
+    noKitchensMessage: 'Your craving stays open in case one starts cooking.',
+    expand: 'Show the craving details',
+    collapse: 'Hide the craving details',
+    pendingPinViewers_one: 'Only this kitchen has seen your exact pin.',
+    pendingPinViewers_other: 'Only these {{count}} kitchens have seen your exact pin.',
     pinViewers_one: '{{count}} kitchen has seen your pin',
     pinViewers_other: '{{count}} kitchens have seen your pin',
   },
@@ -97,6 +106,7 @@ export const cravings: Translation<typeof spanish> = {
     },
     overBudget: '{{amount}} over budget',
     late: '{{duration}} late',
+    pastReadyTime: 'Ready time has passed',
     readyAt: 'Ready',
     food: 'Food',
     delivery: 'Delivery',
@@ -151,6 +161,7 @@ export const cravings: Translation<typeof spanish> = {
     privacy: 'You see the exact pin once you send it.',
     submit: 'Send proposal',
     submitAtBudget: 'Offer at their budget',
+    resend: 'You no longer see the pin. You can adjust it and send it again.',
     sentTitle: 'Proposal sent!',
     sentMessage: "We'll tell you if it is accepted.",
     terms: 'What you offered',
@@ -172,7 +183,7 @@ export const cravings: Translation<typeof spanish> = {
     withdrawn: {
       label: 'Withdrawn',
       title: 'You withdrew your proposal',
-      message: 'You can no longer see the pin.',
+      message: "You no longer see the pin, and can't send another right now.",
     },
     expired: {
       label: 'Expired',

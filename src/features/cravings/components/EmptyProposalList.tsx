@@ -1,0 +1,60 @@
+import Radar from 'lucide-react-native/icons/radar';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Craving } from '@api/endpoints/cravings';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { createStyles } from '@app/theme';
+import { MapPinIllustration } from '@components/illustrations';
+import { EmptyState, Icon, PulsingHalo } from '@components/ui';
+
+import { getCravingPin } from '../cravingRules';
+import { useCravingReach } from '../hooks/useCravingReach';
+
+const ILLUSTRATION_SIZE = 120;
+
+export function EmptyProposalList({ craving }: { craving: Craving }) {
+  const { t } = useTranslation('cravings');
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const kitchenCount = useCravingReach(getCravingPin(craving)).data?.kitchenCount;
+
+  if (kitchenCount === 0) {
+    return (
+      <EmptyState
+        illustration={<MapPinIllustration size={ILLUSTRATION_SIZE} />}
+        title={t('reach.noneTitle')}
+        message={t('detail.noKitchensMessage')}
+        action={{
+          label: t('reach.browseDishes'),
+          variant: 'secondary',
+          onPress: () => navigation.popTo('Tabs', { screen: 'Map' }),
+        }}
+        style={styles.state}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration={
+        <View style={styles.halo}>
+          <PulsingHalo>
+            <Icon icon={Radar} size={32} color="textAccent" />
+          </PulsingHalo>
+        </View>
+      }
+      title={t('detail.waitingTitle')}
+      message={
+        kitchenCount
+          ? t('detail.waitingCount', { count: kitchenCount })
+          : t('detail.waitingMessage')
+      }
+      style={styles.state}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  state: { paddingVertical: spacing.sm },
+  halo: { padding: spacing.lg },
+}));
