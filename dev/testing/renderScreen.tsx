@@ -82,9 +82,15 @@ function auditControls(): void {
   }
 }
 
-afterEach(() => {
+/** Returns and clears what the audit has found. A finding left at the end fails the test. */
+export function drainInaccessibleControls(): string[] {
   const controls = [...inaccessibleControls];
   inaccessibleControls.clear();
+  return controls;
+}
+
+afterEach(() => {
+  const controls = drainInaccessibleControls();
   isAppMounted = false;
   if (controls.length > 0) {
     throw new Error(`Controls without an accessibility role or label:\n${controls.join('\n')}`);

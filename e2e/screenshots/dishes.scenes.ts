@@ -46,6 +46,20 @@ test('dishes', async ({ phone, runScene, createNeighbours }) => {
     await phone.capture('DishDetail sold out, missing photo');
   });
 
+  await runScene('several photos', async () => {
+    const photoUrls = await Promise.all(
+      ['tacos-al-pastor', 'tacos-dorados', 'sopes'].map(name => uploadPicture(cook, name)),
+    );
+    const tacos = await cook.publishDish({ title: 'Tacos al pastor', photoUrls });
+    await phone.openRoute(customer, 'DishDetail', { dishId: tacos.id });
+    await phone.capture('DishDetail first photo');
+    await phone.page
+      .getByRole('img', { name: /Tacos al pastor/ })
+      .nth(1)
+      .scrollIntoViewIfNeeded();
+    await phone.capture('DishDetail second photo');
+  });
+
   await runScene('failed photo', async () => {
     await phone.network.stubResponse('/media/**', { status: 404 });
     const failedDish = await cook.publishDish({

@@ -1,5 +1,6 @@
 import { LONGEST_CONTENT } from './support/content.ts';
 import { test } from './support/fixtures.ts';
+import { getTranslation } from './support/labels.ts';
 import { captureQueryStates } from './support/states.ts';
 
 const SEED_CENTER = { lat: 19.3953, lng: -99.155 };
@@ -16,7 +17,8 @@ test('map', async ({ phone, runScene, createNeighbours, createCustomer }) => {
     await phone.capture('Map filtered');
     await phone.tap('map:search.label');
     await phone.fill('map:search.label', 'sushi');
-    await phone.revealText('map:noResults.action');
+    // `revealText` would scroll the whole screen, because the sheet extends below it.
+    await phone.findControl(getTranslation(phone.language, 'map:noResults.action')).waitFor();
     await phone.capture('Map no results');
   });
 
@@ -26,6 +28,14 @@ test('map', async ({ phone, runScene, createNeighbours, createCustomer }) => {
     await phone.configureService('location', { result: { status: 'denied' } });
     await phone.tap('map:locate');
     await phone.capture('Map permission refused');
+  });
+
+  await runScene('empty with an order', async () => {
+    const { cook, customer, dish, placeOrder } = await createNeighbours();
+    await placeOrder('accepted');
+    await cook.request('PUT', `/dishes/${dish.id}/availability`, { portionsLeft: 0 });
+    await phone.openRoute(customer, 'Map');
+    await phone.capture('Map empty, active order');
   });
 
   await runScene('longest', async () => {

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getErrorMessage } from '@api/ApiError';
 import { flattenPages } from '@api/pagination';
@@ -13,6 +13,9 @@ import { QueryFallback } from './QueryState';
 import { RefetchErrorNotice } from './RefetchErrorNotice';
 import { Notice, useBottomPadding } from './ui';
 
+/** In a shorter window, the floating tab bar would cover the full-size error state's Retry. */
+const MIN_FULL_SIZE_HEIGHT = 640;
+
 type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
 
 type ListProps<Row> = Omit<
@@ -22,9 +25,9 @@ type ListProps<Row> = Omit<
   empty: ReactNode;
   header?: ReactNode;
   skeleton?: ReactNode;
-  /** Turn it off inside a bottom sheet, where pulling down moves the sheet. */
-  isRefreshable?: boolean;
-  /** Replaces `query.refetch` on pull to refresh, for a list that shows several queries. */
+  /** Fits the error and offline states into a bottom sheet. */
+  isCompact?: boolean;
+  /** Replaces `query.refetch` on Retry and pull to refresh, for a list that shows several queries. */
   refetch?: () => Promise<unknown>;
   ref?: Ref<FlashListRef<Row>>;
 };
@@ -42,12 +45,13 @@ export function PagedList<Row extends { id: string }>({
   empty,
   header,
   skeleton,
-  isRefreshable = true,
+  isCompact,
   refetch = query.refetch,
   contentContainerStyle,
   ...listProps
 }: PagedListProps<Row>) {
   const paddingBottom = useBottomPadding();
+  const isWindowShort = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   const { data } = query;
   const listRows = useMemo(() => rows ?? (flattenPages(data) as Row[]), [rows, data]);
 
@@ -65,15 +69,27 @@ export function PagedList<Row extends { id: string }>({
       ListHeaderComponent={
         <>
           {header}
-          <RefetchErrorNotice query={query} style={styles.notice} />
+          <RefetchErrorNotice query={{ ...query, refetch }} style={styles.notice} />
         </>
       }
-      ListEmptyComponent={<>{data ? empty : <QueryFallback query={query} skeleton={skeleton} />}</>}
+      ListEmptyComponent={
+        <>
+          {data ? (
+            empty
+          ) : (
+            <QueryFallback
+              query={{ ...query, refetch }}
+              skeleton={skeleton}
+              isCompact={isCompact ?? isWindowShort}
+            />
+          )}
+        </>
+      }
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={loadNextPage}
       // The default keeps the first visible row fixed, which hides rows that arrive above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={isRefreshable ? <QueryRefreshControl refetch={refetch} /> : undefined}
+      refreshControl={<QueryRefreshControl refetch={refetch} />}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={StyleSheet.flatten([
         styles.content,

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage, hasErrorStatus } from '@api/ApiError';
 
 import { OfflineIllustration } from './illustrations';
-import { EmptyState, ErrorState, ListSkeleton } from './ui';
+import { COMPACT_ILLUSTRATION_SIZE, EmptyState, ErrorState, ListSkeleton } from './ui';
 
 export type QueryStatus = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
   refetch: () => Promise<unknown>;
@@ -20,10 +20,15 @@ function isRecordUnavailable(error: unknown): boolean {
 interface QueryFallbackProps {
   query: QueryStatus;
   skeleton?: ReactNode;
+  isCompact?: boolean;
 }
 
 /** The state of a query that has no data to show: unavailable, offline, failed or loading. */
-export function QueryFallback({ query, skeleton = <ListSkeleton /> }: QueryFallbackProps) {
+export function QueryFallback({
+  query,
+  skeleton = <ListSkeleton />,
+  isCompact,
+}: QueryFallbackProps) {
   const { t } = useTranslation('shell');
 
   if (isRecordUnavailable(query.error)) {
@@ -38,7 +43,10 @@ export function QueryFallback({ query, skeleton = <ListSkeleton /> }: QueryFallb
   if (query.isPaused) {
     return (
       <EmptyState
-        illustration={<OfflineIllustration />}
+        illustration={
+          <OfflineIllustration size={isCompact ? COMPACT_ILLUSTRATION_SIZE : undefined} />
+        }
+        isCompact={isCompact}
         title={t('offline.title')}
         message={t('offline.message')}
       />
@@ -46,13 +54,17 @@ export function QueryFallback({ query, skeleton = <ListSkeleton /> }: QueryFallb
   }
   if (query.error && !query.isFetching) {
     return (
-      <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
+      <ErrorState
+        isCompact={isCompact}
+        message={getErrorMessage(query.error)}
+        onRetry={() => void query.refetch()}
+      />
     );
   }
   return skeleton;
 }
 
-interface QueryStateProps<Data> extends QueryFallbackProps {
+interface QueryStateProps<Data> extends Pick<QueryFallbackProps, 'skeleton'> {
   query: QueryStatus & { data: Data | undefined };
   children: (data: Data) => ReactNode;
   /** Wraps the fallback, for a screen whose content renders its own `Screen` and header. */

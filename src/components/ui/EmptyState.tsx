@@ -11,12 +11,16 @@ import { FadeInView } from './FadeInView';
 import { IconTile, type IconComponent } from './Icon';
 import { Text } from './Text';
 
+export const COMPACT_ILLUSTRATION_SIZE = 130;
+
 export interface EmptyStateProps {
   title: string;
   message?: string;
   illustration?: ReactNode;
   icon?: IconComponent;
   action?: ButtonProps;
+  /** Drops the outer padding, for a short container such as a bottom sheet. */
+  isCompact?: boolean;
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -27,13 +31,14 @@ export function EmptyState({
   illustration,
   icon,
   action,
+  isCompact = false,
   children,
   style,
 }: EmptyStateProps) {
   const styles = useStyles();
 
   return (
-    <FadeInView style={[styles.container, style]}>
+    <FadeInView style={[styles.container, isCompact && styles.compact, style]}>
       {icon ? <IconTile icon={icon} size={96} shape="circle" /> : illustration}
       <View style={styles.texts}>
         <Text variant="heading2" align="center">
@@ -55,15 +60,19 @@ interface ErrorStateProps {
   title?: string;
   message?: string;
   onRetry: () => void;
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ErrorState({ title, message, onRetry, style }: ErrorStateProps) {
+export function ErrorState({ title, message, onRetry, isCompact, style }: ErrorStateProps) {
   const { t } = useTranslation();
 
   return (
     <EmptyState
-      illustration={<OfflineIllustration />}
+      illustration={
+        <OfflineIllustration size={isCompact ? COMPACT_ILLUSTRATION_SIZE : undefined} />
+      }
+      isCompact={isCompact}
       title={title ?? t('errors.loadTitle')}
       message={message ?? t('errors.loadMessage')}
       action={{ label: t('actions.retry'), icon: RotateCw, variant: 'secondary', onPress: onRetry }}
@@ -81,5 +90,6 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xl,
   },
+  compact: { gap: spacing.md, paddingHorizontal: 0, paddingVertical: 0 },
   texts: { maxWidth: 300, gap: spacing.sm - 2 },
 }));

@@ -11,12 +11,23 @@ import { Text } from './Text';
 /** True while the device has no connection; Screen then shows the banner under its header. */
 export const OfflineContext = createContext(false);
 
-export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
+interface OfflineBannerProps {
+  /** Rounds and insets the banner, for use over a map or a photo. */
+  isFloating?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function OfflineBanner({ isFloating = false, style }: OfflineBannerProps) {
   const styles = useStyles();
   const { t } = useTranslation();
 
   return (
-    <View accessible accessibilityRole="alert" aria-live="polite" style={[styles.banner, style]}>
+    <View
+      accessible
+      accessibilityRole="alert"
+      aria-live="polite"
+      style={[styles.banner, isFloating && styles.floating, style]}
+    >
       <Icon icon={WifiOff} size={15} color="onAccent" />
       <Text variant="caption" color="onAccent" style={styles.message}>
         {t('offline')}
@@ -25,7 +36,7 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -34,6 +45,12 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
     backgroundColor: colors.accent,
+  },
+  floating: {
+    marginHorizontal: spacing.gutter,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
   },
   message: { flexShrink: 1 },
 }));

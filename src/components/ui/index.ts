@@ -7,7 +7,7 @@ export { Celebration } from './Celebration';
 export { Chip, ChipGroup } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { Divider } from './Divider';
-export { EmptyState, ErrorState } from './EmptyState';
+export { COMPACT_ILLUSTRATION_SIZE, EmptyState, ErrorState } from './EmptyState';
 export { FadeInView } from './FadeInView';
 export { FieldError } from './FieldError';
 export { FloatingTabBar } from './FloatingTabBar';

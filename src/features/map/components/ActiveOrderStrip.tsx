@@ -2,18 +2,18 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { flattenPages } from '@api/pagination';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { createStyles } from '@app/theme';
 import { BrandGradient, Icon, PressableScale, Text } from '@components/ui';
-import { useOrders } from '@features/orders/hooks/useOrders';
 import { STATUS_APPEARANCES } from '@features/orders/orderStatus';
+
+import { useActiveOrder } from '../hooks/useActiveOrder';
 
 export function ActiveOrderStrip() {
   const { t } = useTranslation('orders');
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const [order] = flattenPages(useOrders('customer', 'active').data);
+  const order = useActiveOrder();
 
   if (!order) {
     return null;

@@ -4,7 +4,6 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { spacing } from '@app/theme';
 import { PagedList } from '@components/PagedList';
-import { QueryRefreshControl } from '@components/QueryRefreshControl';
 import { Notice, useBottomPadding } from '@components/ui';
 import { DishCard } from '@features/dishes/components/DishCard';
 
@@ -67,11 +66,8 @@ export function DishList({
         </View>
       }
       empty={<NoDishes filters={filters} onClearFilters={clearFilters} />}
-      refreshControl={
-        <QueryRefreshControl
-          refetch={() => Promise.all([dishesQuery.refetch(), pinsQuery.refetch()])}
-        />
-      }
+      isCompact
+      refetch={() => Promise.all([dishesQuery.refetch(), pinsQuery.refetch()])}
       keyboardDismissMode="on-drag"
       onScrollEndDrag={onScrollEndDrag}
       contentContainerStyle={{ paddingTop: spacing.xs, paddingBottom }}

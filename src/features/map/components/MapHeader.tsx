@@ -47,7 +47,7 @@ export function MapHeader({ onLayout }: Pick<ViewProps, 'onLayout'>) {
         </View>
         <NotificationBell isOnGradient />
       </View>
-      {isOffline && <OfflineBanner style={styles.banner} />}
+      {isOffline && <OfflineBanner isFloating />}
     </View>
   );
 }
@@ -81,10 +81,4 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.onPrimaryOverlay,
   },
   areaName: { flexShrink: 1 },
-  banner: {
-    marginHorizontal: spacing.gutter,
-    marginBottom: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.field,
-  },
 }));

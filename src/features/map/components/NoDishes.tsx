@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '@app/theme';
 import { CazuelaIllustration, ComalIllustration } from '@components/illustrations';
-import { Button, EmptyState } from '@components/ui';
+import { Button, COMPACT_ILLUSTRATION_SIZE, EmptyState } from '@components/ui';
 
 import { hasActiveFilter, type DishFilters } from '../filters';
 import { CravingButton } from './CravingButton';
-
-const ILLUSTRATION_SIZE = 130;
 
 interface NoDishesProps {
   filters: DishFilters;
@@ -22,10 +18,10 @@ export function NoDishes({ filters, onClearFilters }: NoDishesProps) {
   if (!hasActiveFilter(filters)) {
     return (
       <EmptyState
-        illustration={<CazuelaIllustration size={ILLUSTRATION_SIZE} />}
+        illustration={<CazuelaIllustration size={COMPACT_ILLUSTRATION_SIZE} />}
         title={t('empty.title')}
         message={t('empty.message')}
-        style={styles.compact}
+        isCompact
       >
         <CravingButton />
       </EmptyState>
@@ -33,17 +29,13 @@ export function NoDishes({ filters, onClearFilters }: NoDishesProps) {
   }
   return (
     <EmptyState
-      illustration={<ComalIllustration size={ILLUSTRATION_SIZE} />}
+      illustration={<ComalIllustration size={COMPACT_ILLUSTRATION_SIZE} />}
       title={query ? t('noResults.title', { query }) : t('noResults.filteredTitle')}
       message={t('empty.message')}
-      style={styles.compact}
+      isCompact
     >
       <CravingButton query={query} />
       <Button label={t('filters.clear')} variant="text" size="small" onPress={onClearFilters} />
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  compact: { gap: spacing.md, paddingVertical: 0, paddingHorizontal: 0 },
-});

@@ -4,17 +4,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTabBarHeight } from '@components/ui';
 
+import { useActiveOrder } from './useActiveOrder';
+
 export const SNAP_INDEX = { collapsed: 0, half: 1, expanded: 2 } as const;
 
 const HEADER_HEIGHT = 64;
 const TITLE_HEIGHT = 84;
 const MIN_LIST_HEIGHT = 250;
 const MIN_EMPTY_STATE_HEIGHT = 350;
+const ORDER_STRIP_HEIGHT = 54;
 
 /** Three snap points: the title above the tab bar, half of the screen, and under the header. */
 export function useSheetLayout(isEmpty: boolean) {
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const tabBarHeight = useTabBarHeight();
+  const activeOrder = useActiveOrder();
   const [measuredHeight, setMeasuredHeight] = useState(0);
   const [measuredHeaderHeight, setHeaderHeight] = useState(0);
   const topInset = useSafeAreaInsets().top;
@@ -22,7 +26,8 @@ export function useSheetLayout(isEmpty: boolean) {
   const headerHeight = measuredHeaderHeight || topInset + HEADER_HEIGHT;
 
   const expanded = screenHeight - headerHeight;
-  const minHalf = tabBarHeight + (isEmpty ? MIN_EMPTY_STATE_HEIGHT : MIN_LIST_HEIGHT);
+  const emptyStateHeight = MIN_EMPTY_STATE_HEIGHT + (activeOrder ? ORDER_STRIP_HEIGHT : 0);
+  const minHalf = tabBarHeight + (isEmpty ? emptyStateHeight : MIN_LIST_HEIGHT);
   const half = Math.min(Math.max(screenHeight * 0.5, minHalf), expanded - 1);
   const collapsed = tabBarHeight + TITLE_HEIGHT * Math.max(fontScale, 1);
   const snapPoints = useMemo(() => [collapsed, half, expanded], [collapsed, half, expanded]);

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { Pressable } from 'react-native';
 
 import { buildDishDetail, buildPublicKitchen } from '../../../../dev/api/builders/discovery';
 import { renderScreen, TEST_AREA } from '../../../../dev/testing/renderScreen';
@@ -30,14 +31,14 @@ const dishes = Array.from({ length: DISH_COUNT }, (_, index) =>
 
 async function renderDenseMap() {
   const renderedMarkers = [];
+  // It omits the marker's drawing: mounting 300 SVG pins would dominate the run time.
+  function CountedMarker({ accessibilityLabel, onPress }) {
+    renderedMarkers.push(accessibilityLabel);
+    return <Pressable role="button" aria-label={accessibilityLabel} onPress={onPress} />;
+  }
   const { api } = await renderScreen('Map', {
     dishes,
     prepare: ({ services }) => {
-      const { Marker } = services.map;
-      function CountedMarker(props) {
-        renderedMarkers.push(props.accessibilityLabel);
-        return <Marker {...props} />;
-      }
       services.map = { ...services.map, Marker: CountedMarker };
     },
   });

@@ -134,6 +134,24 @@ test('retries after a timeout', async () => {
   expect(await screen.findByRole('button', MOLE)).toBeOnTheScreen();
 });
 
+test('Retry loads the pins as well as the dishes', async () => {
+  const recoveries = [];
+  await renderScreen('Map', {
+    dishes: buildMenu(),
+    prepare: ({ api }) =>
+      recoveries.push(
+        api.fail('get', '/dishes', 'network'),
+        api.fail('get', '/kitchens', 'network'),
+      ),
+  });
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  recoveries.forEach(recover => recover());
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByRole('button', { name: 'Fonda Rosa, from $50' })).toBeOnTheScreen();
+});
+
 test('paints cached dishes and pins on a cold start before any response', async () => {
   const { api, services, restartApp } = await renderScreen('Map', { dishes: buildMenu() });
   await waitFor(() =>

@@ -21,8 +21,8 @@ import { useNearby } from '../hooks/useNearby';
 import type { KitchenSelection } from '../hooks/useScrollToKitchen';
 import { SNAP_INDEX, useSheetLayout } from '../hooks/useSheetLayout';
 
-/** A marker is drawn above its coordinates, so the fitted region needs this much room on top. */
-const MARKER_HEIGHT = 60;
+/** A marker is drawn above its coordinates and must stay below the header's gradient. */
+const MARKER_CLEARANCE = 84;
 const MIN_MAP_HEIGHT = 100;
 const ACTIONS_HEIGHT = 56;
 const LIST_FADE_DISTANCE = 60;
@@ -34,13 +34,15 @@ export function MapScreen() {
   const nearby = useNearby(area, filters);
   const pins = nearby.pinsQuery.data;
   const hasNoResults = nearby.dishesQuery.data !== undefined && nearby.dishes.length === 0;
-  const isAreaEmpty = hasNoResults && !hasActiveFilter(filters) && searchText === null;
+  const hasNoRows = nearby.dishes.length === 0 && !nearby.dishesQuery.isLoading;
+  // The empty, error and offline states need the header's room to stay clear of the tab bar.
+  const hasSheetHeader = !hasNoRows || hasActiveFilter(filters) || searchText !== null;
 
   const mapRef = useRef<MapHandle>(null);
   const sheetRef = useRef<BottomSheet>(null);
   const [selection, setSelection] = useState<KitchenSelection | null>(null);
   const [snapIndex, setSnapIndex] = useState<number>(SNAP_INDEX.half);
-  const layout = useSheetLayout(nearby.dishes.length === 0 && !nearby.dishesQuery.isLoading);
+  const layout = useSheetLayout(hasNoRows);
   const { heights } = layout;
   const halfPosition = layout.screenHeight - heights.half;
   const sheetPosition = useSharedValue(halfPosition);
@@ -87,7 +89,7 @@ export function MapScreen() {
         pins={pins}
         selectedKitchenId={selection?.kitchenId}
         padding={{
-          top: Math.min(layout.headerHeight + MARKER_HEIGHT, halfPosition - MIN_MAP_HEIGHT),
+          top: Math.min(layout.headerHeight + MARKER_CLEARANCE, halfPosition - MIN_MAP_HEIGHT),
           right: 0,
           bottom: mapBottomInset,
           left: 0,
@@ -111,7 +113,7 @@ export function MapScreen() {
         animatedPosition={sheetPosition}
         onChange={setSnapIndex}
         header={
-          (!isAreaEmpty || isCollapsed) && (
+          (hasSheetHeader || isCollapsed) && (
             <SheetHeader
               pins={pins}
               searchText={searchText}
