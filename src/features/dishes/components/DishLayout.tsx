@@ -67,7 +67,7 @@ export function DishLayout({ dish, footer, error, children }: DishLayoutProps) {
             />
           )}
         </View>
-        {isOffline && <OfflineBanner />}
+        {isOffline && <OfflineBanner isFloating={!isBarSolid} />}
       </View>
       <FormScreen
         edges={[]}

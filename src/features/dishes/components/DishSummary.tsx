@@ -67,8 +67,9 @@ export function DishSummary({ dish }: { dish: DishDetail }) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  title: { flex: 1 },
+  // A long title takes the full width and moves the price to its own line.
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1, gap: spacing.xxs },
   allergens: { flexDirection: 'row', gap: spacing.sm },
   kitchen: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.xs },

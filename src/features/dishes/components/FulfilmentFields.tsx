@@ -80,7 +80,6 @@ export function FulfilmentFields({ kitchen, form }: FulfilmentFieldsProps) {
             icon={MapPin}
             title={destination.label ?? t('destination.unsaved')}
             subtitle={destination.addressDetails ?? undefined}
-
             onPress={() => setIsChoosingDestination(true)}
           />
         </ListGroup>

@@ -34,7 +34,7 @@ export function OrderBar({ dish, form }: { dish: DishDetail; form: Form<OrderDra
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {caption}
         </Text>
-        <Text variant="heading1" accessibilityRole="text">
+        <Text variant="heading1" accessibilityRole="text" numberOfLines={1} adjustsFontSizeToFit>
           {total}
         </Text>
       </View>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ApiError } from '@api/ApiError';
 import type { DishDetail } from '@api/endpoints/dishes';
 import { DiscardChangesDialog, useForm } from '@components/form';
 import { KitchenReviewsSection } from '@features/reviews/components/KitchenReviewsSection';
@@ -32,7 +33,7 @@ export function OrderForm({
   dish,
   defaults: { addresses, isReorder, previousOrder },
 }: OrderFormProps) {
-  const { mutateAsync: placeOrder, data: placedOrder } = usePlaceOrder();
+  const { mutateAsync: placeOrder, data: placedOrder, error } = usePlaceOrder();
   const [initialDraft] = useState(() =>
     previousOrder
       ? createReorderDraft(dish, previousOrder, addresses)
@@ -48,8 +49,10 @@ export function OrderForm({
     return <OrderSuccess orderId={placedOrder.id} kitchenName={dish.kitchen.name} />;
   }
 
-  // The user's own order can sell the dish out before its response arrives.
-  const canOrder = dish.canOrder || form.isSubmitting;
+  // The user's own order can sell the dish out while its response is pending or lost. Order then
+  // stays available, because only a retry reveals whether the order exists.
+  const isOutcomeUnknown = form.isSubmitting || (error instanceof ApiError && error.isRetryable);
+  const canOrder = dish.canOrder || isOutcomeUnknown;
   const hasTypedNote = form.values.customerNote.trim() !== initialDraft.customerNote;
 
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,14 +15,17 @@ interface OrderSuccessProps {
 export function OrderSuccess({ orderId, kitchenName }: OrderSuccessProps) {
   const { t } = useTranslation('dishes');
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
 
   useEffect(() => {
+    // `replace` acts on the top screen, which can be one that a notification has just opened.
+    if (!isFocused) return undefined;
     const timer = setTimeout(
       () => navigation.replace('OrderDetail', { orderId }),
       DISPLAY_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [navigation, orderId]);
+  }, [isFocused, navigation, orderId]);
 
   return (
     <Screen edges={['top', 'bottom']}>

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { addHours, startOfHour } from 'date-fns';
 
 import { buildAddress } from '../../../../dev/api/builders/addresses';
 import { buildDishDetail, buildPublicKitchen } from '../../../../dev/api/builders/discovery';
@@ -37,6 +38,12 @@ test('shows tags and allergens', async () => {
   expect(screen.getByText('Vegetarian')).toBeOnTheScreen();
   expect(screen.getByText('Spicy')).toBeOnTheScreen();
   expect(screen.getByText(/^Contains gluten, sesame/)).toBeOnTheScreen();
+});
+
+test('shows every photo, numbered for screen readers', async () => {
+  await renderDish({ photoUrls: ['/media/first.jpg', '/media/second.jpg'] });
+
+  expect(screen.getAllByRole('image', { name: /[12] of 2/ })).toHaveLength(2);
 });
 
 test('orders with one tap, confirms it and opens the order', async () => {
@@ -142,6 +149,24 @@ test('sends the choice, note and cash note', async () => {
     paymentMethod: 'cash',
     cashAmountMxn: 200,
   });
+});
+
+test('sends the picked time', async () => {
+  const startsAt = addHours(startOfHour(new Date()), 24);
+  const servingWindow = {
+    startsAt: startsAt.toISOString(),
+    endsAt: addHours(startsAt, 4).toISOString(),
+  };
+  const { getOrderRequests } = await renderDish({ kitchen: buildPublicKitchen({ servingWindow }) });
+  await pressButton('When');
+  await pressButton(/^Or pick a time/);
+  await pressButton('Next hour');
+  await pressButton('Done');
+
+  await pressButton('Order');
+
+  await screen.findByText('Order sent!');
+  expect(getOrderRequests()[0].body.scheduledAt).toBe(addHours(startsAt, 1).toISOString());
 });
 
 test('opens the schedule row when the server refuses the time', async () => {

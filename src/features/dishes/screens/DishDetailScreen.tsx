@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { RootStackParamList, ScreenProps } from '@app/navigation/routes';
-import { radii } from '@app/theme';
+import { radii, spacing } from '@app/theme';
 import { QueryState } from '@components/QueryState';
 import { AppBar, Screen, Skeleton, SkeletonGroup } from '@components/ui';
 
@@ -41,11 +42,21 @@ function DishSkeleton() {
   return (
     <SkeletonGroup>
       <Skeleton height={240} radius={radii.card} />
-      <Skeleton width="70%" height={26} />
+      <View style={styles.row}>
+        <Skeleton width="60%" height={26} />
+        <Skeleton width={56} height={26} />
+      </View>
       <Skeleton width="90%" />
       <Skeleton width="55%" />
       <Skeleton height={72} radius={radii.card} />
-      <Skeleton height={110} radius={radii.field} />
+      <View style={styles.row}>
+        <Skeleton width="48%" height={110} radius={radii.field} />
+        <Skeleton width="48%" height={110} radius={radii.field} />
+      </View>
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-between', marginTop: spacing.sm },
+});

@@ -24,6 +24,11 @@ import { OwnReviewCard } from '../components/OwnReviewCard';
 import { useOrder } from '../hooks/useOrder';
 import { getCancellationStatus } from '../orderStatus';
 
+/** True while the viewer travels to the handover, which makes Directions the main action. */
+function needsDirections({ role, status }: Order): boolean {
+  return status === (role === 'cook' ? 'on_the_way' : 'ready_for_pickup');
+}
+
 function OrderAppBar({ order }: { order: Order }) {
   const { t } = useTranslation('orders');
   const format = useFormatters();
@@ -77,13 +82,14 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
         >
           <RefetchErrorNotice query={query} />
           <OrderStatusCard order={order} />
+          {needsDirections(order) && <OrderLocationCard order={order} />}
           {order.role === 'customer' && ['requested', 'accepted'].includes(order.status) && (
             <PushPermissionCard reason="order" />
           )}
           {order.review && <OwnReviewCard orderId={order.id} review={order.review} />}
           <CounterpartCard order={order} />
           <OrderReceiptCard order={order} />
-          <OrderLocationCard order={order} />
+          {!needsDirections(order) && <OrderLocationCard order={order} />}
           <OrderTimelineCard order={order} />
           {getCancellationStatus(order) === 'cancelled' && (
             <Button
