@@ -19,6 +19,17 @@ const hermesRestrictions = [
   },
 ];
 
+const phoneImportRestrictions = [
+  {
+    selector: 'ImportDeclaration[source.value="date-fns"]',
+    message: 'The barrel evaluates 300 modules at start-up. Import date-fns/<name>.',
+  },
+  {
+    selector: 'ImportDeclaration[source.value="react-native"] > [imported.name="Modal"]',
+    message: 'Use Sheet, ConfirmDialog or QueuedModal, which wait for other modals on iOS.',
+  },
+];
+
 const browserRestriction = {
   selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
   message: 'src/ targets phones only. Pass a stand-in through PlatformServices instead.',
@@ -148,6 +159,7 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         ...hermesRestrictions,
+        ...phoneImportRestrictions,
         browserRestriction,
         colorRestriction,
       ],

@@ -1,4 +1,6 @@
-import { addMinutes, max, roundToNearestMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { millisecondsInMinute } from 'date-fns/constants';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';

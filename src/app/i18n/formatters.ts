@@ -30,7 +30,11 @@ export function createFormatters(language: Language): Formatters {
     hour12: true,
   });
   const dateFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
-  const dateWithYearFormat = new Intl.DateTimeFormat(locale, { dateStyle: 'medium' });
+  const dateWithYearFormat = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
 
   function formatTime(value: DateInput): string {
     return timeFormat.format(new Date(value));

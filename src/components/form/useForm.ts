@@ -1,6 +1,7 @@
 import { useFormik, type FormikErrors, type FormikValues } from 'formik';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
 import { ApiError, getErrorMessage } from '@api/ApiError';
@@ -76,8 +77,13 @@ export function useForm<Values extends FormikValues, Parsed>({
   function reportFieldErrors(fieldErrors: FieldErrors, fallbackMessage: string): void {
     const invalidInputName = Object.keys(fieldErrors).find(name => inputs.current.get(name));
     triggerHaptic('error');
-    if (invalidInputName) focusField(invalidInputName);
-    else setSubmitError(fallbackMessage);
+    if (invalidInputName) {
+      focusField(invalidInputName);
+    } else {
+      // On a small screen the keyboard and the message together would hide the whole form.
+      Keyboard.dismiss();
+      setSubmitError(fallbackMessage);
+    }
   }
 
   const formik = useFormik<Values>({

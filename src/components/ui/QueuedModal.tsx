@@ -1,4 +1,12 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+// eslint-disable-next-line no-restricted-syntax -- This is the wrapper that the rule refers to.
 import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { create } from 'zustand';
@@ -8,10 +16,37 @@ import { ToastOutlet } from './Toast';
 /** `presenting` lasts until the system reports the modal on screen, `dismissing` until it is gone. */
 type Phase = 'hidden' | 'presenting' | 'presented' | 'dismissing' | 'dismissed';
 
+/** Longer than the dismissal animation of iOS. */
+const DISMISSAL_TIMEOUT_MS = 500;
+
 const useDismissalStore = create(() => ({ count: 0 }));
 
 function addToDismissalCount(delta: number): void {
   useDismissalStore.setState(({ count }) => ({ count: count + delta }));
+}
+
+/** Counts a dismissal in layout effects, so that a modal opening in the same commit sees it. */
+function useDismissalTracking(phase: Phase): void {
+  const isOnScreenRef = useRef(false);
+
+  useLayoutEffect(() => {
+    isOnScreenRef.current = phase === 'presented' || phase === 'dismissing';
+    if (phase === 'dismissing') {
+      addToDismissalCount(1);
+      return () => addToDismissalCount(-1);
+    }
+  }, [phase]);
+
+  // A modal that unmounts is dismissed with the same animation, but gets no `onDismiss`.
+  useLayoutEffect(
+    () => () => {
+      if (isOnScreenRef.current && Platform.OS === 'ios') {
+        addToDismissalCount(1);
+        setTimeout(() => addToDismissalCount(-1), DISMISSAL_TIMEOUT_MS);
+      }
+    },
+    [],
+  );
 }
 
 interface QueuedModalProps {
@@ -39,13 +74,7 @@ export function QueuedModal({ visible, onHidden, children, ...modalProps }: Queu
     setPhase(phase === 'presented' && Platform.OS === 'ios' ? 'dismissing' : 'dismissed');
   }
 
-  // A layout effect, so that a modal which opens in the same commit reads the new count.
-  useLayoutEffect(() => {
-    if (phase === 'dismissing') {
-      addToDismissalCount(1);
-      return () => addToDismissalCount(-1);
-    }
-  }, [phase]);
+  useDismissalTracking(phase);
 
   useEffect(() => {
     if (phase === 'dismissed') {

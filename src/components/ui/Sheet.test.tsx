@@ -48,7 +48,10 @@ function dragHeader(translationY) {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.runOnlyPendingTimers();
+  jest.useRealTimers();
+});
 
 describe('on iOS', () => {
   beforeEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
@@ -62,6 +65,16 @@ describe('on iOS', () => {
     await act(() => onDismiss());
 
     expect(screen.getByText('Second')).toBeOnTheScreen();
+  });
+
+  test('waits for the dismissal of a sheet that was unmounted', async () => {
+    await renderSheets();
+
+    await screen.rerender(<Sheet visible title="Replacement" onClose={jest.fn()} />);
+    expect(screen.queryByText('Replacement')).not.toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTime(500));
+
+    expect(screen.getByText('Replacement')).toBeOnTheScreen();
   });
 
   test('calls onHidden only after it is dismissed', async () => {

@@ -55,12 +55,14 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }) {
               {!isLast && <View style={[styles.line, state === 'done' && styles.done]} />}
             </View>
             <View style={[styles.content, !isLast && styles.spaced]}>
-              <TitleBlock
-                title={title}
-                subtitle={description}
-                variant="title"
-                color={state === 'upcoming' ? 'textSecondary' : 'textPrimary'}
-              />
+              <View style={styles.titles}>
+                <TitleBlock
+                  title={title}
+                  subtitle={description}
+                  variant="title"
+                  color={state === 'upcoming' ? 'textSecondary' : 'textPrimary'}
+                />
+              </View>
               {time ? (
                 <Text variant="caption" color="textSecondary" style={styles.time}>
                   {time}
@@ -89,7 +91,15 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   upcoming: { borderWidth: 2, borderColor: colors.border },
   core: { width: 12, height: 12, borderRadius: radii.pill, backgroundColor: colors.textAccent },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
-  content: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingTop: 3 },
+  // With large text the time moves under the title instead of breaking its words.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingTop: 3,
+  },
+  titles: { flexDirection: 'row', flexGrow: 1, flexBasis: '62%' },
   spaced: { paddingBottom: spacing.gutter },
   time: { paddingTop: 3 },
 }));

@@ -114,7 +114,7 @@ function Toast({ options, onHide }: { options: ToastOptions; onHide: () => void 
         <View style={styles.texts}>
           <Text variant="buttonSmall">{title ?? message}</Text>
           {title ? (
-            <Text color="textSecondary" numberOfLines={3}>
+            <Text color="textSecondary" numberOfLines={6}>
               {message}
             </Text>
           ) : null}

@@ -122,7 +122,7 @@ export const QueueOrderCard = memo(function QueueOrderCard({
                 onPress={() => onDecline({ order, status: 'declined' })}
               />
             )}
-            <View style={styles.fill}>
+            <View style={styles.primaryAction}>
               <StatusButton
                 order={order}
                 status={advanceStatus}
@@ -150,8 +150,10 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xxs },
   badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  primaryAction: { flexGrow: 1 },
   actions: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg - 2,

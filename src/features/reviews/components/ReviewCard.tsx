@@ -40,9 +40,9 @@ export const ReviewCard = memo(function ReviewCard({ review }: { review: Review 
             <Text variant="caption" color="textSecondary">
               {format.relative(review.createdAt)}
             </Text>
+            {review.isOwn && <Badge label={t('ownReview')} tone="primary" />}
           </View>
         </View>
-        {review.isOwn && <Badge label={t('ownReview')} tone="primary" />}
         {author && !review.isOwn && (
           <SafetyMenuButton
             targetType="review"
