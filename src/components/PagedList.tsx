@@ -93,6 +93,8 @@ export function PagedList<Row extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={StyleSheet.flatten([
         styles.content,
+        // Centres the empty and error states, except in a sheet that extends below the screen.
+        listRows.length === 0 && !isCompact && styles.grow,
         { paddingBottom },
         contentContainerStyle,
       ])}
@@ -137,6 +139,7 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  grow: { flexGrow: 1 },
   separator: { height: spacing.md },
   notice: { marginBottom: spacing.md },
   footer: { paddingTop: spacing.lg },

@@ -1,7 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@api/ApiError';
 
+import { getCurrentRoute, renderScreen } from '../../dev/testing/renderScreen';
 import { QueryState } from './QueryState';
 import { Text } from './ui';
 
@@ -23,4 +24,12 @@ test.each([403, 404])('hides cached data after a %d', async status => {
 
   expect(screen.queryByText('Mole')).not.toBeOnTheScreen();
   expect(screen.getByText('Server message')).toBeOnTheScreen();
+});
+
+test('offers to leave a record that no longer exists', async () => {
+  await renderScreen('OrderDetail', { params: { orderId: 'missing' } });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Keep browsing' }));
+
+  expect(getCurrentRoute().name).toBe('Profile');
 });

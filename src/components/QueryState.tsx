@@ -1,6 +1,7 @@
+import { NavigationContext } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, hasErrorStatus } from '@api/ApiError';
@@ -15,6 +16,23 @@ export type QueryStatus = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetchin
 /** A 403 or 404 means that the record is gone, so its cached copy must not stay on screen. */
 function isRecordUnavailable(error: unknown): boolean {
   return hasErrorStatus(error, 404) || hasErrorStatus(error, 403);
+}
+
+function UnavailableState({ error }: { error: unknown }) {
+  const { t } = useTranslation('shell');
+  const navigation = useContext(NavigationContext);
+  const action = navigation?.canGoBack()
+    ? ({ label: t('leaveUnavailable'), variant: 'secondary', onPress: navigation.goBack } as const)
+    : undefined;
+
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t('unavailableTitle')}
+      message={getErrorMessage(error)}
+      action={action}
+    />
+  );
 }
 
 interface QueryFallbackProps {
@@ -32,13 +50,7 @@ export function QueryFallback({
   const { t } = useTranslation('shell');
 
   if (isRecordUnavailable(query.error)) {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t('unavailableTitle')}
-        message={getErrorMessage(query.error)}
-      />
-    );
+    return <UnavailableState error={query.error} />;
   }
   if (query.isPaused) {
     return (

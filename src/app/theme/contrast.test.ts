@@ -31,6 +31,7 @@ describe.each([
     ...combineValues(TEXT_TOKENS, ['background', 'surface', 'surfaceRaised', 'surfaceMuted']),
     ...combineValues(['textPrimary', 'textSecondary'], TINT_TOKENS),
     ...Object.values(toneColors).map(tone => [tone.foreground, tone.background]),
+    ['textAccent', 'surfaceSelected'],
     ['onPrimary', 'primary'],
     ['onPrimary', 'errorSolid'],
     ['onAccent', 'accent'],

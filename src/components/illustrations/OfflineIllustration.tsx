@@ -20,11 +20,12 @@ export function OfflineIllustration({ size }: IllustrationProps) {
           </G>
           <Circle cx={70} cy={111} r={6} fill={art.tomato} opacity={0.3} />
           <Circle cx={126} cy={111} r={6} fill={art.tomato} opacity={0.3} />
-          <Circle cx={150} cy={139} r={21} fill={art.tomato} />
+          <Circle cx={150} cy={139} r={21} fill={art.marigold} />
           <Path
-            d="M150 129v11M150 149v0.1"
-            stroke={art.white}
-            strokeWidth={5.5}
+            d="M138 136q12-11 24 0M143 143q7-6 14 0M150 149v0.1M140 128l20 22"
+            fill="none"
+            stroke={art.ink}
+            strokeWidth={3.2}
             strokeLinecap="round"
           />
         </>

@@ -2,6 +2,7 @@ export { BellIllustration } from './BellIllustration';
 export { CazuelaIllustration } from './CazuelaIllustration';
 export { ChatIllustration } from './ChatIllustration';
 export { ComalIllustration } from './ComalIllustration';
+export { ErrorIllustration } from './ErrorIllustration';
 export { FoodPattern } from './FoodPattern';
 export { Logo } from './Logo';
 export { MapPinIllustration } from './MapPinIllustration';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@app/theme';
-import { OfflineIllustration } from '@components/illustrations';
+import { ErrorIllustration } from '@components/illustrations';
 
 import { Button, type ButtonProps } from './Button';
 import { FadeInView } from './FadeInView';
@@ -69,9 +69,7 @@ export function ErrorState({ title, message, onRetry, isCompact, style }: ErrorS
 
   return (
     <EmptyState
-      illustration={
-        <OfflineIllustration size={isCompact ? COMPACT_ILLUSTRATION_SIZE : undefined} />
-      }
+      illustration={<ErrorIllustration size={isCompact ? COMPACT_ILLUSTRATION_SIZE : undefined} />}
       isCompact={isCompact}
       title={title ?? t('errors.loadTitle')}
       message={message ?? t('errors.loadMessage')}

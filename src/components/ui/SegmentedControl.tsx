@@ -71,7 +71,11 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   track: { padding: spacing.xs, borderRadius: radii.sheet, backgroundColor: colors.surfaceMuted },
   row: { flexDirection: 'row' },
-  indicator: { borderRadius: radii.sheet, backgroundColor: colors.surface, ...shadows.elevation1 },
+  indicator: {
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surfaceSelected,
+    ...shadows.elevation1,
+  },
   segment: {
     flex: 1,
     flexDirection: 'row',

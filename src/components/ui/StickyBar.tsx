@@ -12,11 +12,14 @@ export function StickyBar({ style, ...viewProps }: ViewProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, shadows }) => ({
+const useStyles = createStyles(({ colors, isDark, shadows }) => ({
   bar: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
+    // A shadow does not show on the dark background.
+    borderTopWidth: isDark ? 1 : 0,
+    borderTopColor: colors.border,
     backgroundColor: colors.surface,
     ...shadows.bottomBar,
   },

@@ -99,7 +99,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     columnGap: spacing.sm,
     paddingTop: 3,
   },
-  titles: { flexDirection: 'row', flexGrow: 1, flexBasis: '62%' },
+  titles: { flexDirection: 'row', flexGrow: 1, flexBasis: '65%' },
   spaced: { paddingBottom: spacing.gutter },
   time: { paddingTop: 3 },
 }));

@@ -23,7 +23,7 @@ export const common: Translation<typeof spanish> = {
   },
   loading: 'Loading',
   optional: 'Optional',
-  offline: "You're offline. Showing what was last saved.",
+  offline: "You're offline. We'll update when you're back.",
   labelWithCount: '{{label}}, {{count}}',
   errors: {
     loadTitle: "We couldn't load this",

@@ -19,7 +19,8 @@ export const shell: Translation<typeof spanish> = {
     title: 'You’re offline',
     message: 'This will load as soon as you’re back online.',
   },
-  unavailableTitle: 'This is no longer available',
+  unavailableTitle: 'We can’t show this',
+  leaveUnavailable: 'Keep browsing',
   refreshFailed: 'We couldn’t refresh. Showing what we last saved.',
   crash: {
     title: 'We burnt the tortilla',

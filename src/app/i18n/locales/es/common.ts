@@ -20,7 +20,7 @@ export const common = {
   },
   loading: 'Cargando',
   optional: 'Opcional',
-  offline: 'Sin conexión. Te mostramos lo último que guardamos.',
+  offline: 'Sin conexión. Actualizamos en cuanto vuelva.',
   labelWithCount: '{{label}}, {{count}}',
   errors: {
     loadTitle: 'No pudimos cargar esto',

@@ -16,7 +16,8 @@ export const shell = {
     title: 'No tienes conexión',
     message: 'Esto se cargará solito en cuanto vuelva tu internet.',
   },
-  unavailableTitle: 'Esto ya no está disponible',
+  unavailableTitle: 'No podemos mostrarlo',
+  leaveUnavailable: 'Seguir explorando',
   refreshFailed: 'No pudimos actualizar. Te mostramos lo último que guardamos.',
   crash: {
     title: 'Se nos quemó la tortilla',
