@@ -71,7 +71,7 @@ export function Conversation({ order }: { order: Schemas['OrderDetail'] }) {
       <View style={styles.fill}>
         {entries.length > 0 ? (
           <MessageList
-            ref={listRef}
+            listRef={listRef}
             orderId={order.id}
             entries={entries}
             olderCursor={olderCursor}

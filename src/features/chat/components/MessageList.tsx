@@ -1,25 +1,29 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, type Ref } from 'react';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useCallback, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@api/ApiError';
 import { spacing, useTheme } from '@app/theme';
-import { Notice } from '@components/ui';
+import { Button, Notice } from '@components/ui';
 
 import type { TimelineEntry } from '../chatTimeline';
 import { useLoadOlderMessages } from '../hooks/useChatHistory';
+import { AUTOSCROLL_THRESHOLD, useUnseenMessages } from '../hooks/useUnseenMessages';
 import { MessageRow } from './MessageRow';
 
-// The threshold is a fraction of the list's height: a reader further up is not interrupted.
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
+};
 
 interface MessageListProps {
   orderId: string;
   entries: TimelineEntry[];
   olderCursor: string | null;
   onShowOptions: (entryKey: string) => void;
-  ref: Ref<FlashListRef<TimelineEntry>>;
+  listRef: RefObject<FlashListRef<TimelineEntry> | null>;
 }
 
 function getEntryKey(entry: TimelineEntry): string {
@@ -31,11 +35,12 @@ export function MessageList({
   entries,
   olderCursor,
   onShowOptions,
-  ref,
+  listRef,
 }: MessageListProps) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'chat']);
   const { colors } = useTheme();
   const olderPage = useLoadOlderMessages(orderId);
+  const { unseenCount, handleScroll } = useUnseenMessages(entries);
 
   function loadOlderPage(): void {
     if (olderCursor && !olderPage.isPending) {
@@ -66,19 +71,34 @@ export function MessageList({
   );
 
   return (
-    <FlashList
-      ref={ref}
-      data={entries}
-      renderItem={renderEntry}
-      keyExtractor={getEntryKey}
-      ListHeaderComponent={olderCursor ? header : null}
-      onStartReached={loadOlderPage}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      testID="message-list"
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={getEntryKey}
+        ListHeaderComponent={olderCursor ? header : null}
+        onScroll={handleScroll}
+        onStartReached={loadOlderPage}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        testID="message-list"
+      />
+      {unseenCount > 0 && (
+        <Button
+          label={t('chat:unseenMessages', { count: unseenCount })}
+          icon={ArrowDown}
+          size="small"
+          onPress={() => listRef.current?.scrollToEnd()}
+          style={styles.unseenButton}
+        />
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ header: { margin: spacing.lg } });
+const styles = StyleSheet.create({
+  header: { margin: spacing.lg },
+  unseenButton: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
+});

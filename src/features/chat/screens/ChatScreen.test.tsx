@@ -21,6 +21,16 @@ function buildBodies(count: number) {
   return Array.from({ length: count }, (_, index) => `Message ${index + 1}`);
 }
 
+async function scrollList(offset: number) {
+  await fireEvent.scroll(await screen.findByTestId('message-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: offset },
+      contentSize: { width: 400, height: 3000 },
+      layoutMeasurement: { width: 400, height: 600 },
+    },
+  });
+}
+
 test('shows the empty state before the first message', async () => {
   await renderChat();
 
@@ -133,6 +143,18 @@ test('marks an incoming message as read', async () => {
   await waitFor(() =>
     expect(api.getRequests('post', `${MESSAGES_PATH}/read`).at(-1)?.body).toEqual({ sequence: 2 }),
   );
+});
+
+test('counts the messages that arrive above the end, until the list returns to it', async () => {
+  const { storeMessage, emitSocketEvent } = await renderChat({ bodies: buildBodies(30) });
+  await scrollList(0);
+
+  const sentAt = new Date(Date.now() + 60_000).toISOString();
+  await emitSocketEvent('chat:message', storeMessage({ sentAt }));
+  expect(await screen.findByRole('button', { name: '1 new message' })).toBeOnTheScreen();
+
+  await scrollList(2400);
+  expect(screen.queryByRole('button', { name: '1 new message' })).not.toBeOnTheScreen();
 });
 
 test('loads the older page at the top of the list', async () => {

@@ -5,6 +5,8 @@ export const chat: Translation<typeof spanish> = {
   title: 'Chat',
   subtitle: 'Order {{reference}} · {{title}}',
   viewOrder: 'View order',
+  unseenMessages_one: '1 new message',
+  unseenMessages_other: '{{count}} new messages',
   composer: {
     label: 'Message',
     placeholder: 'Write a message',

@@ -2,6 +2,8 @@ export const chat = {
   title: 'Chat',
   subtitle: 'Pedido {{reference}} · {{title}}',
   viewOrder: 'Ver pedido',
+  unseenMessages_one: '1 mensaje nuevo',
+  unseenMessages_other: '{{count}} mensajes nuevos',
   composer: {
     label: 'Mensaje',
     placeholder: 'Escribe un mensaje',
