@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 
 import itacate.tables  # noqa: F401
 from itacate.auth.identity import IdentityVerifiers
@@ -56,5 +57,6 @@ def create_app(identity_verifiers: IdentityVerifiers) -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", StaticFiles(packages=[("itacate.core", "static")]))
     app.mount("/socket.io", socket_server.asgi_app)
     return app

@@ -20,6 +20,7 @@ export function buildOwnKitchen(overrides: Partial<OwnKitchen> = {}): OwnKitchen
     deliveryRadiusKm: 2,
     opensAt: null,
     closesAt: null,
+    servingWindow: null,
     ratingAvg: null,
     ratingCount: 0,
     active: true,

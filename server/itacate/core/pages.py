@@ -6,7 +6,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 # Pages show text that users wrote, so the policy allows no script at all.
 CONTENT_SECURITY_POLICY = (
     "default-src 'none'; style-src 'unsafe-inline'; img-src http: https: data:; "
-    "base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
+    "font-src 'self'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
 )
 
 _environment = Environment(

@@ -1,9 +1,10 @@
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from itacate.core.clock import get_local_date
+from itacate.core.clock import get_current_time, get_local_date
+from itacate.dishes.availability import build_on_sale_condition
+from itacate.dishes.models import Dish
 from itacate.follows.models import Follow
-from itacate.kitchens.hours import has_serving_ended
 from itacate.kitchens.models import Kitchen
 from itacate.moderation.blocks import build_blocked_condition
 from itacate.notifications.models import Notification, NotificationType
@@ -11,10 +12,24 @@ from itacate.notifications.service import create_notifications
 from itacate.users.models import Role, User
 
 
+async def has_dish_on_sale(session: AsyncSession, kitchen: Kitchen) -> bool:
+    is_on_sale = build_on_sale_condition(
+        kitchen_id=col(Kitchen.id),
+        time_zone=col(Kitchen.time_zone),
+        closes_at=col(Kitchen.closes_at),
+        now=get_current_time(),
+    )
+    statement = select(Dish.id).join(Kitchen, is_on_sale).where(Kitchen.id == kitchen.id).limit(1)
+    return kitchen.active and (await session.exec(statement)).first() is not None
+
+
 async def send_menu_alert(session: AsyncSession, kitchen: Kitchen) -> None:
-    """Notifies the followers at most once per local date. Requires the row lock on `kitchen`."""
+    """Notifies the followers the first time on a local date that a dish can be ordered.
+
+    Requires the row lock on `kitchen`.
+    """
     today = get_local_date(kitchen.time_zone)
-    if kitchen.last_menu_alert_date == today or not kitchen.active or has_serving_ended(kitchen):
+    if kitchen.last_menu_alert_date == today or not await has_dish_on_sale(session, kitchen):
         return
     kitchen.last_menu_alert_date = today
 

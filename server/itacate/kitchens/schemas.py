@@ -68,12 +68,13 @@ class KitchenFields(ResponseSchema):
     active: bool
 
 
-class OwnKitchen(KitchenFields):
-    address_details: str | None
-    menu_url: str
-    remaining_pin_change_count: int
-
-
 class ServingPeriod(ResponseSchema):
     starts_at: datetime
     ends_at: datetime
+
+
+class OwnKitchen(KitchenFields):
+    serving_window: ServingPeriod | None = Field(description="Today's serving hours.")
+    address_details: str | None
+    menu_url: str
+    remaining_pin_change_count: int

@@ -1,4 +1,5 @@
 from collections.abc import Mapping
+from datetime import time
 from typing import TypeVar
 from uuid import UUID
 
@@ -12,7 +13,13 @@ from itacate.dishes.queries import list_todays_dishes
 from itacate.kitchens.hours import has_serving_ended
 from itacate.kitchens.links import build_menu_url, build_public_url
 from itacate.kitchens.models import Kitchen
-from itacate.menus.texts import ALLERGEN_TEXTS, PAGE_TEXTS, SPICE_LEVEL_TEXTS
+from itacate.menus.texts import (
+    AFTER_NOON_TEXT,
+    ALLERGEN_TEXTS,
+    BEFORE_NOON_TEXT,
+    PAGE_TEXTS,
+    SPICE_LEVEL_TEXTS,
+)
 
 MAX_PREVIEW_DISH_COUNT = 4
 
@@ -21,6 +28,12 @@ KeyT = TypeVar("KeyT")
 
 def render_texts(texts: Mapping[KeyT, LocalizedText], language: Language) -> dict[KeyT, str]:
     return {key: text.render(language) for key, text in texts.items()}
+
+
+def format_time(wall_time: time, language: Language) -> str:
+    """Uses the 12-hour clock, as the app does."""
+    day_period = BEFORE_NOON_TEXT if wall_time.hour < 12 else AFTER_NOON_TEXT
+    return f"{wall_time.hour % 12 or 12}:{wall_time.minute:02} {day_period.render(language)}"
 
 
 async def render_menu_page(
@@ -56,6 +69,7 @@ async def render_menu_page(
         allergen_texts=render_texts(ALLERGEN_TEXTS, language),
         spice_level_texts=render_texts(SPICE_LEVEL_TEXTS, language),
         format_money=format_money,
+        format_time=format_time,
     )
     # A stored copy could show a dish that has sold out.
     response.headers["Cache-Control"] = "no-store"

@@ -30,10 +30,13 @@ PAGE_TEXTS = {
     ),
 }
 
+BEFORE_NOON_TEXT = LocalizedText(es="a.m.", en="AM")
+AFTER_NOON_TEXT = LocalizedText(es="p.m.", en="PM")
+
 SPICE_LEVEL_TEXTS = {
     1: LocalizedText(es="Pica poquito", en="Mild"),
-    2: LocalizedText(es="Picosito", en="Spicy"),
-    3: LocalizedText(es="Muy picoso", en="Very spicy"),
+    2: LocalizedText(es="Picante", en="Spicy"),
+    3: LocalizedText(es="Muy picante", en="Very spicy"),
 }
 
 ALLERGEN_TEXTS = {

@@ -76,6 +76,48 @@ async def test_dish_not_on_sale_sends_no_alert(
     assert await list_alerts(session) == []
 
 
+async def resume_kitchen(client, kitchen):
+    headers = get_auth_headers(kitchen.owner_id)
+    response = await client.patch("/me/kitchen", json={"active": True}, headers=headers)
+    assert response.status_code == 200
+
+
+async def test_menu_published_during_pause_sends_one_alert_on_resume(client, session):
+    kitchen = await create_kitchen(session, active=False)
+    await create_follower(session, kitchen)
+    await post_dish(client, kitchen, portionsLeft=5)
+
+    await resume_kitchen(client, kitchen)
+    await resume_kitchen(client, kitchen)
+
+    assert len(await list_alerts(session)) == 1
+
+
+async def test_resume_without_menu_sends_no_alert(client, session):
+    kitchen = await create_kitchen(session, active=False)
+    await create_follower(session, kitchen)
+    await create_dish(session, kitchen, available_date=get_past_date())
+
+    await resume_kitchen(client, kitchen)
+
+    assert await list_alerts(session) == []
+
+
+async def test_menu_published_after_closing_sends_alert_when_hours_are_extended(
+    client, session, time_machine
+):
+    time_machine.move_to(datetime.fromisoformat("2027-01-11T14:00-06:00"))
+    kitchen = await create_kitchen(session, opens_at=time(8), closes_at=time(12))
+    await create_follower(session, kitchen)
+    await post_dish(client, kitchen, portionsLeft=5)
+    headers = get_auth_headers(kitchen.owner_id)
+    body = (await client.get("/me/kitchen", headers=headers)).json()
+
+    await client.put("/me/kitchen", json={**body, "closesAt": "18:00"}, headers=headers)
+
+    assert len(await list_alerts(session)) == 1
+
+
 async def test_blocked_and_suspended_followers_get_no_alert(client, session):
     kitchen = await create_kitchen(session)
     follower = await create_follower(session, kitchen)

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 
@@ -129,3 +129,13 @@ async def test_patch_pauses_kitchen(client, session):
     )
 
     assert (await reload_record(session, kitchen)).active is False
+
+
+async def test_serving_window_is_on_kitchen_local_date(client, session, time_machine):
+    time_machine.move_to(datetime.fromisoformat("2027-01-12T00:30Z"))
+    user = await create_user(session)
+
+    response = await put_kitchen(client, user.id, opensAt="13:00", closesAt="17:00")
+
+    ends_at = datetime.fromisoformat(response.json()["servingWindow"]["endsAt"])
+    assert ends_at == datetime.fromisoformat("2027-01-11T17:00-06:00")

@@ -1,3 +1,4 @@
+import re
 from datetime import datetime, time
 from decimal import Decimal
 from html.parser import HTMLParser
@@ -88,6 +89,27 @@ async def test_kitchen_that_is_not_serving_shows_no_dishes(client, session, time
 
     assert "Por ahora no hay menú" in page.texts
     assert "Mole" not in page.texts
+
+
+@pytest.mark.parametrize(
+    ("language", "expected_text"),
+    [("es", "12:05 a.m. \u2013 12:30 p.m."), ("en", "12:05 AM \u2013 12:30 PM")],
+)
+async def test_serving_hours_use_12_hour_clock(client, session, language, expected_text):
+    kitchen = await create_kitchen(session, opens_at=time(0, 5), closes_at=time(12, 30))
+
+    page = await get_page(client, kitchen, language)
+
+    assert expected_text in page.texts
+
+
+async def test_font_and_logo_need_no_session(client, session):
+    kitchen = await create_kitchen(session)
+    paths = re.findall(r"url\((.+?)\)", (await client.get(f"/menus/{kitchen.id}")).text)
+
+    status_codes = {path: (await client.get(path)).status_code for path in paths}
+
+    assert status_codes == {"/static/figtree.woff2": 200, "/static/logo.svg": 200}
 
 
 async def test_hidden_kitchen_gets_not_found_page(client, session):

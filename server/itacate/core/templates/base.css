@@ -1,3 +1,10 @@
+@font-face {
+  font-family: Figtree;
+  font-weight: 300 900;
+  font-display: swap;
+  src: url(/static/figtree.woff2) format('woff2');
+}
+
 :root {
   --background: #f3f8f8;
   --surface: #ffffff;
@@ -8,7 +15,6 @@
   --text-accent: #0f6f50;
   --primary: #12865f;
   --primary-tint: #eefbf4;
-  --marigold: #ffc21a;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -57,8 +63,13 @@ a { color: var(--text-accent); font-weight: 600; }
   margin-bottom: 1.5rem;
 }
 
-.wordmark { font-size: 1.375rem; font-weight: 800; letter-spacing: -0.03em; }
-.wordmark::after { content: '.'; color: var(--marigold); }
+.wordmark {
+  padding-left: 1.45em;
+  background: url(/static/logo.svg) left center / 1.25em no-repeat;
+  font-size: 1.375rem;
+  font-weight: 800;
+  letter-spacing: -0.03em;
+}
 
 main.container { display: grid; grid-template-columns: minmax(0, 1fr); gap: 0.75rem; margin-top: -2.25rem; }
 

@@ -17,7 +17,7 @@
 .dish { overflow: hidden; padding: 0; }
 .dish img { display: block; width: 100%; aspect-ratio: 3 / 2; background: var(--surface-muted); object-fit: cover; }
 .dish-body { padding: 1rem 1.25rem 1.25rem; }
-.dish-heading { display: flex; align-items: baseline; justify-content: space-between; gap: 1rem; }
+.dish-heading { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; column-gap: 1rem; }
 .dish p { margin-top: 0.375rem; font-size: 0.9375rem; }
 .dish .detail { color: var(--text-secondary); font-size: 0.8125rem; }
 .detail strong { color: var(--text-primary); font-weight: 600; }
