@@ -1,6 +1,7 @@
 """Socket events and background tasks that leave the process only after their commit."""
 
 import asyncio
+import time
 from collections.abc import Awaitable, Iterable, Sequence
 from dataclasses import dataclass
 from typing import Any, Literal
@@ -14,6 +15,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from itacate.core.socket_manager import SocketManager
 
 REDIS_TIMEOUT_SECONDS = 0.5
+TASK_DELAY_SECONDS = 0.25
 
 logger = structlog.get_logger()
 
@@ -46,6 +48,7 @@ class EventPublisher:
     def __init__(self, socket_manager: SocketManager, celery: Celery) -> None:
         self.socket_manager = socket_manager
         self.celery = celery
+        self.start_times_by_task: dict[TaskEvent, float] = {}
 
     async def publish_events(self, events: Sequence[Event]) -> None:
         publications: list[Awaitable[None]] = []
@@ -58,11 +61,24 @@ class EventPublisher:
                     disconnection = self.socket_manager.close_room(event.room, "/")
                     publications.append(self.publish(event.name, disconnection))
                 case TaskEvent():
-                    sending = asyncio.to_thread(self.celery.send_task, event.name, event.arguments)
-                    publications.append(self.publish(event.name, sending))
+                    publications.append(self.publish(event.name, self.enqueue_task(event)))
         if socket_events:
             publications.append(self.publish("emit", self.socket_manager.emit_batch(socket_events)))
         await asyncio.gather(*publications)
+
+    async def enqueue_task(self, event: TaskEvent) -> None:
+        """Delays the task's start, so that one run serves every equal event until then."""
+        now = time.monotonic()
+        self.start_times_by_task = {
+            task: start_time
+            for task, start_time in self.start_times_by_task.items()
+            if start_time > now
+        }
+        if event not in self.start_times_by_task:
+            self.start_times_by_task[event] = now + TASK_DELAY_SECONDS
+            await asyncio.to_thread(
+                self.celery.send_task, event.name, event.arguments, countdown=TASK_DELAY_SECONDS
+            )
 
     async def publish(self, name: str, redis_call: Awaitable[object]) -> None:
         try:
