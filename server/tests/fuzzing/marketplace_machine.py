@@ -5,7 +5,7 @@ from datetime import timedelta
 from decimal import Decimal
 
 from hypothesis import strategies as st
-from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, precondition, rule
+from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, rule
 
 from itacate.core.clock import get_current_time
 from itacate.cravings.models import Craving, Proposal
@@ -67,9 +67,15 @@ class MarketplaceMachine(RuleBasedStateMachine):
     def is_blocked(self, user_id, other_id):
         return bool({(user_id, other_id), (other_id, user_id)} & self.blocks)
 
-    @initialize(price=prices)
-    def publish_first_dish(self, price):
-        self.publish_dish(0, price, 6)
+    @initialize(price=prices, fulfilment=fulfilments, step_count=st.sampled_from([2, 3, 1, 4]))
+    def create_first_records(self, price, fulfilment, step_count):
+        """Gives every rule a record to act on from the first step."""
+        self.publish_dish(cook=0, price=price, count=6)
+        self.order_dish(user=0, dish=0, quantity=2, fulfilment="delivery")
+        self.order_dish(user=1, dish=0, quantity=1, fulfilment=fulfilment)
+        self.advance_order(order=0, step_count=step_count)
+        self.post_craving(user=0, fulfilment=fulfilment, hours=2)
+        self.send_proposals(craving=0, cooks=[0, 1], price=price)
 
     @rule(cook=indexes, price=prices, count=st.integers(1, 6))
     def publish_dish(self, cook, price, count):
@@ -78,16 +84,12 @@ class MarketplaceMachine(RuleBasedStateMachine):
         dish = self.call_api(cook_id, "POST", "/dishes", body)
         self.dishes[dish["id"]] = dish | {"cookId": cook_id, "supply": count}
 
-    @rule(dish=indexes, delta=st.integers(-3, 3))
-    def adjust_portions(self, dish, delta):
+    @rule(dish=indexes, delta=st.integers(-3, 3), price=prices)
+    def edit_dish(self, dish, delta, price):
         dish = select_item(self.dishes.values(), dish)
         path = f"/dishes/{dish['id']}/portion-adjustments"
         if self.call_api(dish["cookId"], "POST", path, {"portionDelta": delta}):
             dish["supply"] += delta
-
-    @rule(dish=indexes, price=prices)
-    def change_price(self, dish, price):
-        dish = select_item(self.dishes.values(), dish)
         self.call_api(dish["cookId"], "PATCH", f"/dishes/{dish['id']}", {"priceMxn": float(price)})
         dish["priceMxn"] = price
 
@@ -102,13 +104,18 @@ class MarketplaceMachine(RuleBasedStateMachine):
             assert not self.is_blocked(user_id, dish["cookId"])
             self.record_order(order, dish["cookId"], total)
 
-    @precondition(lambda self: self.orders)
-    @rule(order=indexes, user=indexes, status=st.sampled_from(STATUSES))
-    def request_status(self, order, user, status):
+    @rule(order=indexes, status=st.sampled_from(STATUSES), user_indexes=st.permutations(range(4)))
+    def request_status_as_every_user(self, order, status, user_indexes):
         order = select_item(self.orders.values(), order)
-        self.set_status(order, select_item(self.user_ids, user), status)
+        for index in user_indexes:
+            self.set_status(order, self.user_ids[index], status)
 
-    @precondition(lambda self: self.orders)
+    @rule(order=indexes, actor_key=st.sampled_from(["customerId", "cookId"]))
+    def cancel_order_twice(self, order, actor_key):
+        order = select_item(self.orders.values(), order)
+        for _ in range(2):
+            self.set_status(order, order[actor_key], "cancelled")
+
     @rule(order=indexes, step_count=st.integers(1, 4))
     def advance_order(self, order, step_count):
         order = select_item(self.orders.values(), order)
@@ -133,7 +140,6 @@ class MarketplaceMachine(RuleBasedStateMachine):
         if craving := self.call_api(select_item(self.user_ids, user), "POST", "/cravings", body):
             self.cravings[craving["id"]] = craving
 
-    @precondition(lambda self: self.cravings)
     @rule(craving=indexes, cooks=st.lists(indexes, min_size=1, max_size=2), price=prices)
     def send_proposals(self, craving, cooks, price):
         craving = select_item(self.cravings.values(), craving)
@@ -145,7 +151,6 @@ class MarketplaceMachine(RuleBasedStateMachine):
                 parties = {"cookId": cook_id, "customerId": craving["customerId"]}
                 self.proposals[proposal["id"]] = proposal | parties | {"total": total}
 
-    @precondition(lambda self: self.proposals)
     @rule(proposal=indexes)
     def accept_proposal(self, proposal):
         proposal = select_item(self.proposals.values(), proposal)
@@ -154,13 +159,11 @@ class MarketplaceMachine(RuleBasedStateMachine):
         if order := self.call_api(proposal["customerId"], "POST", path):
             self.record_order(order, proposal["cookId"], proposal["total"])
 
-    @precondition(lambda self: self.proposals)
     @rule(proposal=indexes)
     def withdraw_proposal(self, proposal):
         proposal = select_item(self.proposals.values(), proposal)
         self.call_api(proposal["cookId"], "POST", f"/proposals/{proposal['id']}/withdraw")
 
-    @precondition(lambda self: self.cravings)
     @rule(craving=indexes)
     def cancel_craving(self, craving):
         craving = select_item(self.cravings.values(), craving)
@@ -200,9 +203,8 @@ class MarketplaceMachine(RuleBasedStateMachine):
         self.check_portions(dishes)
         self.check_orders(orders)
         self.check_craving_orders(cravings, orders)
-        for cook_id in sorted({order["cookId"] for order in self.orders.values()}):
+        for cook_id in self.cook_ids:
             self.check_order_pins(cook_id, orders)
-        for cook_id in self.cook_ids if cravings else []:
             self.check_craving_pins(cook_id, cravings, proposals, orders)
 
     def check_portions(self, stored_dishes):
