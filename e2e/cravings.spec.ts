@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures.ts';
 
 const CRAVING_TEXT = 'Unas enchiladas verdes para la cena';
 const SHORT_LIFETIME_MS = 3000;
+const CLOCK_ERROR_MS = 5 * 60 * 60 * 1000;
 
 async function openTab(page: Page, name: string | RegExp) {
   await page.getByRole('tab', { name }).click();
@@ -121,4 +122,25 @@ test('a craving past wantedBy is expired in History and refuses proposals', asyn
 
   await expect(getCravingCard(page)).toContainText('Expired');
   await expect(cook.sendProposal(craving)).rejects.toThrow(/409.*craving_closed/);
+});
+
+test('a cook whose clock is 5 h ahead sees the craving and can apply', async ({
+  createCook,
+  createCustomer,
+  openApp,
+}) => {
+  const cook = await createCook();
+  const customer = await createCustomer();
+  const craving = await customer.postCraving({ budgetMxn: 150 });
+  const page = await openApp(cook);
+  await page.clock.setSystemTime(Date.now() + CLOCK_ERROR_MS);
+  await page.reload();
+  await openTab(page, 'Cravings');
+  await page.getByRole('button', { name: 'Apply' }).click();
+
+  await page.getByRole('button', { name: 'Offer at their budget' }).click();
+
+  await expect(page.getByRole('button', { name: 'Directions' })).toBeVisible();
+  const { proposals } = await customer.request('GET', `/cravings/${craving.id}`);
+  expect(proposals).toMatchObject([{ isLate: false }]);
 });

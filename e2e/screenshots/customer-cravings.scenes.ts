@@ -2,6 +2,8 @@ import { LONGEST_CONTENT, TYPICAL_CONTENT } from './support/content.ts';
 import { test } from './support/fixtures.ts';
 import { captureQueryStates, captureSubmitStates, captureUploadStates } from './support/states.ts';
 
+const SHORT_LIFETIME_MS = 4000;
+
 test('customer-cravings', async ({ phone, runScene, createNeighbours, createCook }) => {
   const { cook, customer, postCraving } = await createNeighbours();
 
@@ -45,6 +47,16 @@ test('customer-cravings', async ({ phone, runScene, createNeighbours, createCook
     await phone.tap('cravings:cancel.confirm');
     await phone.revealText('cravings:detail.closed.cancelled.title');
     await phone.capture('CravingDetail cancelled');
+  });
+
+  await runScene('expired', async () => {
+    const wantedBy = new Date(Date.now() + SHORT_LIFETIME_MS).toISOString();
+    const craving = await customer.postCraving({ wantedBy });
+    await phone.openRoute(customer, 'CravingDetail', { cravingId: craving.id });
+    await phone.revealText('cravings:detail.closed.expired.title');
+    await phone.capture('CravingDetail expired');
+    await phone.openRoute(cook, 'ProposalForm', { cravingId: craving.id });
+    await phone.capture('ProposalForm expired');
   });
 
   await runScene('no kitchens', async () => {

@@ -20,7 +20,7 @@ export function CountdownCard({ createdAt, expiresAt }: Pick<Craving, 'createdAt
   return (
     <GradientCard style={styles.card}>
       <View style={styles.row}>
-        <View accessible accessibilityRole="timer" style={styles.timer}>
+        <View accessible accessibilityRole="timer">
           <Text variant="display3" color="onPrimary" style={styles.digits}>
             {formatCountdown(remainingMs)}
           </Text>
@@ -43,7 +43,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   card: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
+    paddingTop: spacing.lg,
     paddingBottom: spacing.gutter,
   },
   row: {
@@ -52,13 +52,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
-  },
-  timer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    alignItems: 'baseline',
-    columnGap: spacing.xs + 2,
   },
   digits: { fontVariant: ['tabular-nums'] },
   track: { borderRadius: radii.pill, backgroundColor: colors.onPrimaryOverlay },
