@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { radii, spacing } from '@app/theme';
-import { Skeleton, SkeletonGroup } from '@components/ui';
+import { Skeleton, SkeletonGroup, StickyBar } from '@components/ui';
 
 export function ChatSkeleton() {
   return (
@@ -14,7 +14,21 @@ export function ChatSkeleton() {
   );
 }
 
+export function ChatScreenSkeleton() {
+  return (
+    <>
+      <ChatSkeleton />
+      <StickyBar style={styles.composer}>
+        <Skeleton width="auto" height={48} radius={radii.pill} style={styles.field} />
+        <Skeleton width={48} height={48} radius={radii.pill} />
+      </StickyBar>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', gap: spacing.sm, padding: spacing.lg },
   own: { alignSelf: 'flex-end' },
+  composer: { flexDirection: 'row', paddingHorizontal: spacing.lg },
+  field: { flex: 1 },
 });

@@ -13,7 +13,7 @@ import { AppBar, Avatar, IconButton, Screen } from '@components/ui';
 import { useOrder } from '@features/orders/hooks/useOrder';
 import { useOrderTexts } from '@features/orders/hooks/useOrderTexts';
 
-import { ChatSkeleton } from '../components/ChatSkeleton';
+import { ChatScreenSkeleton } from '../components/ChatSkeleton';
 import { Conversation } from '../components/Conversation';
 
 function ChatHeader({ order }: { order: Schemas['OrderDetail'] }) {
@@ -62,7 +62,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
     >
       <QueryState
         query={orderQuery}
-        skeleton={<ChatSkeleton />}
+        skeleton={<ChatScreenSkeleton />}
         renderFallback={fallback => (
           <Screen header={<AppBar title={t('title')} />}>{fallback}</Screen>
         )}
