@@ -3,7 +3,7 @@ import { test } from './support/fixtures.ts';
 import { captureQueryStates, captureSubmitStates } from './support/states.ts';
 
 test('cook-orders', async ({ phone, runScene, createNeighbours }) => {
-  const { cook, placeOrder, completeOrder } = await createNeighbours();
+  const { cook, customer, placeOrder, completeOrder } = await createNeighbours();
 
   await runScene('empty', async () => {
     await phone.openRoute(cook, 'Orders');
@@ -27,6 +27,23 @@ test('cook-orders', async ({ phone, runScene, createNeighbours }) => {
     await phone.tap('orders:lists.active', 'orders:queue.selectAll');
     await phone.capture('Orders selected');
     await captureSubmitStates(phone, 'Batch', 'orders:queue.batch.accepted_other');
+  });
+
+  await runScene('partial batch failure', async () => {
+    const cancelledOrder = await placeOrder();
+    await phone.openRoute(cook, 'Orders');
+    await phone.tap('orders:queue.selectAll');
+    await phone.page.route('**/order-updates', async route => {
+      await customer.request('PATCH', `/orders/${cancelledOrder.id}/status`, {
+        status: 'cancelled',
+        cancelReason: 'Cambié de planes',
+      });
+      await route.continue();
+    });
+    await phone.tap('orders:queue.batch.accepted_other');
+    await phone.revealText('orders:queue.failed_one');
+    await phone.capture('Batch partly failed');
+    await phone.network.removeRoutes();
   });
 
   await runScene('detail', async () => {

@@ -32,6 +32,22 @@ test('menu', async ({ phone, runScene, createNeighbours, createCook }) => {
     await phone.capture('Delete dish dialog');
   });
 
+  await runScene('unconfirmed portions', async () => {
+    await phone.openRoute(cook, 'Dishes');
+    await phone.network.stubResponse('/dishes/*/portion-adjustments', { status: 503 });
+    await phone.tap('common:stepper.decrease');
+    await phone.revealText('menu:portions.unconfirmed');
+    await phone.capture('Portion change unconfirmed');
+    await phone.network.removeRoutes();
+  });
+
+  await runScene('closed', async () => {
+    const closedCook = await createCook({ kitchen: { opensAt: '00:00', closesAt: '00:01' } });
+    await closedCook.publishDish();
+    await phone.openRoute(closedCook, 'Dishes');
+    await phone.capture('Dishes after closing');
+  });
+
   await runScene('repeat', async () => {
     const returningCook = await createCook({ kitchen: PAGO_PAGO });
     await returningCook.publishDish({

@@ -91,9 +91,27 @@ export function DetailSkeleton({ style }: { style?: StyleProp<ViewStyle> }) {
   );
 }
 
+/** A label and a field for each of `fieldHeights`. */
+export function FormSkeleton({ fieldHeights }: { fieldHeights: number[] }) {
+  const styles = useStyles();
+
+  return (
+    <SkeletonGroup style={styles.form}>
+      {fieldHeights.map((height, index) => (
+        <View key={index} style={styles.field}>
+          <Skeleton width="40%" />
+          <Skeleton height={height} radius={radii.field} />
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 const useStyles = createStyles(({ colors, spacing }) => ({
   block: { backgroundColor: colors.border },
   group: { gap: spacing.md },
+  form: { gap: spacing.gutter },
+  field: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 }));

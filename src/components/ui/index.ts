@@ -28,7 +28,7 @@ export { Screen } from './Screen';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl, type SegmentOption } from './SegmentedControl';
 export { Sheet } from './Sheet';
-export { DetailSkeleton, ListSkeleton, Skeleton, SkeletonGroup } from './Skeleton';
+export { DetailSkeleton, FormSkeleton, ListSkeleton, Skeleton, SkeletonGroup } from './Skeleton';
 export { Slider } from './Slider';
 export { Stepper } from './Stepper';
 export { StickyBar } from './StickyBar';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { MenuDish } from '@api/endpoints/menu';
 import type { Schemas } from '@api/types';
 import { integerField, moneyField, optionalText, requiredText } from '@components/form';
-import { MAX_PRICE_MXN } from '@utils/money';
+import { formatMoneyInput, MAX_PRICE_MXN } from '@utils/money';
 
 import { buildGroupValues, choiceGroupsField, type ChoiceGroupValues } from './choiceGroups';
 
@@ -75,7 +75,7 @@ export function buildDishValues(dish: MenuDish | undefined): DishFormValues {
     photoUrls: dish?.photoUrls ?? [],
     title: dish?.title ?? '',
     description: dish?.description ?? '',
-    priceMxn: String(dish?.priceMxn ?? ''),
+    priceMxn: formatMoneyInput(dish?.priceMxn),
     availabilityChange: dish ? 'none' : 'publish',
     portionsLeft: getSuggestedPortions(dish),
     choiceGroups: dish?.choiceGroups.map(buildGroupValues) ?? [],

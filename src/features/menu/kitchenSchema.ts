@@ -6,7 +6,7 @@ import { i18n } from '@app/i18n';
 import { moneyField, optionalText, requiredText } from '@components/form';
 import { addressDetailsField, pinField } from '@features/addresses/addressFields';
 import type { Coordinates } from '@platform/types';
-import { MAX_PRICE_MXN } from '@utils/money';
+import { formatMoneyInput, MAX_PRICE_MXN } from '@utils/money';
 
 export const MAX_NAME_LENGTH = 60;
 export const MAX_BIO_LENGTH = 300;
@@ -83,7 +83,7 @@ export function buildKitchenValues(
     isPinConfirmed: kitchen !== undefined,
     addressDetails: kitchen?.addressDetails ?? '',
     offersDelivery: kitchen?.offersDelivery ?? false,
-    defaultDeliveryMxn: String(kitchen?.defaultDeliveryMxn ?? ''),
+    defaultDeliveryMxn: formatMoneyInput(kitchen?.defaultDeliveryMxn),
     deliveryRadiusKm: kitchen?.deliveryRadiusKm ?? 1,
     hasServingHours: Boolean(kitchen?.opensAt),
     opensAt: kitchen?.opensAt ?? '13:00',

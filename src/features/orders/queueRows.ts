@@ -12,10 +12,21 @@ function getGroupName({ status }: Order): QueueGroupName {
   return GROUP_NAMES.find(name => name === status) ?? 'handover';
 }
 
-/** Groups the cook's active orders by stage, keeping the server's order within each group. */
+function getDueTime({ scheduledAt, createdAt }: Order): number {
+  return Date.parse(scheduledAt ?? createdAt);
+}
+
+/** Waiting orders expire oldest first, which is the server's order. The others sort by due time. */
+function listGroupOrders(activeOrders: Order[], name: QueueGroupName): Order[] {
+  const orders = activeOrders.filter(order => getGroupName(order) === name);
+  return name === 'requested'
+    ? orders
+    : orders.sort((first, second) => getDueTime(first) - getDueTime(second));
+}
+
 export function buildQueueRows(activeOrders: Order[]): QueueRow[] {
   return GROUP_NAMES.flatMap((name): QueueRow[] => {
-    const orders = activeOrders.filter(order => getGroupName(order) === name);
+    const orders = listGroupOrders(activeOrders, name);
     const orderRows = orders.map((order): QueueRow => ({ type: 'order', id: order.id, order }));
     return orders.length > 0 ? [{ type: 'header', id: name, orders }, ...orderRows] : [];
   });

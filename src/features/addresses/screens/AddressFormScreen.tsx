@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { SavedAddress } from '@api/endpoints/addresses';
 import { useIsOffline } from '@api/useIsOffline';
+import { i18n } from '@app/i18n';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useArea } from '@app/store/locationStore';
@@ -11,7 +12,8 @@ import { DiscardChangesDialog, useForm } from '@components/form';
 import { MapPinIllustration } from '@components/illustrations';
 import { PinPicker } from '@components/PinPicker';
 import { QueryState } from '@components/QueryState';
-import { AppBar, Button, DetailSkeleton, EmptyState, FormScreen, Screen } from '@components/ui';
+import { AppBar, Button, EmptyState, FormScreen, FormSkeleton, Screen } from '@components/ui';
+import type { Coordinates } from '@platform/types';
 
 import { addressDetailsField, addressLabelField, pinField } from '../addressFields';
 import { AddressDetailsField } from '../components/AddressDetailsField';
@@ -22,6 +24,7 @@ const schema = z.object({
   label: addressLabelField,
   addressDetails: addressDetailsField,
   pin: pinField,
+  isPinConfirmed: z.boolean().refine(Boolean, { error: () => i18n.t('addresses:pinUnconfirmed') }),
 });
 
 export function AddressFormScreen({ route }: ScreenProps<'AddressForm'>) {
@@ -39,7 +42,11 @@ function SavedAddressForm({ addressId }: { addressId: string }) {
   );
 
   return (
-    <QueryState query={query} skeleton={<DetailSkeleton />} renderFallback={renderFallback}>
+    <QueryState
+      query={query}
+      skeleton={<FormSkeleton fieldHeights={[280, 56, 56]} />}
+      renderFallback={renderFallback}
+    >
       {addresses => {
         const address = addresses.find(({ id }) => id === addressId);
         return address ? (
@@ -64,12 +71,19 @@ function AddressForm({ address }: { address?: SavedAddress }) {
       label: address?.label ?? '',
       addressDetails: address?.addressDetails ?? '',
       pin: address ?? area,
+      // The centre of a postal code can be kilometres from the user's door.
+      isPinConfirmed: address !== undefined || area.source !== 'postalCode',
     },
-    onSubmit: async ({ pin, ...texts }) => {
-      await saveAddress({ ...pin, ...texts });
+    onSubmit: async ({ pin, label, addressDetails }) => {
+      await saveAddress({ ...pin, label, addressDetails });
       navigation.goBack();
     },
   });
+
+  function placePin(pin: Coordinates): void {
+    form.setValue('pin', pin);
+    form.setValue('isPinConfirmed', true);
+  }
 
   return (
     <FormScreen
@@ -86,7 +100,8 @@ function AddressForm({ address }: { address?: SavedAddress }) {
     >
       <PinPicker
         value={form.values.pin}
-        onChange={pin => form.setValue('pin', pin)}
+        onChange={placePin}
+        error={form.getError('isPinConfirmed')}
         hint={t('pinHint')}
       />
       <AddressLabelField

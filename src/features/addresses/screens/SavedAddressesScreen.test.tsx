@@ -1,5 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { setArea } from '@app/store/locationStore';
+
 import { buildAddress } from '../../../../dev/api/builders/addresses';
 import { renderScreen, TEST_AREA } from '../../../../dev/testing/renderScreen';
 
@@ -39,6 +41,18 @@ test('requires a name', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
+});
+
+test('does not save the centre of a postal code as the pin', async () => {
+  const { database } = await renderScreen('AddressForm', {
+    prepare: () => setArea({ ...TEST_AREA, source: 'postalCode' }),
+  });
+  await fireEvent.changeText(screen.getByLabelText('Address name'), 'Casa');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/^We only know your postal code/)).toBeOnTheScreen();
+  expect(database.addresses).toEqual([]);
 });
 
 test('keeps the input when the server refuses the address', async () => {

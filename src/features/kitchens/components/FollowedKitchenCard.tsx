@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { FollowedKitchen } from '@api/endpoints/kitchens';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { radii, spacing } from '@app/theme';
-import { Badge, Card, Icon, Photo, Rating, Text } from '@components/ui';
+import { Card, Icon, Photo, Rating, Text } from '@components/ui';
 import { formatMoney } from '@utils/money';
 
 export const FollowedKitchenCard = memo(function FollowedKitchenCard({
@@ -28,13 +28,18 @@ export const FollowedKitchenCard = memo(function FollowedKitchenCard({
       onPress={() => navigation.navigate('KitchenDetail', { kitchenId: kitchen.id })}
       style={styles.card}
     >
-      <Photo uri={kitchen.thumbnailUrl} size={80} radius={radii.field} />
+      <Photo uri={kitchen.thumbnailUrl} size={72} radius={radii.field} />
       <View style={styles.texts}>
         <Text variant="title" numberOfLines={2}>
           {kitchen.name}
         </Text>
         <Rating average={kitchen.ratingAvg} count={kitchen.ratingCount} />
-        <Badge label={status} tone={kitchen.priceFromMxn === null ? 'neutral' : 'primary'} />
+        <Text
+          variant="label"
+          color={kitchen.priceFromMxn === null ? 'textSecondary' : 'textAccent'}
+        >
+          {status}
+        </Text>
       </View>
       <Icon icon={ChevronRight} size={18} color="textSecondary" />
     </Card>

@@ -1,13 +1,17 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import Clock from 'lucide-react-native/icons/clock';
 import Pause from 'lucide-react-native/icons/pause';
 import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@api/ApiError';
 import type { LastMenu, MenuDish, OwnKitchen } from '@api/endpoints/menu';
 import { useFormatters } from '@app/i18n';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme';
-import { Badge, Button, GradientCard, Text, useToast } from '@components/ui';
+import { Badge, Button, GradientCard, Text, useNow, useToast } from '@components/ui';
 import { usePlatform } from '@platform/PlatformContext';
 
 import { formatServingHours } from '../servingHours';
@@ -25,9 +29,16 @@ export function TodayCard({ kitchen, todaysDishes, lastMenu }: TodayCardProps) {
   const format = useFormatters();
   const { links } = usePlatform();
   const showToast = useToast();
+  const navigation = useAppNavigation();
+  const now = useNow(millisecondsInMinute);
+  const closingTime = kitchen.servingWindow && Date.parse(kitchen.servingWindow.endsAt);
+  const isClosed = closingTime !== null && now >= closingTime;
   const availableDishes = todaysDishes.filter(dish => dish.isAvailable);
 
   function describeToday(): { title: string; message: string } {
+    if (isClosed) {
+      return { title: t('today.closed'), message: t('today.closedHint') };
+    }
     if (availableDishes.length > 0) {
       const portionCount = availableDishes.reduce((sum, dish) => sum + dish.portionsLeft, 0);
       const servingHours = formatServingHours(kitchen, format);
@@ -55,9 +66,25 @@ export function TodayCard({ kitchen, todaysDishes, lastMenu }: TodayCardProps) {
       .catch((error: unknown) => showToast({ message: getErrorMessage(error), tone: 'error' }));
   }
 
+  function renderAction(): ReactNode {
+    const buttonProps = { variant: 'onBrand', size: 'small' } as const;
+    if (isClosed) {
+      const editKitchen = () => navigation.navigate('KitchenForm');
+      return (
+        <Button label={t('today.editHours')} icon={Clock} onPress={editKitchen} {...buttonProps} />
+      );
+    }
+    if (todaysDishes.length === 0) {
+      return <RepeatMenuButton variant="onBrand" />;
+    }
+    return availableDishes.length > 0 && kitchen.active ? (
+      <Button label={t('share.action')} icon={Share2} onPress={shareMenu} {...buttonProps} />
+    ) : null;
+  }
+
   const { title, message } = describeToday();
   return (
-    <GradientCard variant={kitchen.active ? 'brand' : 'neutral'} padding="none">
+    <GradientCard variant={kitchen.active && !isClosed ? 'brand' : 'neutral'} padding="none">
       <View style={styles.content}>
         <View style={styles.texts}>
           <View style={styles.kitchenRow}>
@@ -73,16 +100,7 @@ export function TodayCard({ kitchen, todaysDishes, lastMenu }: TodayCardProps) {
             {message}
           </Text>
         </View>
-        {availableDishes.length > 0 && kitchen.active && (
-          <Button
-            label={t('share.action')}
-            icon={Share2}
-            variant="onBrand"
-            size="small"
-            onPress={shareMenu}
-          />
-        )}
-        {todaysDishes.length === 0 && <RepeatMenuButton variant="onBrand" />}
+        {renderAction()}
       </View>
     </GradientCard>
   );

@@ -13,6 +13,7 @@ import {
   updateDish,
   type MenuDish,
 } from '@api/endpoints/menu';
+import { invalidateRoots } from '@api/invalidation';
 import { flattenPages } from '@api/pagination';
 import type { Schemas } from '@api/types';
 import { useIdempotencyKey } from '@api/useIdempotencyKey';
@@ -29,6 +30,12 @@ export function useOwnDishes() {
   const query = useInfiniteQuery(ownDishesOptions);
   const dishes = useMemo(() => flattenPages(query.data), [query.data]);
   return { query, dishes };
+}
+
+/** Refetches the dishes with the last menu and the serving hours, which also change at midnight. */
+export function useRefetchMenu(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => invalidateRoots(queryClient, ['menu', 'me']);
 }
 
 /** A positive count publishes `dish` for today, and 0 marks it sold out. */

@@ -7,7 +7,7 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { CazuelaIllustration } from '@components/illustrations';
 import { QueryFallback } from '@components/QueryState';
-import { AppBar, Button, DetailSkeleton, EmptyState, Screen } from '@components/ui';
+import { AppBar, Button, EmptyState, FormSkeleton, Screen } from '@components/ui';
 
 import { DeleteDishDialog } from '../components/DeleteDishDialog';
 import { DishForm } from '../components/DishForm';
@@ -44,7 +44,9 @@ function SavedDishForm({ dishId }: { dishId: string }) {
     );
   }
   if (!dish) {
-    return renderFallback(<QueryFallback query={query} skeleton={<DetailSkeleton />} />);
+    return renderFallback(
+      <QueryFallback query={query} skeleton={<FormSkeleton fieldHeights={[88, 56, 110, 56]} />} />,
+    );
   }
   return (
     <DishForm dish={dish}>

@@ -5,7 +5,7 @@ import { useCurrentUser } from '@api/useCurrentUser';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { selectRole } from '@app/store/roleStore';
 import { QueryState } from '@components/QueryState';
-import { AppBar, DetailSkeleton, Screen, useToast } from '@components/ui';
+import { AppBar, FormSkeleton, Screen, useToast } from '@components/ui';
 
 import { KitchenForm } from '../components/KitchenForm';
 import { useOwnKitchen } from '../hooks/useOwnKitchen';
@@ -47,7 +47,7 @@ function SavedKitchenForm() {
   return (
     <QueryState
       query={query}
-      skeleton={<DetailSkeleton />}
+      skeleton={<FormSkeleton fieldHeights={[56, 110, 280, 56]} />}
       renderFallback={fallback => (
         <Screen scroll header={<AppBar title={t('kitchen.editTitle')} />}>
           {fallback}

@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildMenuDish } from '../../../../dev/api/builders/menu';
+import { buildMenuDish, buildOwnKitchen } from '../../../../dev/api/builders/menu';
 import { getCurrentRoute, renderScreen } from '../../../../dev/testing/renderScreen';
 
 function renderDishes(menuDishes, options = {}) {
@@ -115,6 +115,25 @@ test('shares only the dishes that are on sale', async () => {
   await pressControl('button', "Share today's menu");
 
   expect(services.links.sharedMessages[0].match(/^•.*/gm)).toEqual(['• Mole — $80']);
+});
+
+test('replaces sharing with a link to the hours after closing', async () => {
+  const servingWindow = { startsAt: '2020-01-01T19:00:00Z', endsAt: '2020-01-01T23:00:00Z' };
+  await renderDishes([buildMenuDish()], { ownKitchen: buildOwnKitchen({ servingWindow }) });
+  await screen.findByText('Closed for today');
+  expect(screen.queryByRole('button', { name: "Share today's menu" })).not.toBeOnTheScreen();
+
+  await pressControl('button', 'Change my hours');
+
+  expect(getCurrentRoute().name).toBe('KitchenForm');
+});
+
+test('pauses a kitchen that has no dishes', async () => {
+  await renderDishes([]);
+
+  await pressControl('switch', 'Pause my kitchen');
+
+  expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
 });
 
 test('pauses the kitchen', async () => {

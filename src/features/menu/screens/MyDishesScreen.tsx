@@ -15,9 +15,10 @@ import { NotificationBell } from '@features/notifications/components/Notificatio
 import { DeleteDishDialog } from '../components/DeleteDishDialog';
 import { MenuDishRow } from '../components/MenuDishRow';
 import { MenuOverview } from '../components/MenuOverview';
+import { PauseSwitch } from '../components/PauseSwitch';
 import { PublishDishSheet } from '../components/PublishDishSheet';
 import { RepeatMenuButton } from '../components/RepeatMenuButton';
-import { useOwnDishes } from '../hooks/useOwnDishes';
+import { useOwnDishes, useRefetchMenu } from '../hooks/useOwnDishes';
 import { buildMenuRows, type MenuListRow } from '../menuSections';
 
 export function MyDishesScreen() {
@@ -25,6 +26,7 @@ export function MyDishesScreen() {
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const { query, dishes } = useOwnDishes();
+  const refetchMenu = useRefetchMenu();
   const rows = useMemo(() => buildMenuRows(dishes), [dishes]);
   const [dishToPublish, setDishToPublish] = useState<MenuDish | null>(null);
   const [dishToDelete, setDishToDelete] = useState<MenuDish | null>(null);
@@ -66,16 +68,20 @@ export function MyDishesScreen() {
       <PagedList
         query={query}
         rows={rows}
+        refetch={refetchMenu}
         renderItem={renderRow}
         getItemType={row => row.type}
-        header={query.data && <MenuOverview dishes={dishes} />}
+        header={dishes.length > 0 && <MenuOverview dishes={dishes} />}
         empty={
-          <EmptyState
-            illustration={<CazuelaIllustration />}
-            title={t('empty.title')}
-            message={t('empty.message')}
-            action={addAction}
-          />
+          <>
+            <EmptyState
+              illustration={<CazuelaIllustration />}
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={addAction}
+            />
+            <PauseSwitch />
+          </>
         }
       />
       {dishToPublish && (

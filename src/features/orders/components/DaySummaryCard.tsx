@@ -30,15 +30,29 @@ function WaitingTile({ count }: { count: number }) {
   );
 }
 
+/** A no-break space keeps each quantity on the line of its name. */
+function formatQuantities(quantities: [name: string, quantity: number][]): string {
+  return quantities.map(([name, quantity]) => `${quantity}\u00A0${name}`).join(', ');
+}
+
+/** Adds up an option that several dishes share. */
+function sumOptionQuantities(items: KitchenDaySummary['preparationItems']): [string, number][] {
+  const quantities = new Map<string, number>();
+  for (const { option, quantity } of items.flatMap(item => item.choices)) {
+    quantities.set(option, (quantities.get(option) ?? 0) + quantity);
+  }
+  return [...quantities];
+}
+
 function PreparationTile({ items }: { items: KitchenDaySummary['preparationItems'] }) {
   const { t } = useTranslation(['orders', 'reviews']);
   const styles = useStyles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const hasItems = items.length > 0;
-  // A no-break space keeps each quantity on the line of its dish.
-  const itemList = items
-    .map(item => `${item.quantity}\u00A0${item.title || t('reviews:cravingOrder')}`)
-    .join(', ');
+  const itemList = formatQuantities(
+    items.map(item => [item.title || t('reviews:cravingOrder'), item.quantity]),
+  );
+  const optionList = formatQuantities(sumOptionQuantities(items));
 
   return (
     <>
@@ -60,6 +74,11 @@ function PreparationTile({ items }: { items: KitchenDaySummary['preparationItems
           <Text variant="buttonSmall" color="onPrimary" numberOfLines={2}>
             {hasItems ? itemList : t('summary.nothingToPrepare')}
           </Text>
+          {optionList !== '' && (
+            <Text variant="caption" color="onPrimary" numberOfLines={2}>
+              {optionList}
+            </Text>
+          )}
         </View>
         {hasItems && <Icon icon={ChevronRight} size={18} color="onPrimary" />}
       </PressableScale>

@@ -2,14 +2,15 @@ import type { TFunction } from 'i18next';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bike from 'lucide-react-native/icons/bike';
 import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Order } from '@api/endpoints/orders';
 import { useFormatters } from '@app/i18n';
-import { createStyles } from '@app/theme';
+import { createStyles, useTheme } from '@app/theme';
 import { Icon, Text, type IconComponent } from '@components/ui';
 import { calculateTotal, formatMoney } from '@utils/money';
 
@@ -37,9 +38,12 @@ function InstructionRow({
   isHighlighted?: boolean;
 }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const firstLineHeight = useTheme().typography.body.lineHeight * fontScale;
+
   return (
     <View style={[styles.row, isHighlighted && styles.highlighted]}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: firstLineHeight }]}>
         <Icon icon={icon} size={16} color={isHighlighted ? 'warning' : 'textAccent'} />
       </View>
       <Text style={styles.text}>{text}</Text>
@@ -47,8 +51,14 @@ function InstructionRow({
   );
 }
 
+interface OrderInstructionsProps {
+  order: Order;
+  /** For a card that has no map with the address. */
+  showsAddress?: boolean;
+}
+
 /** Fulfilment, time, payment and the customer's note. */
-export function OrderInstructions({ order }: { order: Order }) {
+export function OrderInstructions({ order, showsAddress = false }: OrderInstructionsProps) {
   const { t } = useTranslation('orders');
   const styles = useStyles();
   const format = useFormatters();
@@ -61,6 +71,9 @@ export function OrderInstructions({ order }: { order: Order }) {
         icon={fulfilment === 'delivery' ? Bike : ShoppingBag}
         text={`${t(`fulfilment.${fulfilment}`)} · ${schedule}`}
       />
+      {showsAddress && order.addressDetails ? (
+        <InstructionRow icon={MapPin} text={order.addressDetails} />
+      ) : null}
       {paymentMethod && (
         <InstructionRow
           icon={paymentMethod === 'cash' ? Banknote : Landmark}
@@ -84,6 +97,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.warningMuted,
   },
-  icon: { paddingTop: spacing.xxs },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 }));

@@ -89,7 +89,7 @@ export const QueueOrderCard = memo(function QueueOrderCard({
             ))}
           </View>
         )}
-        <OrderInstructions order={order} />
+        <OrderInstructions order={order} showsAddress />
         <View style={styles.footer}>
           <View style={styles.badges}>
             {isWaiting && order.deadlineAt ? (
@@ -145,7 +145,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   besideCheckbox: { paddingRight: spacing.xxl },
   fill: { flex: 1 },
-  customer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  customer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   customerName: { flexShrink: 1 },
   choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xxs },

@@ -52,6 +52,27 @@ test('shows the deadline, choices, note and change on the card', async () => {
   expect(screen.getByText('Pays with $200 · Change: $130.30')).toBeOnTheScreen();
 });
 
+test('lists accepted orders by due time', async () => {
+  const addHoursToNow = hourCount => new Date(Date.now() + hourCount * 3_600_000).toISOString();
+  await renderQueue([
+    buildCookOrder('A1', ['accepted'], { scheduledAt: addHoursToNow(3) }),
+    buildCookOrder('B2', ['accepted'], { scheduledAt: addHoursToNow(1) }),
+    buildCookOrder('C3', ['accepted'], { createdAt: addHoursToNow(0) }),
+  ]);
+
+  const references = await screen.findAllByText(/^[A-C]\d$/);
+
+  expect(references.map(reference => reference.props.children)).toEqual(['C3', 'B2', 'A1']);
+});
+
+test('shows the delivery address on the card', async () => {
+  await renderQueue([
+    buildCookOrder('A1', ['accepted'], { fulfilment: 'delivery', addressDetails: 'Uxmal 214' }),
+  ]);
+
+  expect(await screen.findByText('Uxmal 214')).toBeOnTheScreen();
+});
+
 test('counts waiting orders on the tab', async () => {
   await renderQueue([
     buildCookOrder('A1'),
@@ -153,6 +174,23 @@ test('summarises sales and what to prepare by choice', async () => {
   await pressButton('To prepare: 12 Mole');
 
   expect(await screen.findByText('Sopa: Fideo')).toBeOnTheScreen();
+});
+
+test('adds up the choices of all dishes on the summary card', async () => {
+  const rice = { name: 'Guarnición', option: 'Arroz', quantity: 8 };
+  const beans = { name: 'Guarnición', option: 'Frijoles', quantity: 4 };
+  const summary = buildKitchenDaySummary({
+    preparationItems: [
+      { title: 'Mole', quantity: 12, choices: [rice, beans] },
+      { title: 'Milanesa', quantity: 8, choices: [rice] },
+    ],
+  });
+
+  await renderQueue([], {
+    prepare: ({ api }) => api.override('get', '/me/kitchen/summary', () => summary),
+  });
+
+  expect(await screen.findByText('16 Arroz, 4 Frijoles')).toBeOnTheScreen();
 });
 
 test('resumes a paused kitchen', async () => {

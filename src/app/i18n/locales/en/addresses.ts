@@ -10,6 +10,7 @@ export const addresses: Translation<typeof spanish> = {
   selectorLabel: 'Your addresses',
   pinOnly: 'Pin on the map',
   pinHint: 'Put the pin on your door',
+  pinUnconfirmed: 'We only know your postal code. Tap the map to mark your door.',
   label: {
     label: 'Address name',
     placeholder: "Home, office, mum's…",

@@ -7,6 +7,7 @@ export const addresses = {
   selectorLabel: 'Tus direcciones',
   pinOnly: 'Punto en el mapa',
   pinHint: 'Pon el pin en tu puerta',
+  pinUnconfirmed: 'Solo conocemos tu código postal. Toca el mapa para marcar tu puerta.',
   label: {
     label: 'Nombre de la dirección',
     placeholder: 'Casa, oficina, con mi mamá…',
@@ -15,7 +16,7 @@ export const addresses = {
   details: {
     label: 'Calle, número y señas',
     placeholder: 'Uxmal 214, depto. 3, portón verde',
-    hint: 'La cocina lo ve hasta que acepta tu pedido.',
+    hint: 'La cocina solo lo ve cuando acepta tu pedido.',
   },
   empty: {
     title: 'Guarda tu primera dirección',

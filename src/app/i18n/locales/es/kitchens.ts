@@ -22,7 +22,7 @@ export const kitchens = {
     title: 'Cocinas que sigo',
     dishCount_one: '{{count}} platillo hoy',
     dishCount_other: '{{count}} platillos hoy',
-    priceFrom: 'desde {{price}}',
+    priceFrom: 'desde\u00A0{{price}}',
     noMenu: 'Sin menú por ahora',
     paused: 'En pausa',
     emptyTitle: 'Aún no sigues ninguna cocina',
