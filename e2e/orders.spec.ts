@@ -34,7 +34,7 @@ test('a delivery order runs from the map to completed', async ({
   await expect(getHeading(customerPage, 'Order accepted!')).toBeVisible();
 
   await getButton(cookPage, /^Mole poblano/).click();
-  await expect(cookPage.getByText('Uxmal 312, portón verde')).toBeVisible();
+  await expect(cookPage.getByText('Uxmal 312, portón verde').last()).toBeVisible();
   await getButton(cookPage, 'Start preparing').click();
   await expect(getHeading(customerPage, "It's on the stove")).toBeVisible();
 

@@ -1,15 +1,15 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import type { TestInstance } from 'test-renderer';
 
+const INPUT_TYPES = ['TextInput', 'RCTSwitch', 'AndroidSwitch'];
+
 function getText(node: TestInstance | string): string {
   return typeof node === 'string' ? node : node.children.map(getText).join('');
 }
 
 function isControl({ type, props }: TestInstance): boolean {
   const isPressable = 'onClick' in props || 'onPress' in props;
-  return (
-    props.accessible !== false && (isPressable || type === 'TextInput' || type === 'RCTSwitch')
-  );
+  return props.accessible !== false && (isPressable || INPUT_TYPES.includes(type));
 }
 
 function hasRoleAndLabel(control: TestInstance): boolean {

@@ -28,6 +28,8 @@ export interface ToastOptions {
   title?: string;
   tone?: 'success' | 'error' | 'info';
   icon?: IconComponent;
+  /** Names what `onPress` does, when the message does not make it obvious. */
+  actionLabel?: string;
   onPress?: () => void;
 }
 
@@ -97,7 +99,7 @@ export function ToastOutlet() {
 function Toast({ options, onHide }: { options: ToastOptions; onHide: () => void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { message, title, tone = 'success', icon, onPress } = options;
+  const { message, title, tone = 'success', icon, actionLabel, onPress } = options;
   const tileTone = tone === 'success' ? 'primary' : tone;
 
   return (
@@ -116,6 +118,11 @@ function Toast({ options, onHide }: { options: ToastOptions; onHide: () => void 
           {title ? (
             <Text color="textSecondary" numberOfLines={6}>
               {message}
+            </Text>
+          ) : null}
+          {actionLabel ? (
+            <Text variant="buttonSmall" color="textAccent" style={styles.action}>
+              {actionLabel}
             </Text>
           ) : null}
         </View>
@@ -138,4 +145,5 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
     ...shadows.elevation4,
   },
   texts: { flex: 1 },
+  action: { marginTop: spacing.xs },
 }));

@@ -12,6 +12,17 @@ interface PhotoCarouselProps {
   height: number;
 }
 
+function BrandedCover({ height }: { height: number }) {
+  const styles = useStyles();
+
+  return (
+    <BrandGradient style={[styles.cover, { height }]}>
+      <FoodPattern />
+      <Logo size={height * 0.4} />
+    </BrandGradient>
+  );
+}
+
 export function PhotoCarousel({ title, urls, height }: PhotoCarouselProps) {
   const { t } = useTranslation('dishes');
   const styles = useStyles();
@@ -19,12 +30,7 @@ export function PhotoCarousel({ title, urls, height }: PhotoCarouselProps) {
   const [pageIndex, setPageIndex] = useState(0);
 
   if (urls.length === 0) {
-    return (
-      <BrandGradient style={[styles.cover, { height }]}>
-        <FoodPattern />
-        <Logo size={height * 0.4} />
-      </BrandGradient>
-    );
+    return <BrandedCover height={height} />;
   }
   return (
     <View style={{ height }}>
@@ -40,6 +46,7 @@ export function PhotoCarousel({ title, urls, height }: PhotoCarouselProps) {
             key={url}
             uri={url}
             radius={0}
+            fallback={<BrandedCover height={height} />}
             accessibilityLabel={t('photo', { title, number: index + 1, total: urls.length })}
             style={{ width, height }}
           />
@@ -58,7 +65,7 @@ export function PhotoCarousel({ title, urls, height }: PhotoCarouselProps) {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  cover: { alignItems: 'center', justifyContent: 'center' },
+  cover: { width: '100%', alignItems: 'center', justifyContent: 'center' },
   scrim: { position: 'absolute', top: 0, right: 0, left: 0, height: 120, pointerEvents: 'none' },
   dots: {
     position: 'absolute',

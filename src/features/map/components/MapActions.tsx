@@ -39,7 +39,7 @@ export function MapActions({
 
   const showFailure = useEffectEvent((message: string) => {
     const settingsLink = {
-      title: t('common:actions.openSettings'),
+      actionLabel: t('common:actions.openSettings'),
       onPress: () => void links.openSettings(),
     };
     showToast({ message, tone: 'info', ...(failure !== 'timeout' && settingsLink) });

@@ -2,18 +2,20 @@ import { useIsFocused } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, View, type ViewProps } from 'react-native';
+import { StatusBar, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOffline } from '@api/useIsOffline';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useArea } from '@app/store/locationStore';
 import { createStyles, MIN_TOUCH_SIZE } from '@app/theme';
-import { Wordmark } from '@components/illustrations';
+import { Logo, Wordmark } from '@components/illustrations';
 import { Gradient, Icon, OfflineBanner, PressableScale, Text } from '@components/ui';
 import { NotificationBell } from '@features/notifications/components/NotificationBell';
 
 const FADE_HEIGHT = 40;
+// On a narrower screen, the wordmark would truncate the area's name.
+const MIN_WIDTH_FOR_WORDMARK = 360;
 
 export function MapHeader({ onLayout }: Pick<ViewProps, 'onLayout'>) {
   const { t } = useTranslation('map');
@@ -22,6 +24,7 @@ export function MapHeader({ onLayout }: Pick<ViewProps, 'onLayout'>) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
+  const hasWordmark = useWindowDimensions().width >= MIN_WIDTH_FOR_WORDMARK;
   const { name, source } = useArea();
   // `name` is "neighbourhood, city". The city is kept only to confirm a typed postal code.
   const areaName = (source === 'postalCode' ? name : name?.split(',')[0]) ?? t('unnamedArea');
@@ -31,7 +34,7 @@ export function MapHeader({ onLayout }: Pick<ViewProps, 'onLayout'>) {
       {isFocused && <StatusBar barStyle="light-content" />}
       <Gradient name="header" style={styles.gradient} />
       <View style={styles.row}>
-        <Wordmark size={24} color="onPrimary" />
+        {hasWordmark ? <Wordmark size={24} color="onPrimary" /> : <Logo size={36} />}
         <View style={styles.areaSlot}>
           <PressableScale
             accessibilityLabel={t('changeArea', { area: areaName })}

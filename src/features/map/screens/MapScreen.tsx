@@ -48,6 +48,8 @@ export function MapScreen() {
   const sheetPosition = useSharedValue(halfPosition);
   const isExpanded = snapIndex === SNAP_INDEX.expanded;
   const isCollapsed = snapIndex === SNAP_INDEX.collapsed;
+  const minActionsPosition = layout.headerHeight + ACTIONS_HEIGHT;
+  const hasRoomForActions = isCollapsed || (!isExpanded && halfPosition >= minActionsPosition);
   const mapBottomInset = isCollapsed ? heights.collapsed : heights.half;
 
   // Collapsed, only fragments of the list would show around the tab bar.
@@ -98,10 +100,10 @@ export function MapScreen() {
         onPress={() => setSelection(null)}
       />
       <MapHeader onLayout={layout.measureHeader} />
-      {!isExpanded && (
+      {hasRoomForActions && (
         <MapActions
           sheetPosition={sheetPosition}
-          minPosition={Math.max(halfPosition, layout.headerHeight + ACTIONS_HEIGHT)}
+          minPosition={Math.max(halfPosition, minActionsPosition)}
           hasCravingButton={!hasNoResults || isCollapsed}
           onRecenter={() => mapRef.current?.moveTo(area)}
         />
