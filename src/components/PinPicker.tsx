@@ -89,6 +89,13 @@ export function PinPicker({
 
   return (
     <View style={styles.picker}>
+      {positionFailure && (
+        <Notice
+          tone="warning"
+          message={t(`map.positionFailure.${positionFailure}`)}
+          action={positionFailure === 'timeout' ? undefined : settingsAction}
+        />
+      )}
       <MapFrame
         ref={mapRef}
         height={height}
@@ -128,13 +135,6 @@ export function PinPicker({
           <MapPin size={44} />
         </MapMarker>
       </MapFrame>
-      {positionFailure && (
-        <Notice
-          tone="warning"
-          message={t(`map.positionFailure.${positionFailure}`)}
-          action={positionFailure === 'timeout' ? undefined : settingsAction}
-        />
-      )}
       <FieldError message={error} />
     </View>
   );

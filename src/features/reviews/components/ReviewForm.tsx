@@ -54,12 +54,14 @@ export function ReviewForm({ order, initialScore }: { order: Order; initialScore
     onChange: urls => form.setValue('photoUrl', urls[0] ?? null),
     maxCount: 1,
   });
+  const hasFailedUpload = photos.photos.some(photo => photo.status === 'failed');
   const question = t(`form.question.${targetType}`);
 
   return (
     <FormScreen
       header={<AppBar title={t(review ? 'form.editTitle' : 'form.title')} />}
-      error={form.submitError}
+      // The photo field is last, so its own notice can be out of view.
+      error={hasFailedUpload ? t('form.uploadFailed') : form.submitError}
       footer={
         <Button
           label={t(review ? 'form.save' : 'form.submit')}

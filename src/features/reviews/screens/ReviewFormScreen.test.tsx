@@ -99,6 +99,17 @@ test('switches to editing, with the text kept, when the review already exists', 
   expect(screen.getByDisplayValue('Texto')).toBeOnTheScreen();
 });
 
+test('says why Submit is disabled after a failed upload', async () => {
+  const { api } = await renderForm({}, { score: 5 });
+  api.fail('post', '/media', 'network');
+
+  await pressButton('Add photo');
+  await pressButton(/Choose from library/);
+
+  expect(await screen.findByText('Retry the photo or remove it to continue.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Submit review' })).toBeDisabled();
+});
+
 test('disables Submit offline', async () => {
   const { setOnline } = await renderForm({}, { score: 5 });
   const submitButton = await screen.findByRole('button', { name: 'Submit review' });

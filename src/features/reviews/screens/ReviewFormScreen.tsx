@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@app/navigation/routes';
 import { QueryState } from '@components/QueryState';
-import { AppBar, EmptyState, RatingFace, Screen } from '@components/ui';
+import { AppBar, EmptyState, FormSkeleton, RatingFace, Screen } from '@components/ui';
 import { useOrder } from '@features/orders/hooks/useOrder';
 
 import { ReviewForm } from '../components/ReviewForm';
@@ -23,7 +23,11 @@ export function ReviewFormScreen({ route, navigation }: ScreenProps<'ReviewForm'
   }
 
   return (
-    <QueryState query={query} renderFallback={renderFallback}>
+    <QueryState
+      query={query}
+      skeleton={<FormSkeleton fieldHeights={[78, 130, 110, 120]} />}
+      renderFallback={renderFallback}
+    >
       {order => {
         if (order.canReview || order.review?.canEdit) {
           return <ReviewForm order={order} initialScore={route.params.score} />;

@@ -53,6 +53,7 @@ export const reviews: Translation<typeof spanish> = {
       customer: 'Punctuality, manners, payment…',
     },
     photo: 'Photo (optional)',
+    uploadFailed: 'Retry the photo or remove it to continue.',
     audience: {
       kitchen:
         'Neighbours will see your review with your name. You can edit it for the first 7 days.',

@@ -50,6 +50,7 @@ export const reviews = {
       customer: 'La puntualidad, el trato, el pago…',
     },
     photo: 'Foto (opcional)',
+    uploadFailed: 'Reintenta subir la foto o quítala para continuar.',
     audience: {
       kitchen: 'Tus vecinos verán tu reseña con tu nombre. Puedes editarla los primeros 7 días.',
       customer:
