@@ -19,7 +19,7 @@ export const FollowedKitchenCard = memo(function FollowedKitchenCard({
   const status =
     kitchen.priceFromMxn === null
       ? t(kitchen.active ? 'followed.noMenu' : 'followed.paused')
-      : `${t('followed.dishCount', { count: kitchen.dishCount })} · ${t('followed.priceFrom', { price: formatMoney(kitchen.priceFromMxn) })}`;
+      : `${t('followed.dishCount', { count: kitchen.dishCount })}, ${t('followed.priceFrom', { price: formatMoney(kitchen.priceFromMxn) })}`;
 
   return (
     <Card

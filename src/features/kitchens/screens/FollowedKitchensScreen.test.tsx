@@ -8,7 +8,7 @@ test('opens a followed kitchen', async () => {
   await renderScreen('FollowedKitchens', { dishes: [buildDishDetail({ kitchen })] });
 
   await userEvent.press(
-    await screen.findByRole('button', { name: 'Cocina de Carmen, 1 dish today · from $80' }),
+    await screen.findByRole('button', { name: 'Cocina de Carmen, 1 dish today, from $80' }),
   );
 
   expect(getCurrentRoute()).toEqual({ name: 'KitchenDetail', params: { kitchenId: kitchen.id } });

@@ -106,7 +106,7 @@ export function DaySummaryCard() {
   return (
     <GradientCard padding="small" style={styles.card}>
       <View style={styles.sales}>
-        <View accessible style={styles.fill}>
+        <View accessible style={styles.amounts}>
           <Text variant="overline" color="onPrimaryMuted">
             {t('summary.salesToday')}
           </Text>
@@ -133,11 +133,14 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   card: { gap: spacing.md },
   sales: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-end',
     gap: spacing.md,
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.xs,
   },
+  // A long amount moves the chart to its own row instead of breaking between digits.
+  amounts: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   tiles: { flexDirection: 'row', gap: spacing.sm },
   tile: {

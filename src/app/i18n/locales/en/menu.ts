@@ -26,7 +26,7 @@ export const menu: Translation<typeof spanish> = {
     soldOut: 'Everything is sold out',
     soldOutHint: 'If you make more, add portions with the + button.',
     closed: 'Closed for today',
-    closedHint: 'Your hours are over and you are off the map. Publish your menu again tomorrow.',
+    closedHint: 'You are off the map. Publish your menu again tomorrow.',
     editHours: 'Change my hours',
     unpublished: 'No menu for today yet',
     lastMenu: 'Last time: {{titles}}',

@@ -23,7 +23,7 @@ export const menu = {
     soldOut: 'Se acabó todo',
     soldOutHint: 'Si preparas más, agrega porciones con el botón +.',
     closed: 'Ya cerraste por hoy',
-    closedHint: 'Terminó tu horario y no sales en el mapa. Mañana publica tu menú de nuevo.',
+    closedHint: 'Ya no sales en el mapa. Mañana vuelve a publicar tu menú.',
     editHours: 'Cambiar mi horario',
     unpublished: 'Falta el menú de hoy',
     lastMenu: 'La última vez: {{titles}}',
