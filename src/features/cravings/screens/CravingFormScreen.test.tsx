@@ -28,6 +28,8 @@ async function waitForPostedBody(api) {
   return api.getRequests('post', '/cravings')[0].body;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('posts the text, photo and budget at the area, then opens My Orders', async () => {
   const { api } = await renderScreen('CravingForm');
   await fillField(TEXT_LABEL, `  ${TEXT} `);
@@ -48,7 +50,8 @@ test('posts the text, photo and budget at the area, then opens My Orders', async
     lng: TEST_AREA.lng,
     addressDetails: null,
   });
-  await waitFor(() => expect(getCurrentRoute().name).toBe('Orders'));
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(getCurrentRoute().name).toBe('Orders');
 });
 
 test('offers to post only after the pin has scrolled into view', async () => {
