@@ -1,19 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures.ts';
+import { getButton, getDishRow } from './support/locators';
 import { API_URL } from './support/servers.ts';
 
 const TIMEOUT_MESSAGE = 'This is taking too long. Try again.';
 /** The app's request timeout is 10 s. */
 const AFTER_REQUEST_TIMEOUT = { timeout: 30_000 };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getDishRow(page: Page) {
-  return getButton(page, /^Mole poblano, \$/);
-}
 
 async function waitUntilCached(page: Page, ...texts: string[]) {
   await page.waitForFunction(

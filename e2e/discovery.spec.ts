@@ -1,15 +1,8 @@
 import { expect, test } from './support/fixtures.ts';
+import { getButton, getDishRow } from './support/locators';
 
 const PAGE_SIZE = 100;
 const EMPTY_MAP_TITLE = 'Nothing cooking nearby today';
-
-function getDishRow(page, title = 'Mole poblano') {
-  return page.getByRole('button', { name: new RegExp(`^${title}, \\$`) });
-}
-
-function getOrderButton(page) {
-  return page.getByRole('button', { name: 'Order', exact: true });
-}
 
 async function expectOrderDetail(page) {
   await expect(page.getByRole('heading', { name: 'Waiting for the kitchen' })).toBeVisible();
@@ -19,7 +12,7 @@ async function fetchActiveOrders(customer) {
   return (await customer.request('GET', '/orders?role=customer&state=active')).items;
 }
 
-test('acceptance check 7: the total includes delivery, and pickup removes it', async ({
+test('the total includes delivery, and pickup removes it', async ({
   createCook,
   createCustomer,
   openApp,
@@ -37,7 +30,7 @@ test('acceptance check 7: the total includes delivery, and pickup removes it', a
   await expect(page.getByLabel('Total for pickup: $160')).toBeVisible();
 });
 
-test('acceptance check 8: the last portion leaves the Map, and declining restores it', async ({
+test('the last portion leaves the Map, and declining restores it', async ({
   createCook,
   createCustomer,
   openApp,
@@ -48,7 +41,7 @@ test('acceptance check 8: the last portion leaves the Map, and declining restore
   const page = await openApp(customer);
   await getDishRow(page).click();
 
-  await getOrderButton(page).click();
+  await getButton(page, 'Order').click();
   await expectOrderDetail(page);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByText(EMPTY_MAP_TITLE)).toBeVisible();
@@ -71,11 +64,11 @@ test('a price change shows the new total before any portion is reserved', async 
   await expect(page.getByLabel('Total for pickup: $80')).toBeVisible();
   await cook.request('PATCH', `/dishes/${dish.id}`, { priceMxn: 90 });
 
-  await getOrderButton(page).click();
+  await getButton(page, 'Order').click();
   await expect(page.getByLabel('Total for pickup: $90')).toBeVisible();
   expect(await fetchActiveOrders(customer)).toEqual([]);
 
-  await getOrderButton(page).click();
+  await getButton(page, 'Order').click();
   await expectOrderDetail(page);
   expect(await fetchActiveOrders(customer)).toMatchObject([{ totalMxn: 90 }]);
 });
@@ -146,7 +139,7 @@ test('ordering the same dish again, to the saved address, takes 4 taps', async (
     page.getByRole('tab', { name: /^Orders/ }),
     page.getByRole('tab', { name: 'History' }),
     page.getByRole('button', { name: 'Order again' }),
-    getOrderButton(page),
+    getButton(page, 'Order'),
   ];
   for (const target of tapTargets) {
     await target.click();

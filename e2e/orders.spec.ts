@@ -1,14 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures.ts';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true });
-}
+import { getButton, getHeading } from './support/locators';
 
 test('a delivery order runs from the map to completed', async ({
   createCustomer,

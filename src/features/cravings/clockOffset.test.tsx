@@ -1,12 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addMinutes, differenceInMinutes, hoursToMilliseconds } from 'date-fns';
 
 import { buildCraving, buildNearbyCraving } from '../../../dev/api/builders/cravings';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 beforeEach(() => jest.useFakeTimers());
 

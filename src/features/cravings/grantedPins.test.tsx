@@ -4,6 +4,7 @@ import { addSeconds } from 'date-fns';
 import * as queryClientModule from '@api/queryClient';
 
 import { buildAppliedCraving, CRAVING_PIN } from '../../../dev/api/builders/cravings';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 
 const PIN_TEXT = String(CRAVING_PIN.lat);
@@ -12,10 +13,6 @@ const createQueryClient = jest.spyOn(queryClientModule, 'createQueryClient');
 function serializeQueries() {
   const queryClient = createQueryClient.mock.results.at(-1).value;
   return JSON.stringify(queryClient.getQueriesData({}));
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function revokeGrant(craving, status) {

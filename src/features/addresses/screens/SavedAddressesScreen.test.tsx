@@ -1,13 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setArea } from '@app/store/locationStore';
 
 import { buildAddress } from '../../../../dev/api/builders/addresses';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen, TEST_AREA } from '../../../../dev/testing/renderScreen';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('lists a new address after saving it', async () => {
   const { api } = await renderScreen('SavedAddresses');

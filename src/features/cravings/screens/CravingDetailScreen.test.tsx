@@ -5,6 +5,7 @@ import { notificationAsync } from 'expo-haptics';
 import { LIVE_REFETCH_INTERVAL_MS } from '@api/queryClient';
 
 import { buildCraving, buildProposal } from '../../../../dev/api/builders/cravings';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../../dev/testing/renderScreen';
 import * as statusCardModule from '../components/CravingStatusCard';
 import * as proposalCardModule from '../components/ProposalCard';
@@ -37,10 +38,6 @@ async function renderDetail(craving, options = {}) {
     cravings: [craving],
     ...options,
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function getListedKitchenNames() {

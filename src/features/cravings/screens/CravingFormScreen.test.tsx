@@ -5,18 +5,11 @@ import { setArea } from '@app/store/locationStore';
 
 import { buildAddress } from '../../../../dev/api/builders/addresses';
 import { buildCraving, CRAVING_PIN } from '../../../../dev/api/builders/cravings';
+import { fillField, pressButton } from '../../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen, TEST_AREA } from '../../../../dev/testing/renderScreen';
 
 const TEXT = 'Tamales de rajas para tres';
 const TEXT_LABEL = 'What are you craving?';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function postCraving() {
   await pressButton('Check the location');

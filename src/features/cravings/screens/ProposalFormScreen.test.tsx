@@ -1,8 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns';
 import { Platform } from 'react-native';
 
 import { buildAppliedCraving, buildNearbyCraving } from '../../../../dev/api/builders/cravings';
+import { fillField, pressButton } from '../../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../../dev/testing/renderScreen';
 
 const PROPOSALS_PATH = '/cravings/{craving_id}/proposals';
@@ -13,14 +14,6 @@ function renderForm(craving) {
     params: { cravingId: craving.id },
     cravings: [craving],
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function waitForSentBody(api) {

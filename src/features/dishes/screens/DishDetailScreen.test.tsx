@@ -4,6 +4,7 @@ import { addHours, startOfHour } from 'date-fns';
 import { buildAddress } from '../../../../dev/api/builders/addresses';
 import { buildDishDetail, buildPublicKitchen } from '../../../../dev/api/builders/discovery';
 import { buildOrder } from '../../../../dev/api/builders/orders';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen, TEST_AREA } from '../../../../dev/testing/renderScreen';
 
 const SOUP = { name: 'Sopa', options: ['Fideo', 'Lentejas'], defaultOption: 'Fideo' };
@@ -17,10 +18,6 @@ async function renderDish(overrides = {}, { reorderOrderId = undefined, ...optio
   });
   await screen.findByText('No reviews yet');
   return { ...view, dish, getOrderRequests: () => view.api.getRequests('post', '/orders') };
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 function pressTile(name) {

@@ -3,13 +3,10 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useLocationStore } from '@app/store/locationStore';
 
 import { buildPostalCode } from '../../../../dev/api/builders/users';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 
 const LEON = buildPostalCode({ postalCode: '37000', lat: 21.12, lng: -101.68, areaName: 'León' });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderFallback(options = {}) {
   const context = await renderScreen('LocationGate', options);

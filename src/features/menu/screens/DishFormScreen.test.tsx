@@ -2,11 +2,8 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { buildMenuDish } from '../../../../dev/api/builders/menu';
+import { pressControl } from '../../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../../dev/testing/renderScreen';
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 function fillField(label, text) {
   return userEvent.paste(screen.getByLabelText(label), text);

@@ -3,11 +3,8 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { setArea } from '@app/store/locationStore';
 
 import { buildOwnKitchen } from '../../../../dev/api/builders/menu';
+import { pressControl } from '../../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen, TEST_AREA } from '../../../../dev/testing/renderScreen';
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function renderSavedKitchen(overrides = {}) {
   const ownKitchen = buildOwnKitchen(overrides);

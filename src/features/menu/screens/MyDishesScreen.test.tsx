@@ -1,14 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildMenuDish, buildOwnKitchen } from '../../../../dev/api/builders/menu';
+import { pressControl } from '../../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../../dev/testing/renderScreen';
 
 function renderDishes(menuDishes, options = {}) {
   return renderScreen('Dishes', { role: 'cook', menuDishes, ...options });
-}
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 test('leads from the empty state to the dish form', async () => {

@@ -1,12 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildReview } from '../../../../dev/api/builders/reviews';
 import { CURRENT_USER_ID } from '../../../../dev/api/builders/users';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../../dev/testing/renderScreen';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openMenu() {
   const review = buildReview({ targetId: CURRENT_USER_ID });

@@ -6,6 +6,7 @@ import {
   buildOrderWithHistory,
   buildTransitionedOrder,
 } from '../../../../dev/api/builders/orders';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 
 const BATCH_PATH = '/me/kitchen/order-updates';
@@ -16,10 +17,6 @@ function buildCookOrder(reference, statuses = [], overrides = {}) {
 
 function renderQueue(orders, options = {}) {
   return renderScreen('Orders', { role: 'cook', orders, ...options });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function selectOrder(reference) {

@@ -5,6 +5,7 @@ import {
   buildOrderWithHistory,
   buildTransitionedOrder,
 } from '../../../../dev/api/builders/orders';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../../dev/testing/renderScreen';
 
 const STATUS_PATH = '/orders/{order_id}/status';
@@ -20,10 +21,6 @@ async function renderOrder(order, options = {}) {
   });
   await screen.findByText('Progress');
   return view;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 afterEach(() => jest.useRealTimers());

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildOrder } from '../../../../dev/api/builders/orders';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../../dev/testing/renderScreen';
 
 const OWN_REVIEW = {
@@ -18,10 +19,6 @@ async function renderForm(orderFields = {}, params = {}) {
     orders: [order],
   });
   return { ...context, order };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('disables Submit until a face is chosen', async () => {
