@@ -2,6 +2,8 @@ import { create } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
 type Scope = 'device' | 'account';
+/** Converts the stored state of one version to that of the next. */
+type Migration = (storedState: unknown) => unknown;
 type Registration = { scope: Scope; hydrate: () => void; reset: () => void };
 
 const registrations: Registration[] = [];
@@ -14,16 +16,25 @@ const deferredStorage: StateStorage<void> = {
   removeItem: key => connectedStorage?.removeItem(key),
 };
 
-/** Creates a zustand store that survives a restart. An `account` store resets with the session. */
+/**
+ * Creates a zustand store that survives a restart. An `account` store resets with the session.
+ * Its version is the length of `migrations`, so a change of format appends one.
+ */
 export function createPersistedStore<State extends object>(
   name: string,
   scope: Scope,
   initialState: State,
+  migrations: Migration[] = [],
 ) {
   const useStore = create<State>()(
     persist(() => initialState, {
       name,
       storage: createJSONStorage(() => deferredStorage),
+      version: migrations.length,
+      migrate: (storedState, storedVersion) =>
+        migrations
+          .slice(storedVersion)
+          .reduce((state, migrate) => migrate(state), storedState) as State,
       merge: storedState => ({ ...initialState, ...(storedState as Partial<State> | undefined) }),
     }),
   );

@@ -32,3 +32,10 @@ test('returns no draft after an hour', () => {
 
   expect(readDraft(storage)).toBeNull();
 });
+
+test('returns no draft of another version', () => {
+  const storedDraft = JSON.parse(storage.getItem('formDraft'));
+  storage.setItem('formDraft', JSON.stringify({ ...storedDraft, version: 0 }));
+
+  expect(readDraft(storage)).toBeNull();
+});

@@ -4,6 +4,8 @@ import type { StorageService } from '@platform/types';
 
 /** One slot for all forms: only the form on screen can lose its input to a process kill. */
 const STORAGE_KEY = 'formDraft';
+/** Increment when a form's values change shape. A draft of another version is discarded. */
+const DRAFT_VERSION = 1;
 const MAX_AGE_MS = 60 * 60 * 1000;
 
 export interface FormDraft {
@@ -14,6 +16,7 @@ export interface FormDraft {
 }
 
 interface StoredDraft extends FormDraft {
+  version: number;
   userId: string | undefined;
   savedAt: number;
 }
@@ -33,18 +36,24 @@ function getUserId(): string | undefined {
 }
 
 export function writeDraft(storage: StorageService, draft: FormDraft): void {
-  const storedDraft: StoredDraft = { ...draft, userId: getUserId(), savedAt: Date.now() };
+  const storedDraft: StoredDraft = {
+    ...draft,
+    version: DRAFT_VERSION,
+    userId: getUserId(),
+    savedAt: Date.now(),
+  };
   storage.setItem(STORAGE_KEY, JSON.stringify(storedDraft, encodeDate));
 }
 
-/** Returns null when the draft is older than `MAX_AGE_MS` or belongs to another account. */
+/** Returns null when the draft is older than `MAX_AGE_MS`, or of another account or version. */
 export function readDraft(storage: StorageService): FormDraft | null {
   const json = storage.getItem(STORAGE_KEY);
   if (json === null) {
     return null;
   }
   const draft = JSON.parse(json, decodeDate) as StoredDraft;
-  return draft.userId === getUserId() && Date.now() - draft.savedAt < MAX_AGE_MS ? draft : null;
+  const isCurrent = draft.version === DRAFT_VERSION && Date.now() - draft.savedAt < MAX_AGE_MS;
+  return isCurrent && draft.userId === getUserId() ? draft : null;
 }
 
 export function removeDraft(storage: StorageService): void {
