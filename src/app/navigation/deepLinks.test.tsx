@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../../dev/api/builders/users';
+import { pressButton } from '../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../dev/testing/renderScreen';
 import { parseDeepLink } from './deepLinks';
 import { navigationRef } from './navigationRef';
@@ -62,4 +63,25 @@ test('opens the kitchen of the link that launched the app', async () => {
   await waitFor(() =>
     expect(getCurrentRoute()).toEqual({ name: 'KitchenDetail', params: { kitchenId: KITCHEN_ID } }),
   );
+});
+
+async function openRouteAboveSheet() {
+  await renderScreen('Profile');
+  await pressButton(/^Language/);
+  await screen.findByRole('button', { name: 'Close' });
+  await act(() => openRoute({ name: 'EditProfile' }));
+}
+
+test('hides an open sheet while a route covers its screen', async () => {
+  await openRouteAboveSheet();
+
+  expect(screen.queryByLabelText('Close', { includeHiddenElements: true })).toBeNull();
+});
+
+test('shows the sheet again on return to its screen', async () => {
+  await openRouteAboveSheet();
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Close' })).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { create } from 'zustand';
 
 import { ToastOutlet } from './Toast';
+import { useIsScreenCovered } from './useIsScreenCovered';
 
 /** `presenting` lasts until the system reports the modal on screen, `dismissing` until it is gone. */
 type Phase = 'hidden' | 'presenting' | 'presented' | 'dismissing' | 'dismissed';
@@ -65,11 +66,14 @@ interface QueuedModalProps {
  */
 export function QueuedModal({ visible, onHidden, children, ...modalProps }: QueuedModalProps) {
   const [phase, setPhase] = useState<Phase>('hidden');
-  const isBlocked = useDismissalStore(({ count }) => visible && count > 0);
+  // A modal is above every screen, including one that a link or a notification opens.
+  const isCovered = useIsScreenCovered(visible);
+  const shouldOpen = visible && !isCovered;
+  const isBlocked = useDismissalStore(({ count }) => shouldOpen && count > 0);
   const isOpen = phase === 'presenting' || phase === 'presented';
   const notifyHidden = useEffectEvent(() => onHidden?.());
 
-  if (isOpen && !visible) {
+  if (isOpen && !shouldOpen) {
     // Only iOS animates the dismissal asynchronously and then calls `onDismiss`.
     setPhase(phase === 'presented' && Platform.OS === 'ios' ? 'dismissing' : 'dismissed');
   }
@@ -80,12 +84,12 @@ export function QueuedModal({ visible, onHidden, children, ...modalProps }: Queu
     if (phase === 'dismissed') {
       setPhase('hidden');
       notifyHidden();
-    } else if (phase === 'hidden' && visible && useDismissalStore.getState().count === 0) {
+    } else if (phase === 'hidden' && shouldOpen && useDismissalStore.getState().count === 0) {
       // On iOS the keyboard of the screen underneath would stay in front of the modal.
       Keyboard.dismiss();
       setPhase('presenting');
     }
-  }, [isBlocked, phase, visible]);
+  }, [isBlocked, phase, shouldOpen]);
 
   return (
     <Modal
