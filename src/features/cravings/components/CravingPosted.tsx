@@ -1,7 +1,7 @@
-import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { useFocusedTimeout } from '@app/navigation/useFocusedTimeout';
 import { Celebration, Screen } from '@components/ui';
 
 const DISPLAY_DURATION_MS = 2000;
@@ -9,15 +9,9 @@ const DISPLAY_DURATION_MS = 2000;
 export function CravingPosted() {
   const { t } = useTranslation('cravings');
   const navigation = useAppNavigation();
-  const openOrders = useCallback(
-    () => navigation.popTo('Tabs', { screen: 'Orders' }),
-    [navigation],
-  );
+  const openOrders = () => navigation.popTo('Tabs', { screen: 'Orders' });
 
-  useEffect(() => {
-    const timeout = setTimeout(openOrders, DISPLAY_DURATION_MS);
-    return () => clearTimeout(timeout);
-  }, [openOrders]);
+  useFocusedTimeout(DISPLAY_DURATION_MS, openOrders);
 
   return (
     <Screen edges={['top', 'bottom']}>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { openRoute } from '@app/navigation/pendingRoute';
 import { setArea } from '@app/store/locationStore';
 
 import { buildAddress } from '../../../../dev/api/builders/addresses';
@@ -45,6 +46,17 @@ test('posts the text, photo and budget at the area, then opens My Orders', async
   });
   await act(() => jest.advanceTimersByTimeAsync(2000));
   expect(getCurrentRoute().name).toBe('Orders');
+});
+
+test('keeps a screen that opens during the confirmation', async () => {
+  await renderScreen('CravingForm', { params: { text: TEXT } });
+  await postCraving();
+  await screen.findByText('Craving posted!');
+
+  await act(() => openRoute({ name: 'Notifications' }));
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  expect(getCurrentRoute().name).toBe('Notifications');
 });
 
 test('offers to post only after the pin has scrolled into view', async () => {
