@@ -1,5 +1,6 @@
 import { uuid } from 'expo';
 
+import { getServerTime } from '@app/store/clockStore';
 import { createPersistedStore } from '@app/store/createPersistedStore';
 
 export type QueuedMessage = {
@@ -22,7 +23,7 @@ export function enqueueMessage(orderId: string, body: string): void {
     clientId: uuid.v4(),
     orderId,
     body,
-    queuedAt: new Date().toISOString(),
+    queuedAt: new Date(getServerTime()).toISOString(),
     refusalMessage: null,
   };
   useChatQueueStore.setState(({ messages }) => ({ messages: [...messages, message] }));
