@@ -13,6 +13,7 @@ import type { Coordinates, MapHandle, PositionFailure } from '@platform/types';
 
 import { MapFrame } from './MapFrame';
 import { MapPin } from './MapPin';
+import { useSettingsAction } from './useSettingsAction';
 
 const DEFAULT_VISIBLE_RADIUS_METERS = 250;
 /** Keeps the radius circle clear of the hint and of the frame. */
@@ -39,8 +40,9 @@ export function PinPicker({
   error,
   height = 300,
 }: PinPickerProps) {
-  const { t } = useTranslation(['media', 'common']);
-  const { location, links } = usePlatform();
+  const { t } = useTranslation('media');
+  const { location } = usePlatform();
+  const settingsAction = useSettingsAction();
   const { colors } = useTheme();
   const styles = useStyles();
   const mapRef = useRef<MapHandle>(null);
@@ -80,11 +82,6 @@ export function PinPicker({
     } else {
       setPositionFailure(result.status);
     }
-  };
-
-  const settingsAction = {
-    label: t('common:actions.openSettings'),
-    onPress: () => void links.openSettings(),
   };
 
   return (

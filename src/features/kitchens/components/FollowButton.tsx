@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@api/ApiError';
 import type { PublicKitchen } from '@api/endpoints/kitchens';
 import { useIsOffline } from '@api/useIsOffline';
 import { Button, useToast } from '@components/ui';
+import { useErrorToast } from '@components/useErrorToast';
 
 import { useSetFollowed } from '../hooks/useFollows';
 
@@ -13,6 +13,7 @@ export function FollowButton({ kitchen: { id, isFollowed } }: { kitchen: PublicK
   const { t } = useTranslation('kitchens');
   const isOffline = useIsOffline();
   const showToast = useToast();
+  const showError = useErrorToast();
   const { mutate: setFollowed, isPending } = useSetFollowed(id);
 
   function toggleFollow(): void {
@@ -20,7 +21,7 @@ export function FollowButton({ kitchen: { id, isFollowed } }: { kitchen: PublicK
       onSuccess: () => {
         if (!isFollowed) showToast({ message: t('follow.confirmation'), tone: 'success' });
       },
-      onError: error => showToast({ message: getErrorMessage(error), tone: 'error' }),
+      onError: showError,
     });
   }
 

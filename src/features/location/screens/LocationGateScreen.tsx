@@ -8,8 +8,8 @@ import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { setArea } from '@app/store/locationStore';
 import { MapPinIllustration } from '@components/illustrations';
 import { Button, Notice } from '@components/ui';
+import { useSettingsAction } from '@components/useSettingsAction';
 import { OnboardingLayout } from '@features/auth/components/OnboardingLayout';
-import { usePlatform } from '@platform/PlatformContext';
 
 import { PostalCodeField } from '../components/PostalCodeField';
 import { useLocateDevice } from '../hooks/useLocateDevice';
@@ -19,7 +19,7 @@ export function LocationGateScreen() {
   const { t } = useTranslation(['location', 'common']);
   const { height } = useWindowDimensions();
   const navigation = useAppNavigation();
-  const { links } = usePlatform();
+  const settingsAction = useSettingsAction();
   const locate = useLocateDevice();
   const { form, isUnknownCode } = usePostalCodeForm(setArea);
   const [isFallbackVisible, setIsFallbackVisible] = useState(false);
@@ -28,10 +28,6 @@ export function LocationGateScreen() {
   const locateDevice = () =>
     locate.mutate(undefined, { onSettled: () => setIsFallbackVisible(true) });
   const isPermissionFailure = locate.failure === 'denied' || locate.failure === 'approximate';
-  const settingsAction = {
-    label: t('common:actions.openSettings'),
-    onPress: () => void links.openSettings(),
-  };
 
   return (
     <OnboardingLayout

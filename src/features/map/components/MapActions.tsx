@@ -7,8 +7,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { useIsOffline } from '@api/useIsOffline';
 import { createStyles } from '@app/theme';
 import { IconButton, useToast } from '@components/ui';
+import { useSettingsAction } from '@components/useSettingsAction';
 import { useLocateDevice } from '@features/location/hooks/useLocateDevice';
-import { usePlatform } from '@platform/PlatformContext';
 
 import { CravingButton } from './CravingButton';
 
@@ -27,9 +27,9 @@ export function MapActions({
   hasCravingButton,
   onRecenter,
 }: MapActionsProps) {
-  const { t } = useTranslation(['map', 'common']);
+  const { t } = useTranslation('map');
   const styles = useStyles();
-  const { links } = usePlatform();
+  const settingsAction = useSettingsAction();
   const isOffline = useIsOffline();
   const showToast = useToast();
   const { mutate: locateDevice, isPending, failure, failureMessage } = useLocateDevice();
@@ -38,17 +38,14 @@ export function MapActions({
   }));
 
   const showFailure = useEffectEvent((message: string) => {
-    const settingsLink = {
-      actionLabel: t('common:actions.openSettings'),
-      onPress: () => void links.openSettings(),
-    };
+    const settingsLink = { actionLabel: settingsAction.label, onPress: settingsAction.onPress };
     showToast({ message, tone: 'info', ...(failure !== 'timeout' && settingsLink) });
   });
   useEffect(() => {
     if (failureMessage) showFailure(failureMessage);
   }, [failureMessage]);
 
-  function locate(): void {
+  function recenterMap(): void {
     onRecenter();
     // Offline, a new area would replace the cached dishes with nothing.
     if (!isOffline) locateDevice();
@@ -61,7 +58,7 @@ export function MapActions({
         label={t('locate')}
         variant="surface"
         disabled={isPending}
-        onPress={locate}
+        onPress={recenterMap}
         style={styles.locate}
       />
       {hasCravingButton && (

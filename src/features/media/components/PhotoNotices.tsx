@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice, Text } from '@components/ui';
-import { usePlatform } from '@platform/PlatformContext';
+import { useSettingsAction } from '@components/useSettingsAction';
 
 import type { PhotoSourceIssue } from '../hooks/usePhotoSource';
 import type { PhotoUploads } from '../hooks/usePhotoUploads';
@@ -13,13 +13,9 @@ interface PhotoNoticesProps {
 
 export function PhotoNotices({ uploads, issue }: PhotoNoticesProps) {
   const { t } = useTranslation(['media', 'common']);
-  const { links } = usePlatform();
+  const settingsAction = useSettingsAction();
   const failedPhoto = uploads.photos.find(photo => photo.status === 'failed');
   const isDenied = issue === 'cameraDenied' || issue === 'libraryDenied';
-  const settingsAction = {
-    label: t('common:actions.openSettings'),
-    onPress: () => void links.openSettings(),
-  };
 
   return (
     <>

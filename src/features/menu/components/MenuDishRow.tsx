@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@api/ApiError';
 import type { MenuDish } from '@api/endpoints/menu';
 import { useIsOffline } from '@api/useIsOffline';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
@@ -18,8 +17,8 @@ import {
   PressableScale,
   Switch,
   Text,
-  useToast,
 } from '@components/ui';
+import { useErrorToast } from '@components/useErrorToast';
 import { formatMoney } from '@utils/money';
 
 import { useDishAvailability } from '../hooks/useOwnDishes';
@@ -40,7 +39,7 @@ export const MenuDishRow = memo(function MenuDishRow({
   onDelete,
 }: MenuDishRowProps) {
   const { t } = useTranslation('menu');
-  const showToast = useToast();
+  const showError = useErrorToast();
   const isOffline = useIsOffline();
   const { setPortionsLeft, isSaving } = useDishAvailability(dish);
   const isDisabled = isOffline || isSaving;
@@ -48,9 +47,7 @@ export const MenuDishRow = memo(function MenuDishRow({
   const { title } = dish;
 
   function markSoldOut(): void {
-    setPortionsLeft(0).catch((error: unknown) =>
-      showToast({ message: getErrorMessage(error), tone: 'error' }),
-    );
+    setPortionsLeft(0).catch(showError);
   }
 
   const deleteButton = (

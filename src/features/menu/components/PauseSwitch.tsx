@@ -1,9 +1,8 @@
 import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@api/ApiError';
 import { useIsOffline } from '@api/useIsOffline';
-import { useToast } from '@components/ui';
+import { useErrorToast } from '@components/useErrorToast';
 
 import { useOwnKitchen, useSetKitchenActivity } from '../hooks/useOwnKitchen';
 import { SwitchCard } from './SwitchCard';
@@ -11,7 +10,7 @@ import { SwitchCard } from './SwitchCard';
 export function PauseSwitch() {
   const { t } = useTranslation('menu');
   const isOffline = useIsOffline();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const activity = useSetKitchenActivity();
   const { data: kitchen } = useOwnKitchen();
 
@@ -23,11 +22,7 @@ export function PauseSwitch() {
       description={kitchen.active ? undefined : t('pause.pausedHint')}
       value={!kitchen.active}
       disabled={isOffline || activity.isPending}
-      onValueChange={isPaused =>
-        activity.mutate(!isPaused, {
-          onError: error => showToast({ message: getErrorMessage(error), tone: 'error' }),
-        })
-      }
+      onValueChange={isPaused => activity.mutate(!isPaused, { onError: showError })}
     />
   );
 }

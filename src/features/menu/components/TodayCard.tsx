@@ -6,12 +6,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@api/ApiError';
 import type { LastMenu, MenuDish, OwnKitchen } from '@api/endpoints/menu';
 import { useFormatters } from '@app/i18n';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme';
-import { Badge, Button, GradientCard, Text, useNow, useToast } from '@components/ui';
+import { Badge, Button, GradientCard, Text, useNow } from '@components/ui';
+import { useErrorToast } from '@components/useErrorToast';
 import { usePlatform } from '@platform/PlatformContext';
 
 import { formatServingHours } from '../servingHours';
@@ -28,7 +28,7 @@ export function TodayCard({ kitchen, todaysDishes, lastMenu }: TodayCardProps) {
   const { t } = useTranslation('menu');
   const format = useFormatters();
   const { links } = usePlatform();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const navigation = useAppNavigation();
   const now = useNow(millisecondsInMinute);
   const closingTime = kitchen.servingWindow && Date.parse(kitchen.servingWindow.endsAt);
@@ -61,9 +61,7 @@ export function TodayCard({ kitchen, todaysDishes, lastMenu }: TodayCardProps) {
   }
 
   function shareMenu(): void {
-    links
-      .shareText(buildShareText(kitchen, availableDishes, format))
-      .catch((error: unknown) => showToast({ message: getErrorMessage(error), tone: 'error' }));
+    links.shareText(buildShareText(kitchen, availableDishes, format)).catch(showError);
   }
 
   function renderAction(): ReactNode {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@api/ApiError';
 import type { Schemas } from '@api/types';
 import { useCurrentUser, useUpdateCurrentUser } from '@api/useCurrentUser';
 import { useIsOffline } from '@api/useIsOffline';
-import { SwitchRow, useToast } from '@components/ui';
+import { SwitchRow } from '@components/ui';
+import { useErrorToast } from '@components/useErrorToast';
 
 import { getNotificationIcon } from '../notificationTypes';
 
@@ -13,16 +13,13 @@ export function NotificationTypeSwitch({ type }: { type: Schemas['NotificationTy
   const user = useCurrentUser();
   const update = useUpdateCurrentUser();
   const isOffline = useIsOffline();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const settings = update.isPending
     ? update.variables.notificationSettings
     : user.notificationSettings;
 
   function saveSetting(isEnabled: boolean): void {
-    update.mutate(
-      { notificationSettings: { [type]: isEnabled } },
-      { onError: error => showToast({ tone: 'error', message: getErrorMessage(error) }) },
-    );
+    update.mutate({ notificationSettings: { [type]: isEnabled } }, { onError: showError });
   }
 
   return (

@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '@app/theme';
 import { Button, Card, IconTile, Text } from '@components/ui';
-import { usePlatform } from '@platform/PlatformContext';
+import { useSettingsAction } from '@components/useSettingsAction';
 
 import { usePushPermissionStatus, useRequestPushPermission } from '../hooks/usePushPermission';
 import type { PushPromptReason } from '../store/pushPromptStore';
@@ -17,8 +17,8 @@ interface PushPermissionPromptProps {
 }
 
 export function PushPermissionPrompt({ reason, onDismiss, style }: PushPermissionPromptProps) {
-  const { t } = useTranslation(['notifications', 'common']);
-  const { links } = usePlatform();
+  const { t } = useTranslation('notifications');
+  const settingsAction = useSettingsAction();
   const status = usePushPermissionStatus();
   const request = useRequestPushPermission();
 
@@ -26,6 +26,7 @@ export function PushPermissionPrompt({ reason, onDismiss, style }: PushPermissio
     return null;
   }
   const isDenied = status === 'denied';
+  const enableAction = { label: t('permission.enable'), onPress: () => request.mutate() };
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.row}>
@@ -44,11 +45,10 @@ export function PushPermissionPrompt({ reason, onDismiss, style }: PushPermissio
           <Button label={t('permission.dismiss')} variant="text" size="small" onPress={onDismiss} />
         ) : null}
         <Button
-          label={t(isDenied ? 'common:actions.openSettings' : 'permission.enable')}
+          {...(isDenied ? settingsAction : enableAction)}
           variant="secondary"
           size="small"
           loading={request.isPending}
-          onPress={() => (isDenied ? void links.openSettings() : request.mutate())}
         />
       </View>
     </Card>

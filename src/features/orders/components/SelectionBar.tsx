@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@api/ApiError';
 import type { Order, OrderAdvance } from '@api/endpoints/orders';
 import { useIsOffline } from '@api/useIsOffline';
 import { createStyles, spacing } from '@app/theme';
@@ -16,6 +15,7 @@ import {
   useTabBarHeight,
   useToast,
 } from '@components/ui';
+import { useErrorToast } from '@components/useErrorToast';
 
 import { useAdvanceOrders } from '../hooks/useOrderMutations';
 import type { OrderSelection } from '../hooks/useOrderSelection';
@@ -70,6 +70,7 @@ export function SelectionBar({
   const { t } = useTranslation('orders');
   const styles = useStyles();
   const showToast = useToast();
+  const showError = useErrorToast();
   const isOffline = useIsOffline();
   const paddingBottom = useTabBarHeight() + spacing.md;
   const { mutateAsync, isPending } = useAdvanceOrders();
@@ -90,7 +91,7 @@ export function SelectionBar({
       else showToast({ tone: 'success', message: t('queue.updated', { count: updatedCount }) });
     } catch (error) {
       triggerHaptic('error');
-      showToast({ tone: 'error', message: getErrorMessage(error) });
+      showError(error);
     }
   }
 

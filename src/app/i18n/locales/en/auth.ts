@@ -18,7 +18,6 @@ export const auth: Translation<typeof spanish> = {
     terms: 'Terms of use',
     privacy: 'Privacy notice',
     'account-deletion': 'How to erase your data',
-    openError: 'We couldn’t open the page.',
   },
   setup: {
     title: 'What’s your name?',

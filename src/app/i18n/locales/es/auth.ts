@@ -15,7 +15,6 @@ export const auth = {
     terms: 'Términos de uso',
     privacy: 'Aviso de privacidad',
     'account-deletion': 'Cómo borrar tus datos',
-    openError: 'No pudimos abrir la página.',
   },
   setup: {
     title: '¿Cómo te llamas?',
