@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles, MIN_TOUCH_SIZE, motion } from '@app/theme';
 
@@ -64,6 +64,23 @@ export function ChipGroup({ label, children, style }: ChipGroupProps) {
   );
 }
 
+/** One row of chips that scrolls from edge to edge of a container with gutters. */
+export function ChipScroller({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrolledChips}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   chip: {
     flexDirection: 'row',
@@ -83,4 +100,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   label: { flexShrink: 1 },
   group: { gap: spacing.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  scroller: { marginHorizontal: -spacing.gutter },
+  scrolledChips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 }));

@@ -4,7 +4,7 @@ export { Badge, CountBadge, type BadgeTone } from './Badge';
 export { Button, type ButtonAction, type ButtonProps } from './Button';
 export { Card, GradientCard } from './Card';
 export { Celebration } from './Celebration';
-export { Chip, ChipGroup } from './Chip';
+export { Chip, ChipGroup, ChipScroller } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { Divider } from './Divider';
 export { COMPACT_ILLUSTRATION_SIZE, EmptyState, ErrorState } from './EmptyState';

@@ -11,7 +11,7 @@ import { TimeField } from '@components/TimeField';
 import { Button, FormScreen, TextField } from '@components/ui';
 import { PhotoField } from '@features/media/components/PhotoField';
 import { useDraftForm } from '@features/media/hooks/useDraftForm';
-import { usePhotoUploads } from '@features/media/hooks/usePhotoUploads';
+import { useSinglePhotoUpload } from '@features/media/hooks/usePhotoUploads';
 
 import {
   cravingSchema,
@@ -46,11 +46,7 @@ export function CravingForm({ defaultValues, onPosted }: CravingFormProps) {
     },
   });
   const { text, photoUrl, wantedBy } = form.values;
-  const photos = usePhotoUploads({
-    urls: photoUrl ? [photoUrl] : [],
-    onChange: urls => form.setValue('photoUrl', urls[0] ?? null),
-    maxCount: 1,
-  });
+  const photos = useSinglePhotoUpload(photoUrl, url => form.setValue('photoUrl', url));
 
   return (
     <FormScreen

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
-import { createStyles } from '@app/theme';
-import { Chip } from '@components/ui';
+import { Chip, ChipScroller } from '@components/ui';
 
 const IDEA_NAMES = ['chilaquiles', 'soup', 'pozole', 'setMeal'] as const;
 
@@ -14,7 +12,6 @@ interface CravingIdeasProps {
 /** Hidden once the user writes their own text, so that a tap cannot overwrite it. */
 export function CravingIdeas({ text, onSelect }: CravingIdeasProps) {
   const { t } = useTranslation('cravings');
-  const styles = useStyles();
   const ideas = IDEA_NAMES.map(name => ({
     label: t(`form.ideas.${name}.label`),
     text: t(`form.ideas.${name}.text`),
@@ -24,13 +21,7 @@ export function CravingIdeas({ text, onSelect }: CravingIdeasProps) {
     return null;
   }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipScroller>
       {ideas.map(idea => (
         <Chip
           key={idea.label}
@@ -39,11 +30,6 @@ export function CravingIdeas({ text, onSelect }: CravingIdeasProps) {
           onPress={() => onSelect(idea.text)}
         />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  scroll: { marginHorizontal: -spacing.gutter },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-}));

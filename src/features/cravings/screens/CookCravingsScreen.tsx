@@ -7,12 +7,12 @@ import { createStyles } from '@app/theme';
 import { ComalIllustration, TacosIllustration } from '@components/illustrations';
 import { PagedList } from '@components/PagedList';
 import { EmptyState, Screen, SegmentedControl, TabHeader } from '@components/ui';
+import { PausedKitchenNotice } from '@features/menu/components/PausedKitchenNotice';
 import { useOwnKitchen } from '@features/menu/hooks/useOwnKitchen';
 import { NotificationBell } from '@features/notifications/components/NotificationBell';
 
 import { CookCravingCard } from '../components/CookCravingCard';
 import { CookGreetingCard } from '../components/CookGreetingCard';
-import { KitchenPausedNotice } from '../components/KitchenPausedNotice';
 import { useAppliedCravings, useNearbyCravings } from '../hooks/useCookCravings';
 
 const LIST_NAMES = ['nearby', 'applied'] as const;
@@ -31,7 +31,11 @@ export function CookCravingsScreen() {
 
   const header = (
     <View style={styles.header}>
-      {kitchen?.active === false && <KitchenPausedNotice />}
+      <PausedKitchenNotice
+        title={t('cook.pausedTitle')}
+        message={t('cook.pausedMessage')}
+        resumeLabel={t('cook.resume')}
+      />
       {kitchen?.active && (
         <CookGreetingCard
           kitchenName={kitchen.name}

@@ -1,10 +1,8 @@
 import Bike from 'lucide-react-native/icons/bike';
 import Leaf from 'lucide-react-native/icons/leaf';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { spacing } from '@app/theme';
-import { Chip } from '@components/ui';
+import { Chip, ChipScroller } from '@components/ui';
 import { formatMoney } from '@utils/money';
 
 import { PRICE_LIMITS_MXN, type DishFilters } from '../filters';
@@ -21,13 +19,7 @@ export function FilterChips({
   const { t } = useTranslation('map');
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipScroller>
       <Chip
         icon={Bike}
         label={t('filters.deliversToMe')}
@@ -48,11 +40,6 @@ export function FilterChips({
           onPress={() => onChange({ maxPriceMxn: limit === maxPriceMxn ? undefined : limit })}
         />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  scroll: { marginHorizontal: -spacing.gutter },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-});

@@ -118,3 +118,14 @@ export function usePhotoUploads({ urls, onChange, maxCount }: PhotoUploadsOption
       ),
   };
 }
+
+export function useSinglePhotoUpload(
+  url: string | null,
+  onChange: (url: string | null) => void,
+): PhotoUploads {
+  return usePhotoUploads({
+    urls: url ? [url] : [],
+    onChange: urls => onChange(urls[0] ?? null),
+    maxCount: 1,
+  });
+}

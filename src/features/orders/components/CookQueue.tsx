@@ -1,10 +1,12 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { flattenPages } from '@api/pagination';
 import { spacing } from '@app/theme';
 import { PagedList } from '@components/PagedList';
 import { useBottomPadding } from '@components/ui';
+import { PausedKitchenNotice } from '@features/menu/components/PausedKitchenNotice';
 import { PushPermissionCard } from '@features/notifications/components/PushPermissionCard';
 
 import { useKitchenDaySummary } from '../hooks/useKitchenDaySummary';
@@ -14,7 +16,6 @@ import { buildQueueRows, type QueueRow } from '../queueRows';
 import { CancelOrderSheet, type CancellationRequest } from './CancelOrderSheet';
 import { DaySummaryCard } from './DaySummaryCard';
 import { EmptyOrderList } from './EmptyOrderList';
-import { PausedKitchenNotice } from './PausedKitchenNotice';
 import { QueueGroupHeader } from './QueueGroupHeader';
 import { QueueOrderCard } from './QueueOrderCard';
 import { SELECTION_BAR_HEIGHT, SelectionBar } from './SelectionBar';
@@ -24,6 +25,7 @@ function getRowType(row: QueueRow): string {
 }
 
 export function CookQueue() {
+  const { t } = useTranslation('orders');
   const query = useOrders('cook', 'active');
   const { refetch: refetchSummary } = useKitchenDaySummary();
   const orders = useMemo(() => flattenPages(query.data), [query.data]);
@@ -58,7 +60,7 @@ export function CookQueue() {
         refetch={() => Promise.all([query.refetch(), refetchSummary()])}
         header={
           <View style={styles.header}>
-            <PausedKitchenNotice />
+            <PausedKitchenNotice message={t('queue.paused')} resumeLabel={t('queue.resume')} />
             <DaySummaryCard />
             {canPromptForPush && <PushPermissionCard reason="kitchen" />}
           </View>

@@ -13,7 +13,7 @@ import {
 } from '@features/auth/components/ContactFields';
 import { AvatarField } from '@features/media/components/AvatarField';
 import { useDraftForm } from '@features/media/hooks/useDraftForm';
-import { usePhotoUploads } from '@features/media/hooks/usePhotoUploads';
+import { useSinglePhotoUpload } from '@features/media/hooks/usePhotoUploads';
 
 const profileSchema = contactSchema.extend({ avatarUrl: z.string().nullable() });
 
@@ -32,11 +32,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
       navigation.goBack();
     },
   });
-  const avatar = usePhotoUploads({
-    urls: form.values.avatarUrl ? [form.values.avatarUrl] : [],
-    onChange: urls => form.setValue('avatarUrl', urls[0] ?? null),
-    maxCount: 1,
-  });
+  const avatar = useSinglePhotoUpload(form.values.avatarUrl, url =>
+    form.setValue('avatarUrl', url),
+  );
 
   return (
     <FormScreen

@@ -10,7 +10,7 @@ import { DiscardChangesDialog, optionalText } from '@components/form';
 import { AppBar, Button, Card, FormScreen, Photo, Text, TextField, useToast } from '@components/ui';
 import { PhotoField } from '@features/media/components/PhotoField';
 import { useDraftForm } from '@features/media/hooks/useDraftForm';
-import { usePhotoUploads } from '@features/media/hooks/usePhotoUploads';
+import { useSinglePhotoUpload } from '@features/media/hooks/usePhotoUploads';
 
 import { useSaveReview } from '../hooks/useSaveReview';
 import { getScoreKey } from '../scores';
@@ -49,11 +49,7 @@ export function ReviewForm({ order, initialScore }: { order: Order; initialScore
     },
   });
   const { emojiScore, photoUrl } = form.values;
-  const photos = usePhotoUploads({
-    urls: photoUrl ? [photoUrl] : [],
-    onChange: urls => form.setValue('photoUrl', urls[0] ?? null),
-    maxCount: 1,
-  });
+  const photos = useSinglePhotoUpload(photoUrl, url => form.setValue('photoUrl', url));
   const hasFailedUpload = photos.photos.some(photo => photo.status === 'failed');
   const question = t(`form.question.${targetType}`);
 
