@@ -2,6 +2,9 @@ import { infiniteQueryOptions, type InfiniteData, type QueryKey } from '@tanstac
 
 import type { Page } from './types';
 
+/** The server's limit on `limit`. */
+export const MAX_PAGE_SIZE = 100;
+
 export type PageRequest = { cursor: string | undefined; signal: AbortSignal };
 
 type ResponsePage = Partial<Pick<Page<unknown>, 'nextCursor'>>;

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getLanguage, LOCALES } from '@app/i18n';
 import { useTheme } from '@app/theme';
 import { Button, Sheet } from '@components/ui';
 import { usePlatform } from '@platform/PlatformContext';
 import type { DateTimePickerProps } from '@platform/types';
-
-const PICKER_LOCALES: Record<string, string> = { es: 'es-MX', en: 'en-US' };
 
 interface TimePickerModalProps extends Pick<
   DateTimePickerProps,
@@ -26,7 +25,7 @@ export function TimePickerModal({
   onConfirm,
   ...boundProps
 }: TimePickerModalProps) {
-  const { t, i18n } = useTranslation('common');
+  const { t } = useTranslation();
   const { dateTimePicker } = usePlatform();
   const { isDark } = useTheme();
   const [selection, setSelection] = useState({ initialValue, value: initialValue });
@@ -35,7 +34,7 @@ export function TimePickerModal({
   const pickerProps = {
     ...boundProps,
     value,
-    locale: PICKER_LOCALES[i18n.language] ?? i18n.language,
+    locale: LOCALES[getLanguage()],
     colorScheme: isDark ? 'dark' : 'light',
   } as const;
 

@@ -1,5 +1,4 @@
-const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');
@@ -7,7 +6,7 @@ function padNumber(value: number): string {
 
 /** Rounds up, so time that is still left never reads as zero. */
 export function formatDuration(durationMs: number): string {
-  const totalMinutes = Math.max(0, Math.ceil(durationMs / MINUTE_MS));
+  const totalMinutes = Math.max(0, Math.ceil(durationMs / millisecondsInMinute));
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours === 0) return `${minutes} min`;
@@ -15,7 +14,7 @@ export function formatDuration(durationMs: number): string {
 }
 
 export function formatCountdown(remainingMs: number): string {
-  const totalSeconds = Math.max(0, Math.ceil(remainingMs / SECOND_MS));
+  const totalSeconds = Math.max(0, Math.ceil(remainingMs / millisecondsInSecond));
   const hours = Math.floor(totalSeconds / 3600);
   const minutes = Math.floor(totalSeconds / 60) % 60;
   const seconds = padNumber(totalSeconds % 60);

@@ -5,6 +5,10 @@ import { buildIdempotencyHeader } from '../useIdempotencyKey';
 export type SavedAddress = Schemas['SavedAddressDetail'];
 export type SavedAddressInput = Schemas['SavedAddressCreate'];
 
+function buildAddressPath(addressId: string): string {
+  return `/me/addresses/${encodeURIComponent(addressId)}`;
+}
+
 /** An account has at most 20 addresses, so the first page holds all of them. */
 export async function fetchAddresses(signal: AbortSignal): Promise<SavedAddress[]> {
   return (await apiClient.get<Page<SavedAddress>>('/me/addresses', { signal })).data.items;
@@ -22,9 +26,9 @@ export async function updateAddress(
   addressId: string,
   body: SavedAddressInput,
 ): Promise<SavedAddress> {
-  return (await apiClient.patch<SavedAddress>(`/me/addresses/${addressId}`, body)).data;
+  return (await apiClient.patch<SavedAddress>(buildAddressPath(addressId), body)).data;
 }
 
 export async function deleteAddress(addressId: string): Promise<void> {
-  await apiClient.delete(`/me/addresses/${addressId}`);
+  await apiClient.delete(buildAddressPath(addressId));
 }

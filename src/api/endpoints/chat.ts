@@ -1,6 +1,7 @@
 import { apiClient } from '../client';
 import type { PageRequest } from '../pagination';
 import type { Page, Schemas } from '../types';
+import { buildOrderPath } from './orders';
 
 /** Pages run from the newest message to the oldest. */
 export async function fetchMessages(
@@ -8,15 +9,12 @@ export async function fetchMessages(
   { cursor, signal }: Partial<PageRequest>,
 ): Promise<Page<Schemas['ChatMessage']>> {
   const response = await apiClient.get<Page<Schemas['ChatMessage']>>(
-    `/orders/${orderId}/messages`,
-    {
-      params: { cursor },
-      signal,
-    },
+    `${buildOrderPath(orderId)}/messages`,
+    { params: { cursor }, signal },
   );
   return response.data;
 }
 
 export async function markMessagesRead(orderId: string, sequence: number): Promise<void> {
-  await apiClient.post(`/orders/${orderId}/messages/read`, { sequence });
+  await apiClient.post(`${buildOrderPath(orderId)}/messages/read`, { sequence });
 }

@@ -1,21 +1,21 @@
 import { apiClient } from '../client';
-import { fetchAllPages, type PageRequest } from '../pagination';
+import { fetchAllPages, MAX_PAGE_SIZE, type PageRequest } from '../pagination';
 import type { Page, Schemas } from '../types';
-import { NEARBY_PAGE_SIZE, type NearbySearch } from './dishes';
+import type { NearbySearch } from './dishes';
 
 export type FollowedKitchen = Schemas['FollowedKitchen'];
 export type KitchenDetail = Schemas['KitchenDetail'];
 export type KitchenPin = Schemas['KitchenPin'];
 export type PublicKitchen = Schemas['PublicKitchen'];
 
-function buildKitchenPath(kitchenId: string): string {
+export function buildKitchenPath(kitchenId: string): string {
   return `/kitchens/${encodeURIComponent(kitchenId)}`;
 }
 
 /** Reads every page, because clusters and the dish count need all the pins. */
 export function fetchKitchenPins(search: NearbySearch, signal: AbortSignal): Promise<KitchenPin[]> {
   return fetchAllPages(async cursor => {
-    const params = { ...search, cursor, limit: NEARBY_PAGE_SIZE };
+    const params = { ...search, cursor, limit: MAX_PAGE_SIZE };
     return (await apiClient.get<Page<KitchenPin>>('/kitchens', { params, signal })).data;
   });
 }

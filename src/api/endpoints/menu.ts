@@ -1,18 +1,13 @@
 import { apiClient } from '../client';
-import { fetchAllPages } from '../pagination';
+import { fetchAllPages, MAX_PAGE_SIZE } from '../pagination';
 import type { Page, Schemas } from '../types';
 import { buildIdempotencyHeader } from '../useIdempotencyKey';
+import { buildDishPath } from './dishes';
 
 export type LastMenu = Schemas['LastMenu'];
 export type MenuDish = Schemas['MenuDish'];
 export type OwnKitchen = Schemas['OwnKitchen'];
 export type OwnMenu = Schemas['OwnMenu'];
-
-const MAX_PAGE_SIZE = 100;
-
-function buildDishPath(dishId: string): string {
-  return `/dishes/${encodeURIComponent(dishId)}`;
-}
 
 export async function fetchOwnKitchen(signal: AbortSignal): Promise<OwnKitchen> {
   return (await apiClient.get<OwnKitchen>('/me/kitchen', { signal })).data;

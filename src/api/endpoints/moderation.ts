@@ -23,5 +23,5 @@ export async function blockUser(body: Schemas['BlockCreate']): Promise<void> {
 }
 
 export async function unblockUser(userId: string): Promise<void> {
-  await apiClient.delete(`/me/blocks/${userId}`);
+  await apiClient.delete(`/me/blocks/${encodeURIComponent(userId)}`);
 }

@@ -13,7 +13,7 @@ export const MAX_ADVANCE_COUNT = 100;
 
 type OrderListParams = { role: Role; state: OrderListState; cursor?: string; limit?: number };
 
-function buildOrderPath(orderId: string): string {
+export function buildOrderPath(orderId: string): string {
   return `/orders/${encodeURIComponent(orderId)}`;
 }
 

@@ -4,7 +4,11 @@ import { apiClient } from '../client';
 import type { Schemas } from '../types';
 
 export async function fetchPostalCode(postalCode: string): Promise<Schemas['PostalCodeArea']> {
-  return (await apiClient.get<Schemas['PostalCodeArea']>(`/postal-codes/${postalCode}`)).data;
+  return (
+    await apiClient.get<Schemas['PostalCodeArea']>(
+      `/postal-codes/${encodeURIComponent(postalCode)}`,
+    )
+  ).data;
 }
 
 export async function fetchNearestPostalCode({

@@ -1,6 +1,7 @@
 import { apiClient } from '../client';
 import type { PageRequest } from '../pagination';
 import type { Schemas } from '../types';
+import { buildKitchenPath } from './kitchens';
 
 export type Review = Schemas['ReviewDetail'];
 export type ReviewPage = Schemas['ReviewPage'];
@@ -13,7 +14,7 @@ async function fetchReviewPage(path: string, { cursor, signal }: PageRequest): P
 }
 
 export function fetchKitchenReviews(kitchenId: string, request: PageRequest): Promise<ReviewPage> {
-  return fetchReviewPage(`/kitchens/${encodeURIComponent(kitchenId)}/reviews`, request);
+  return fetchReviewPage(`${buildKitchenPath(kitchenId)}/reviews`, request);
 }
 
 export function fetchReceivedReviews(request: PageRequest): Promise<ReviewPage> {
@@ -28,5 +29,5 @@ export async function updateReview(
   reviewId: string,
   body: Schemas['ReviewUpdate'],
 ): Promise<Review> {
-  return (await apiClient.patch<Review>(`/reviews/${reviewId}`, body)).data;
+  return (await apiClient.patch<Review>(`/reviews/${encodeURIComponent(reviewId)}`, body)).data;
 }

@@ -18,7 +18,7 @@ export interface Formatters {
   duration: (durationMs: number) => string;
 }
 
-const LOCALES: Record<Language, string> = { es: 'es-MX', en: 'en-US' };
+export const LOCALES: Record<Language, string> = { es: 'es-MX', en: 'en-US' };
 const MAX_RELATIVE_DAYS = 6;
 
 export function createFormatters(language: Language): Formatters {

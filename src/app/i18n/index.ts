@@ -1,4 +1,4 @@
-export { useFormatters, type Formatters } from './formatters';
+export { LOCALES, useFormatters, type Formatters } from './formatters';
 export {
   getLanguage,
   i18n,

@@ -42,8 +42,12 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
 }
 
 interface CountBadgeProps {
-  count: number | string;
+  count: number;
   style?: StyleProp<ViewStyle>;
+}
+
+export function formatCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
 }
 
 export function CountBadge({ count, style }: CountBadgeProps) {
@@ -53,7 +57,7 @@ export function CountBadge({ count, style }: CountBadgeProps) {
   return (
     <View style={[styles.count, style]}>
       <Text variant="overline" color="onAccent" maxFontSizeMultiplier={1.3} numberOfLines={1}>
-        {Number(count) > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatCount(count)}
       </Text>
     </View>
   );

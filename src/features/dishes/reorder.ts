@@ -1,6 +1,6 @@
 import type { SavedAddress } from '@api/endpoints/addresses';
 import type { DishDetail } from '@api/endpoints/dishes';
-import type { Schemas } from '@api/types';
+import type { Order } from '@api/endpoints/orders';
 import { i18n } from '@app/i18n';
 import { isSamePin } from '@features/addresses/addressFields';
 import { formatMoney } from '@utils/money';
@@ -12,8 +12,6 @@ import {
   type OrderChoice,
   type OrderDraft,
 } from './orderDraft';
-
-type Order = Schemas['OrderDetail'];
 
 function findDestination(
   { lat, lng, addressDetails }: Order,

@@ -1,7 +1,4 @@
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+export type { Coordinates } from '@utils/distance';
 
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Schemas } from '@api/types';
+import type { Order } from '@api/endpoints/orders';
 import { useCurrentUser } from '@api/useCurrentUser';
 import { spacing } from '@app/theme';
 import { ChatIllustration } from '@components/illustrations';
@@ -24,7 +24,7 @@ import { MessageList } from './MessageList';
 import { MessageOptions } from './MessageOptions';
 import { QuickReplies } from './QuickReplies';
 
-export function Conversation({ order }: { order: Schemas['OrderDetail'] }) {
+export function Conversation({ order }: { order: Order }) {
   const { t } = useTranslation('chat');
   const userId = useCurrentUser().id;
   const historyQuery = useChatHistory(order.id);

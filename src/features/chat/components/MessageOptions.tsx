@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '@api/types';
+import type { Order } from '@api/endpoints/orders';
 import { Button, Notice, Sheet, Text } from '@components/ui';
 import { SafetyMenu } from '@features/moderation/components/SafetyMenu';
 
@@ -8,7 +8,7 @@ import type { TimelineEntry } from '../chatTimeline';
 import { removeQueuedMessage, setRefusalMessage } from '../store/chatQueueStore';
 
 interface MessageOptionsProps {
-  order: Schemas['OrderDetail'];
+  order: Order;
   entry: TimelineEntry;
   onClose: () => void;
 }

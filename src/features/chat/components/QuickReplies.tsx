@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { Schemas } from '@api/types';
+import type { Order } from '@api/endpoints/orders';
 import { spacing } from '@app/theme';
 import { Chip } from '@components/ui';
 
@@ -17,7 +17,7 @@ const REPLY_KEYS = {
 } as const;
 
 interface QuickRepliesProps {
-  order: Schemas['OrderDetail'];
+  order: Order;
   /** The chat's last message when it is the user's own. A double tap must not repeat it. */
   lastSentBody: string | undefined;
   onSend: (body: string) => void;

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Schemas } from '@api/types';
+import type { Order } from '@api/endpoints/orders';
 import { isSameRoute } from '@app/navigation/isSameRoute';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
@@ -16,7 +16,7 @@ import { useOrderTexts } from '@features/orders/hooks/useOrderTexts';
 import { ChatScreenSkeleton } from '../components/ChatSkeleton';
 import { Conversation } from '../components/Conversation';
 
-function ChatHeader({ order }: { order: Schemas['OrderDetail'] }) {
+function ChatHeader({ order }: { order: Order }) {
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
   const { counterpartName, title } = useOrderTexts(order);

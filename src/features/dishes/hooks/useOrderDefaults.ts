@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { SavedAddress } from '@api/endpoints/addresses';
-import type { Schemas } from '@api/types';
+import type { Order } from '@api/endpoints/orders';
 import { useSavedAddresses } from '@features/addresses/hooks/useSavedAddresses';
 import { buildOrderQueryOptions } from '@features/orders/hooks/useOrder';
 
@@ -10,7 +10,7 @@ export interface OrderDefaults {
   addresses: SavedAddress[];
   isReorder: boolean;
   /** Undefined during a reorder when the order failed to load. */
-  previousOrder: Schemas['OrderDetail'] | undefined;
+  previousOrder: Order | undefined;
 }
 
 /**

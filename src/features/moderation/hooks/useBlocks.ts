@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { blockUser, fetchBlockedUsers, unblockUser } from '@api/endpoints/moderation';
+import { invalidateQueries } from '@api/invalidation';
 import { buildPagedQueryOptions } from '@api/pagination';
 import { queryRoots } from '@api/queryRoots';
 
@@ -12,7 +13,7 @@ export function useBlockedUsers() {
 function useBlockMutation<Variables>(mutationFn: (variables: Variables) => Promise<void>) {
   const queryClient = useQueryClient();
   // Not awaited: the refetch can unmount the caller, which would skip its own `onSuccess`.
-  return useMutation({ mutationFn, onSuccess: () => void queryClient.invalidateQueries() });
+  return useMutation({ mutationFn, onSuccess: () => void invalidateQueries(queryClient) });
 }
 
 export function useBlockUser() {

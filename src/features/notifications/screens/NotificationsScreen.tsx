@@ -12,7 +12,7 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { spacing } from '@app/theme';
 import { BellIllustration } from '@components/illustrations';
 import { PagedList } from '@components/PagedList';
-import { AppBar, EmptyState, IconButton, Screen, Text } from '@components/ui';
+import { AppBar, EmptyState, formatCount, IconButton, Screen, Text } from '@components/ui';
 
 import { NotificationRow } from '../components/NotificationRow';
 import {
@@ -21,8 +21,6 @@ import {
   useUnreadNotificationCount,
 } from '../hooks/useNotifications';
 import { useOpenNotification } from '../hooks/useOpenNotification';
-
-const MAX_EXACT_COUNT = 99;
 
 type Row = { id: string; notification: Schemas['NotificationItem']; startsDay: boolean };
 
@@ -70,13 +68,16 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     [format, openNotification],
   );
 
-  const countLabel = unreadCount > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : unreadCount;
   return (
     <Screen
       header={
         <AppBar
           title={t('title')}
-          subtitle={unreadCount > 0 ? t('unreadCount', { unreadCount: countLabel }) : undefined}
+          subtitle={
+            unreadCount > 0
+              ? t('unreadCount', { unreadCount: formatCount(unreadCount) })
+              : undefined
+          }
           actions={
             <IconButton
               icon={Settings}

@@ -1,13 +1,14 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { hasErrorStatus } from '@api/ApiError';
+import type { Order } from '@api/endpoints/orders';
 import { createReview, updateReview } from '@api/endpoints/reviews';
 import { invalidateRoots } from '@api/invalidation';
 import type { Schemas } from '@api/types';
 
 type ReviewContent = Omit<Schemas['ReviewCreate'], 'orderId'>;
 
-export function useSaveReview(order: Schemas['OrderDetail']) {
+export function useSaveReview(order: Order) {
   const queryClient = useQueryClient();
 
   return useMutation({
