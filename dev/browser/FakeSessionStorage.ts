@@ -7,6 +7,4 @@ export class FakeSessionStorage implements StorageService {
   setItem = (key: string, value: string): void => sessionStorage.setItem(key, value);
 
   removeItem = (key: string): void => sessionStorage.removeItem(key);
-
-  getAllKeys = (): string[] => Object.keys(sessionStorage);
 }

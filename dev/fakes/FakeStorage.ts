@@ -13,5 +13,5 @@ export class FakeStorage implements StorageService {
     this.values.delete(key);
   };
 
-  getAllKeys = (): string[] => [...this.values.keys()];
+  getStoredText = (): string => [...this.values.values()].join();
 }

@@ -44,7 +44,7 @@ function trimQuery(query: DehydratedQuery): DehydratedQuery {
 }
 
 /** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH` characters. */
-export function serializeCache(client: PersistedClient): string {
+function serializeCache(client: PersistedClient): string {
   const newestFirst = client.clientState.queries
     .map(trimQuery)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);

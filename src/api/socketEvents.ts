@@ -5,7 +5,7 @@ import type { Role, Schemas } from './types';
 
 export type ChangedResource = 'orders' | 'cravings' | 'dishes';
 
-export type NotificationEvent = {
+type NotificationEvent = {
   id: string;
   type: string;
   refId: string;
@@ -14,7 +14,7 @@ export type NotificationEvent = {
   body: string;
 };
 
-export type ChatMessageEvent = Schemas['ChatMessage'];
+type ChatMessageEvent = Schemas['ChatMessage'];
 
 export type ServerEvents = {
   /** `isReconnection` is true when events may have been missed since the session's data loaded. */

@@ -24,7 +24,6 @@ type ListProps<Row> = Omit<
 > & {
   empty: ReactNode;
   header?: ReactNode;
-  skeleton?: ReactNode;
   /** Fits the error and offline states into a bottom sheet. */
   isCompact?: boolean;
   /** Replaces `query.refetch` on Retry and pull to refresh, for a list that shows several queries. */
@@ -44,7 +43,6 @@ export function PagedList<Row extends { id: string }>({
   rows,
   empty,
   header,
-  skeleton,
   isCompact,
   refetch = query.refetch,
   contentContainerStyle,
@@ -77,11 +75,7 @@ export function PagedList<Row extends { id: string }>({
           {data ? (
             empty
           ) : (
-            <QueryFallback
-              query={{ ...query, refetch }}
-              skeleton={skeleton}
-              isCompact={isCompact ?? isWindowShort}
-            />
+            <QueryFallback query={{ ...query, refetch }} isCompact={isCompact ?? isWindowShort} />
           )}
         </>
       }

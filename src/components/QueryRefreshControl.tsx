@@ -14,7 +14,7 @@ export function QueryRefreshControl({ refetch, ...props }: QueryRefreshControlPr
   const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh(): Promise<void> {
+  async function refreshQuery(): Promise<void> {
     setIsRefreshing(true);
     await refetch();
     setIsRefreshing(false);
@@ -25,7 +25,7 @@ export function QueryRefreshControl({ refetch, ...props }: QueryRefreshControlPr
       {...props}
       // Offline, `refetch` stays pending until the connection returns.
       refreshing={isRefreshing && !isOffline}
-      onRefresh={() => void refresh()}
+      onRefresh={() => void refreshQuery()}
       tintColor={colors.textAccent}
       colors={[colors.textAccent]}
       progressBackgroundColor={colors.surface}

@@ -9,7 +9,7 @@ import { getErrorMessage, hasErrorStatus } from '@api/ApiError';
 import { OfflineIllustration } from './illustrations';
 import { COMPACT_ILLUSTRATION_SIZE, EmptyState, ErrorState, ListSkeleton } from './ui';
 
-export type QueryStatus = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
+type QueryStatus = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
   refetch: () => Promise<unknown>;
 };
 

@@ -2,7 +2,7 @@ import type { Coordinates, MapRegion } from './types';
 
 export const METERS_PER_LAT_DEGREE = 111_195;
 
-export function getMetersPerLngDegree(lat: number): number {
+function getMetersPerLngDegree(lat: number): number {
   return METERS_PER_LAT_DEGREE * Math.cos((lat * Math.PI) / 180);
 }
 

@@ -1,4 +1,4 @@
-export type MoneyParseError = 'invalid' | 'ambiguous' | 'tooManyDecimals';
+type MoneyParseError = 'invalid' | 'ambiguous' | 'tooManyDecimals';
 export type MoneyParseResult = { ok: true; amount: number } | { ok: false; error: MoneyParseError };
 
 /** The limit of a price and of a delivery cost. */

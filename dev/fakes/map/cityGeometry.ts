@@ -25,7 +25,7 @@ const STREET_NAMES = [
   'Av. Madero',
 ];
 
-export interface StreetLabel extends Point {
+interface StreetLabel extends Point {
   key: string;
   text: string;
   angleDegrees: number;

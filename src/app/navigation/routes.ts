@@ -39,7 +39,7 @@ export type RootStackParamList = {
   DeleteAccount: undefined;
 };
 
-export type RouteName = keyof RootStackParamList;
+type RouteName = keyof RootStackParamList;
 
 export type AppNavigation = NativeStackNavigationProp<RootStackParamList>;
 

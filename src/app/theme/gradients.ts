@@ -1,12 +1,11 @@
-export interface GradientDefinition {
+interface GradientDefinition {
   colors: readonly [string, string, ...string[]];
   locations?: readonly [number, number, ...number[]];
   start?: { x: number; y: number };
   end?: { x: number; y: number };
 }
 
-export type GradientName =
-  'brand' | 'action' | 'neutral' | 'page' | 'header' | 'photoCaption' | 'photoTop';
+export type GradientName = 'brand' | 'action' | 'neutral' | 'page' | 'header' | 'photoTop';
 
 export type Gradients = Record<GradientName, GradientDefinition>;
 
@@ -22,7 +21,6 @@ export const lightGradients: Gradients = {
     colors: ['#0C4A38', '#0F6F50', 'rgba(18, 134, 95, 0.92)', 'rgba(43, 190, 130, 0)'],
     locations: [0, 0.42, 0.7, 1],
   },
-  photoCaption: { colors: ['rgba(13, 30, 25, 0)', 'rgba(13, 30, 25, 0.78)'] },
   photoTop: { colors: ['rgba(13, 30, 25, 0.55)', 'rgba(13, 30, 25, 0)'] },
 };
 

@@ -4,6 +4,5 @@ export type { GradientName } from './gradients';
 export { MIN_TOUCH_SIZE, radii, spacing } from './metrics';
 export { motion } from './motion';
 export { ThemeProvider, useTheme, type ThemePreference } from './ThemeProvider';
-export type { Theme } from './themes';
 export { fontAssets, type TextVariant } from './typography';
 export { useNavigationTheme } from './useNavigationTheme';

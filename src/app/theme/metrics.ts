@@ -17,7 +17,6 @@ export const spacing = {
   gutter: scaleSize(20),
   xl: scaleSize(24),
   xxl: scaleSize(32),
-  xxxl: scaleSize(48),
 };
 
 export const radii = {

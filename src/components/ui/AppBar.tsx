@@ -17,10 +17,9 @@ interface HeaderProps {
 
 interface AppBarProps extends HeaderProps {
   leading?: ReactNode;
-  onBack?: () => void;
 }
 
-export function AppBar({ title, subtitle, leading, actions, onBack }: AppBarProps) {
+export function AppBar({ title, subtitle, leading, actions }: AppBarProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useTranslation();
@@ -31,7 +30,7 @@ export function AppBar({ title, subtitle, leading, actions, onBack }: AppBarProp
         icon={ChevronLeft}
         iconSize={26}
         label={t('actions.back')}
-        onPress={onBack ?? (() => navigation.goBack())}
+        onPress={() => navigation.goBack()}
         style={styles.back}
       />
       {leading}

@@ -32,7 +32,6 @@ export interface ButtonProps extends ButtonAction {
   accessibilityLabel?: string;
   accessibilityHint?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Button({

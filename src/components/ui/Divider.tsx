@@ -1,11 +1,11 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyles } from '@app/theme';
 
-export function Divider({ style }: { style?: StyleProp<ViewStyle> }) {
+export function Divider() {
   const styles = useStyles();
 
-  return <View style={[styles.divider, style]} />;
+  return <View style={styles.divider} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -57,24 +57,21 @@ export function EmptyState({
 }
 
 interface ErrorStateProps {
-  title?: string;
   message?: string;
   onRetry: () => void;
   isCompact?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function ErrorState({ title, message, onRetry, isCompact, style }: ErrorStateProps) {
+export function ErrorState({ message, onRetry, isCompact }: ErrorStateProps) {
   const { t } = useTranslation();
 
   return (
     <EmptyState
       illustration={<ErrorIllustration size={isCompact ? COMPACT_ILLUSTRATION_SIZE : undefined} />}
       isCompact={isCompact}
-      title={title ?? t('errors.loadTitle')}
+      title={t('errors.loadTitle')}
       message={message ?? t('errors.loadMessage')}
       action={{ label: t('actions.retry'), icon: RotateCw, variant: 'secondary', onPress: onRetry }}
-      style={style}
     />
   );
 }

@@ -26,7 +26,6 @@ export interface IconButtonProps {
   count?: number;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function IconButton({
@@ -38,7 +37,6 @@ export function IconButton({
   count = 0,
   disabled = false,
   style,
-  testID,
 }: IconButtonProps) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -50,7 +48,6 @@ export function IconButton({
       onPress={() => onPress()}
       pressedScale={motion.pressedScale.icon}
       style={[styles.button, styles[variant], disabled && styles.disabled, style]}
-      testID={testID}
     >
       <Icon icon={icon} size={iconSize} color={ICON_COLORS[variant]} />
       <CountBadge count={count} style={styles.count} />

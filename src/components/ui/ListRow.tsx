@@ -21,7 +21,6 @@ interface ListRowProps {
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   onPress?: () => void;
-  disabled?: boolean;
   /** For a row that shows and hides the content under it. */
   isExpanded?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -36,12 +35,11 @@ export function ListRow({
   value,
   trailing,
   onPress,
-  disabled = false,
   isExpanded,
   style,
 }: ListRowProps) {
   const styles = useStyles();
-  const rowStyle = [styles.row, disabled && styles.disabled, style];
+  const rowStyle = [styles.row, style];
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -66,7 +64,6 @@ export function ListRow({
       accessibilityLabel={value ? `${title}, ${value}` : title}
       accessibilityHint={subtitle}
       aria-expanded={isExpanded}
-      disabled={disabled}
       onPress={() => onPress()}
       pressedScale={motion.pressedScale.row}
       style={rowStyle}
@@ -79,15 +76,14 @@ export function ListRow({
 interface ListGroupProps {
   title?: string;
   children: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function ListGroup({ title, children, style }: ListGroupProps) {
+export function ListGroup({ title, children }: ListGroupProps) {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (
-    <View style={[styles.group, style]}>
+    <View style={styles.group}>
       {title ? (
         <Text accessibilityRole="header" variant="label" color="textSecondary" style={styles.title}>
           {title}
@@ -113,7 +109,6 @@ const useStyles = createStyles(({ spacing }) => ({
     gap: spacing.md,
     paddingVertical: spacing.md - 2,
   },
-  disabled: { opacity: 0.45 },
   value: { maxWidth: '40%' },
   group: { gap: spacing.sm },
   title: { paddingHorizontal: spacing.xs },

@@ -1,8 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
-import { createStyles, type ColorToken } from '@app/theme';
+import { createStyles } from '@app/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -22,20 +22,17 @@ export function RatingFace({ score, size = 14 }: { score: number; size?: number 
 interface RatingProps {
   average: number | null | undefined;
   count?: number;
-  /** Overrides every text colour, for use on a gradient or a photo. */
-  color?: ColorToken;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Rating({ average, count, color, style }: RatingProps) {
+export function Rating({ average, count }: RatingProps) {
   const styles = useStyles();
   const { t } = useTranslation();
 
   if (!average || count === 0) {
     return (
-      <View style={[styles.row, style]}>
-        <Icon icon={Sparkles} size={13} color={color ?? 'textAccent'} />
-        <Text variant="label" color={color ?? 'textAccent'}>
+      <View style={styles.row}>
+        <Icon icon={Sparkles} size={13} color="textAccent" />
+        <Text variant="label" color="textAccent">
           {t('rating.new')}
         </Text>
       </View>
@@ -48,19 +45,10 @@ export function Rating({ average, count, color, style }: RatingProps) {
     : t('rating.average', { average: averageText });
 
   return (
-    <View
-      accessible
-      accessibilityRole="image"
-      accessibilityLabel={label}
-      style={[styles.row, style]}
-    >
+    <View accessible accessibilityRole="image" accessibilityLabel={label} style={styles.row}>
       <RatingFace score={Number(averageText)} size={13} />
-      <Text variant="label" color={color}>
-        {averageText}
-      </Text>
-      {count ? (
-        <Text variant="caption" color={color ?? 'textSecondary'}>{`(${count})`}</Text>
-      ) : null}
+      <Text variant="label">{averageText}</Text>
+      {count ? <Text variant="caption" color="textSecondary">{`(${count})`}</Text> : null}
     </View>
   );
 }

@@ -23,7 +23,6 @@ export interface ScreenProps {
   edges?: readonly ('top' | 'bottom')[];
   contentStyle?: StyleProp<ViewStyle>;
   refreshControl?: ScrollViewProps['refreshControl'];
-  testID?: string;
 }
 
 export const scrollContentStyle = {
@@ -42,7 +41,6 @@ export function Screen({
   edges = ['top'],
   contentStyle,
   refreshControl,
-  testID,
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -54,7 +52,7 @@ export function Screen({
   };
 
   return (
-    <Gradient name="page" style={[styles.fill, safeAreaPadding]} testID={testID}>
+    <Gradient name="page" style={[styles.fill, safeAreaPadding]}>
       {header}
       {isOffline && header ? <OfflineBanner style={styles.banner} /> : null}
       {scroll ? (

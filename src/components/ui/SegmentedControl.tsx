@@ -10,7 +10,7 @@ import { PressableScale } from './PressableScale';
 import { SlidingIndicator } from './SlidingIndicator';
 import { Text } from './Text';
 
-export interface SegmentOption<Value extends string> {
+interface SegmentOption<Value extends string> {
   value: Value;
   label: string;
   icon?: IconComponent;

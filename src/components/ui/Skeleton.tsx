@@ -63,15 +63,9 @@ function RowSkeleton() {
   );
 }
 
-export function ListSkeleton({
-  count = 4,
-  style,
-}: {
-  count?: number;
-  style?: StyleProp<ViewStyle>;
-}) {
+export function ListSkeleton({ count = 4 }: { count?: number }) {
   return (
-    <SkeletonGroup style={style}>
+    <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
         <RowSkeleton key={index} />
       ))}
@@ -79,9 +73,9 @@ export function ListSkeleton({
   );
 }
 
-export function DetailSkeleton({ style }: { style?: StyleProp<ViewStyle> }) {
+export function DetailSkeleton() {
   return (
-    <SkeletonGroup style={style}>
+    <SkeletonGroup>
       <Skeleton height={160} radius={radii.card} />
       <Skeleton width="60%" height={22} />
       <Skeleton width="85%" />

@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -26,7 +26,6 @@ interface StepperProps {
   min?: number;
   max?: number;
   disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Zooms in whenever `value` changes, but not on the first render. */
@@ -56,7 +55,6 @@ export function Stepper({
   min = 0,
   max = Infinity,
   disabled = false,
-  style,
 }: StepperProps) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -68,7 +66,7 @@ export function Stepper({
   }
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <IconButton
         icon={Minus}
         variant="tinted"

@@ -23,7 +23,7 @@ import { Text } from './Text';
 const TOAST_DURATION_MS = 4500;
 const ENTRY_OFFSET = -32;
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   title?: string;
   tone?: 'success' | 'error' | 'info';

@@ -28,10 +28,7 @@ test('leaves no account data in storage', async () => {
 
   await confirmSignOut();
 
-  const storedText = storage
-    .getAllKeys()
-    .map(key => storage.getItem(key))
-    .join();
+  const storedText = storage.getStoredText();
   expect(storedText).not.toMatch(/session-token|Ana García|Narvarte/);
   expect(storage.getItem('queryCache')).toBeNull();
 });

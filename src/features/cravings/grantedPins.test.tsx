@@ -43,10 +43,7 @@ test('the pin is never persisted', async () => {
   await act(() => jest.advanceTimersByTimeAsync(2000));
 
   const { storage } = services;
-  const storedText = storage
-    .getAllKeys()
-    .map(key => storage.getItem(key))
-    .join();
+  const storedText = storage.getStoredText();
   expect(storedText).toContain(craving.text);
   expect(storedText).not.toContain(PIN_TEXT);
 });

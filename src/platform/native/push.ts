@@ -34,7 +34,7 @@ async function createAndroidChannels(): Promise<void> {
   });
 }
 
-async function register(): Promise<string | null> {
+async function registerDevice(): Promise<string | null> {
   if (Platform.OS === 'android') {
     // Android 13 shows the permission prompt only once a channel exists.
     await createAndroidChannels();
@@ -69,7 +69,7 @@ export function createPushService(): PushService {
 
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
-    register,
+    register: registerDevice,
     getPermissionStatus,
     dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 

@@ -59,6 +59,5 @@ export async function openStorage(crashReporter: CrashReporter): Promise<Storage
     getItem: key => mmkv.getString(key) ?? null,
     setItem: (key, value) => mmkv.set(key, value),
     removeItem: key => void mmkv.remove(key),
-    getAllKeys: () => mmkv.getAllKeys(),
   };
 }

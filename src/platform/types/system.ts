@@ -5,7 +5,6 @@ export interface StorageService {
   getItem(key: string): string | null;
   setItem(key: string, value: string): void;
   removeItem(key: string): void;
-  getAllKeys(): string[];
 }
 
 export interface NetworkService {

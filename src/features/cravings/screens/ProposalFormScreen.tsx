@@ -24,7 +24,7 @@ const FALLBACK_PROPS = {
 };
 
 export function ProposalFormScreen({ route }: ScreenProps<'ProposalForm'>) {
-  // A notification can replace `cravingId` on the open screen; the key discards the old state.
+  // `navigate` can replace `cravingId` on the open screen; the key discards the old state.
   return <ProposalFlow key={route.params.cravingId} cravingId={route.params.cravingId} />;
 }
 

@@ -1,5 +1,3 @@
-import type { StyleProp, ViewStyle } from 'react-native';
-
 import {
   dismissPushPrompt,
   usePushPromptStore,
@@ -7,19 +5,10 @@ import {
 } from '../store/pushPromptStore';
 import { PushPermissionPrompt } from './PushPermissionPrompt';
 
-interface PushPermissionCardProps {
-  reason: PushPromptReason;
-  style?: StyleProp<ViewStyle>;
-}
-
 /** Renders nothing once permission is granted, or after the user dismisses it for `reason`. */
-export function PushPermissionCard({ reason, style }: PushPermissionCardProps) {
+export function PushPermissionCard({ reason }: { reason: PushPromptReason }) {
   const isDismissed = usePushPromptStore(state => state.dismissedReasons.includes(reason));
   return isDismissed ? null : (
-    <PushPermissionPrompt
-      reason={reason}
-      onDismiss={() => dismissPushPrompt(reason)}
-      style={style}
-    />
+    <PushPermissionPrompt reason={reason} onDismiss={() => dismissPushPrompt(reason)} />
   );
 }

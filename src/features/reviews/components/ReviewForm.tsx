@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import type { Schemas } from '@api/types';
+import type { Order } from '@api/endpoints/orders';
 import { useIsOffline } from '@api/useIsOffline';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme';
@@ -23,8 +23,6 @@ const reviewSchema = z.object({
   comment: optionalText(MAX_COMMENT_LENGTH),
   photoUrl: z.string().nullable(),
 });
-
-type Order = Schemas['OrderDetail'];
 
 export function ReviewForm({ order, initialScore }: { order: Order; initialScore?: number }) {
   const { t } = useTranslation('reviews');
