@@ -80,7 +80,12 @@ export default defineConfig(
     files: ['**/*.js'],
     languageOptions: {
       sourceType: 'commonjs',
-      globals: { __dirname: 'readonly', jest: 'readonly', process: 'readonly' },
+      globals: {
+        __dirname: 'readonly',
+        afterEach: 'readonly',
+        jest: 'readonly',
+        process: 'readonly',
+      },
     },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

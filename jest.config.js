@@ -27,6 +27,7 @@ function createProject(platform) {
       '@shopify/flash-list/jestSetup',
       '<rootDir>/dev/jest/mockNativeLibraries.js',
     ],
+    setupFilesAfterEnv: ['<rootDir>/dev/jest/unmountAfterEach.js'],
     clearMocks: true,
   };
 }
