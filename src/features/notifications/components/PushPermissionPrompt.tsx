@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@app/theme';
 import { Button, Card, IconTile, Text } from '@components/ui';
@@ -13,10 +13,9 @@ import type { PushPromptReason } from '../store/pushPromptStore';
 interface PushPermissionPromptProps {
   reason: PushPromptReason | 'settings';
   onDismiss?: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function PushPermissionPrompt({ reason, onDismiss, style }: PushPermissionPromptProps) {
+export function PushPermissionPrompt({ reason, onDismiss }: PushPermissionPromptProps) {
   const { t } = useTranslation('notifications');
   const settingsAction = useSettingsAction();
   const status = usePushPermissionStatus();
@@ -28,7 +27,7 @@ export function PushPermissionPrompt({ reason, onDismiss, style }: PushPermissio
   const isDenied = status === 'denied';
   const enableAction = { label: t('permission.enable'), onPress: () => request.mutate() };
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <View style={styles.row}>
         <IconTile icon={isDenied ? BellOff : BellRing} tone="warning" size={44} />
         <View style={styles.texts}>
