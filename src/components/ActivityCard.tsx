@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles, radii } from '@app/theme';
+import { radii, spacing } from '@app/theme';
 
 import { Card, Photo, PressableScale, Text } from './ui';
 
@@ -35,8 +35,6 @@ export function ActivityCard({
   onPress,
   children,
 }: ActivityCardProps) {
-  const styles = useStyles();
-
   return (
     <Card padding="none">
       <PressableScale
@@ -68,7 +66,7 @@ export function ActivityCard({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
@@ -80,4 +78,4 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
-}));
+});

@@ -1,13 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function FieldError({ message }: { message?: string | null }) {
-  const styles = useStyles();
   if (!message) return null;
 
   return (
@@ -20,7 +19,7 @@ export function FieldError({ message }: { message?: string | null }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
   message: { flex: 1 },
-}));
+});

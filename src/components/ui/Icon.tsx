@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles, toneColors, useTheme, type ColorToken, type Tone } from '@app/theme';
+import { toneColors, useTheme, type ColorToken, type Tone } from '@app/theme';
 
 export type IconComponent = LucideIcon;
 
@@ -30,7 +30,6 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, tone = 'primary', size = 40, shape = 'square' }: IconTileProps) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
   const borderRadius = size * (shape === 'circle' ? 0.5 : 0.32);
@@ -47,6 +46,6 @@ export function IconTile({ icon, tone = 'primary', size = 40, shape = 'square' }
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
-}));
+});

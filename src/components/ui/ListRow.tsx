@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, motion, type Tone } from '@app/theme';
+import { motion, spacing, type Tone } from '@app/theme';
 
 import { Card } from './Card';
 import { Divider } from './Divider';
@@ -38,7 +38,6 @@ export function ListRow({
   isExpanded,
   style,
 }: ListRowProps) {
-  const styles = useStyles();
   const rowStyle = [styles.row, style];
   const content = (
     <>
@@ -79,7 +78,6 @@ interface ListGroupProps {
 }
 
 export function ListGroup({ title, children }: ListGroupProps) {
-  const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (
@@ -101,7 +99,7 @@ export function ListGroup({ title, children }: ListGroupProps) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -113,4 +111,4 @@ const useStyles = createStyles(({ spacing }) => ({
   group: { gap: spacing.sm },
   title: { paddingHorizontal: spacing.xs },
   card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-}));
+});

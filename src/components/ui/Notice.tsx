@@ -2,9 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, toneColors, useTheme, type Tone } from '@app/theme';
+import { radii, spacing, toneColors, useTheme, type Tone } from '@app/theme';
 
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconComponent } from './Icon';
@@ -28,7 +28,6 @@ interface NoticeProps {
 }
 
 export function Notice({ message, title, tone = 'info', icon, action, style }: NoticeProps) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
   const isError = tone === 'error';
@@ -55,7 +54,7 @@ export function Notice({ message, title, tone = 'info', icon, action, style }: N
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     gap: spacing.md - 2,
@@ -64,4 +63,4 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   },
   content: { flex: 1, gap: spacing.sm },
   action: { alignSelf: 'flex-start', borderWidth: 0 },
-}));
+});

@@ -1,8 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -25,7 +25,6 @@ interface RatingProps {
 }
 
 export function Rating({ average, count }: RatingProps) {
-  const styles = useStyles();
   const { t } = useTranslation();
 
   if (!average || count === 0) {
@@ -53,6 +52,6 @@ export function Rating({ average, count }: RatingProps) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-}));
+});

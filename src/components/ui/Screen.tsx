@@ -1,6 +1,7 @@
 import { useContext, type ReactNode } from 'react';
 import {
   ScrollView,
+  StyleSheet,
   View,
   type ScrollViewProps,
   type StyleProp,
@@ -8,7 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, spacing } from '@app/theme';
+import { spacing } from '@app/theme';
 
 import { Gradient } from './Gradient';
 import { OfflineBanner, OfflineContext } from './OfflineBanner';
@@ -42,7 +43,6 @@ export function Screen({
   contentStyle,
   refreshControl,
 }: ScreenProps) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const isOffline = useContext(OfflineContext);
@@ -72,7 +72,7 @@ export function Screen({
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
   banner: { marginBottom: spacing.sm },
-}));
+});

@@ -1,6 +1,6 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 
 import { Button, type ButtonAction } from './Button';
 import { TitleBlock } from './TitleBlock';
@@ -13,8 +13,6 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, subtitle, action, style }: SectionHeaderProps) {
-  const styles = useStyles();
-
   return (
     <View style={[styles.row, style]}>
       <TitleBlock title={title} subtitle={subtitle} variant="heading3" />
@@ -23,7 +21,7 @@ export function SectionHeader({ title, subtitle, action, style }: SectionHeaderP
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   action: { maxWidth: '50%', marginRight: -spacing.md },
-}));
+});

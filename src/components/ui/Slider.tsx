@@ -1,7 +1,7 @@
 import NativeSlider from '@react-native-community/slider';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles, MIN_TOUCH_SIZE, useTheme } from '@app/theme';
+import { MIN_TOUCH_SIZE, spacing, useTheme } from '@app/theme';
 
 import { Badge } from './Badge';
 import { Text } from './Text';
@@ -17,7 +17,6 @@ interface SliderProps {
 }
 
 export function Slider({ label, valueLabel, value, min, max, step, onChange }: SliderProps) {
-  const styles = useStyles();
   const { colors } = useTheme();
 
   return (
@@ -46,8 +45,8 @@ export function Slider({ label, valueLabel, value, min, max, step, onChange }: S
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
   slider: { height: MIN_TOUCH_SIZE },
-}));
+});

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 
 import { Text } from './Text';
 
@@ -11,8 +11,6 @@ interface SummaryRowProps {
 }
 
 export function SummaryRow({ label, value, emphasized = false }: SummaryRowProps) {
-  const styles = useStyles();
-
   return (
     <View accessible style={styles.row}>
       <Text
@@ -29,8 +27,8 @@ export function SummaryRow({ label, value, emphasized = false }: SummaryRowProps
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   label: { flex: 1 },
   value: { maxWidth: '60%' },
-}));
+});

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles, type ColorToken, type TextVariant } from '@app/theme';
+import type { ColorToken, TextVariant } from '@app/theme';
 
 import { Text } from './Text';
 
@@ -22,8 +22,6 @@ export function TitleBlock({
   color,
   numberOfLines,
 }: TitleBlockProps) {
-  const styles = useStyles();
-
   return (
     <View style={styles.block}>
       <Text
@@ -43,6 +41,6 @@ export function TitleBlock({
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   block: { flex: 1 },
-}));
+});

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { createStyles, motion, useTheme } from '@app/theme';
+import { motion, radii, spacing, useTheme } from '@app/theme';
 import { PressableScale, Text } from '@components/ui';
 
 import type { Provider } from '../hooks/useSignIn';
@@ -16,7 +16,6 @@ interface ProviderButtonProps {
 
 export function ProviderButton({ provider, loading, disabled, onPress }: ProviderButtonProps) {
   const { t } = useTranslation('auth');
-  const styles = useStyles();
   const colors = PROVIDER_COLORS[provider][useTheme().isDark ? 'dark' : 'light'];
   const label = t('signIn.continueWith', { provider });
   const mark = provider === 'Apple' ? <AppleMark color={colors.text} /> : <GoogleMark />;
@@ -38,7 +37,7 @@ export function ProviderButton({ provider, loading, disabled, onPress }: Provide
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const styles = StyleSheet.create({
   button: {
     minHeight: 56,
     flexDirection: 'row',
@@ -51,4 +50,4 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     borderWidth: 1,
   },
   label: { flexShrink: 1 },
-}));
+});

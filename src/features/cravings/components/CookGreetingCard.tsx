@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import { FoodPattern } from '@components/illustrations';
 import { GradientCard, Text } from '@components/ui';
 
@@ -18,7 +18,6 @@ export function CookGreetingCard({
   isCountPartial,
 }: CookGreetingCardProps) {
   const { t } = useTranslation('cravings');
-  const styles = useStyles();
   const countKey = isCountPartial ? 'cook.partialOpenCount' : 'cook.openCount';
 
   return (
@@ -36,7 +35,7 @@ export function CookGreetingCard({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   card: { overflow: 'hidden', padding: spacing.gutter },
   texts: { gap: spacing.xs },
-}));
+});

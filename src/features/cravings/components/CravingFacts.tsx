@@ -1,17 +1,16 @@
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Craving } from '@api/endpoints/cravings';
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import { Badge } from '@components/ui';
 
 import { FULFILMENT_ICONS } from '../cravingAppearance';
 import { useCravingLabels } from '../hooks/useCravingLabels';
 
 export function CravingFacts({ craving }: { craving: Craving }) {
-  const styles = useStyles();
   const labels = useCravingLabels(craving);
 
   return (
@@ -24,6 +23,6 @@ export function CravingFacts({ craving }: { craving: Craving }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
-}));
+});

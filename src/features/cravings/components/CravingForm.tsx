@@ -1,11 +1,11 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOffline } from '@api/useIsOffline';
 import { getServerTime } from '@app/store/clockStore';
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import { DiscardChangesDialog } from '@components/form';
 import { TimeField } from '@components/TimeField';
 import { Button, FormScreen, TextField } from '@components/ui';
@@ -33,7 +33,6 @@ interface CravingFormProps {
 
 export function CravingForm({ defaultValues, onPosted }: CravingFormProps) {
   const { t } = useTranslation('cravings');
-  const styles = useStyles();
   const isOffline = useIsOffline();
   const createCraving = useCreateCraving();
   const { isReviewed, scrollRef, handleSectionLayout, handleScroll, scrollToPin } = usePinReview();
@@ -112,7 +111,7 @@ export function CravingForm({ defaultValues, onPosted }: CravingFormProps) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   content: { gap: spacing.xl },
   group: { gap: spacing.sm },
-}));
+});

@@ -1,10 +1,10 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SavedAddress } from '@api/endpoints/addresses';
 import { useArea } from '@app/store/locationStore';
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import type { Form } from '@components/form';
 import { PinPicker } from '@components/PinPicker';
 import { SectionHeader, SegmentedControl } from '@components/ui';
@@ -22,7 +22,6 @@ const MAP_HEIGHT = 260;
 
 export function CravingLocationFields({ form }: { form: Form<CravingFormValues> }) {
   const { t } = useTranslation('cravings');
-  const styles = useStyles();
   const area = useArea();
   const pin = form.values.pin ?? area;
   // Invalid details stay visible for pickup, where they would otherwise block the form unseen.
@@ -68,6 +67,6 @@ export function CravingLocationFields({ form }: { form: Form<CravingFormValues> 
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   section: { gap: spacing.md },
-}));
+});

@@ -1,13 +1,12 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Craving } from '@api/endpoints/cravings';
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import { Rating, Text } from '@components/ui';
 
 import { useCravingLabels } from '../hooks/useCravingLabels';
 
 export function CustomerLine({ craving }: { craving: Craving }) {
-  const styles = useStyles();
   const { customerName } = useCravingLabels(craving);
   const { displayName, ratingAvg, ratingCount } = craving.customer;
 
@@ -21,7 +20,7 @@ export function CustomerLine({ craving }: { craving: Craving }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
-}));
+});

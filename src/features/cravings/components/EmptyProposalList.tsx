@@ -1,10 +1,10 @@
 import Radar from 'lucide-react-native/icons/radar';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Craving } from '@api/endpoints/cravings';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import { MapPinIllustration } from '@components/illustrations';
 import { EmptyState, Icon, PulsingHalo } from '@components/ui';
 
@@ -15,7 +15,6 @@ const ILLUSTRATION_SIZE = 120;
 
 export function EmptyProposalList({ craving }: { craving: Craving }) {
   const { t } = useTranslation('cravings');
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const kitchenCount = useCravingReach(getCravingPin(craving)).data?.kitchenCount;
 
@@ -54,7 +53,7 @@ export function EmptyProposalList({ craving }: { craving: Craving }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   state: { paddingVertical: spacing.sm },
   halo: { padding: spacing.lg },
-}));
+});

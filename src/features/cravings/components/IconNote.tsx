@@ -1,11 +1,9 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import { Icon, Text, type IconComponent } from '@components/ui';
 
 export function IconNote({ icon, text }: { icon: IconComponent; text: string }) {
-  const styles = useStyles();
-
   return (
     <View style={styles.note}>
       <Icon icon={icon} size={16} color="textAccent" />
@@ -16,7 +14,7 @@ export function IconNote({ icon, text }: { icon: IconComponent; text: string }) 
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   note: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1 },
-}));
+});

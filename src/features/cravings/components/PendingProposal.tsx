@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Craving, Proposal } from '@api/endpoints/cravings';
-import { createStyles, radii } from '@app/theme';
+import { radii, spacing } from '@app/theme';
 import { DirectionsButton } from '@components/DirectionsButton';
 import { PinMap } from '@components/PinMap';
 import {
@@ -43,7 +43,6 @@ export function PendingProposal({
   onRetry,
 }: PendingProposalProps) {
   const { t } = useTranslation(['cravings', 'common']);
-  const styles = useStyles();
   const withdrawProposal = useWithdrawProposal(proposal.id);
   const pin = getCravingPin(craving);
   const confirmation = { title: t('offer.sentTitle'), message: t('offer.sentMessage') };
@@ -94,9 +93,9 @@ export function PendingProposal({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   celebration: { gap: spacing.xs, paddingVertical: 0 },
   location: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-}));
+});

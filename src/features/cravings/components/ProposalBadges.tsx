@@ -5,11 +5,11 @@ import Tag from 'lucide-react-native/icons/tag';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Craving, Proposal } from '@api/endpoints/cravings';
 import { useFormatters } from '@app/i18n';
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import { Badge, useNow, type IconComponent } from '@components/ui';
 import { formatMoney } from '@utils/money';
 
@@ -30,7 +30,6 @@ interface ProposalBadgesProps {
 export function ProposalBadges({ craving, proposal, leadingCriteria = [] }: ProposalBadgesProps) {
   const { t } = useTranslation('cravings');
   const format = useFormatters();
-  const styles = useStyles();
   const excessMxn = proposal.totalMxn - (craving.budgetMxn ?? 0);
   const delayMs = Date.parse(proposal.readyAt) - Date.parse(craving.wantedBy);
   const now = useNow(millisecondsInMinute);
@@ -73,6 +72,6 @@ export function ProposalBadges({ craving, proposal, leadingCriteria = [] }: Prop
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
-}));
+});

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
 
 import type { Craving, Proposal } from '@api/endpoints/cravings';
-import { createStyles, motion } from '@app/theme';
+import { motion, spacing } from '@app/theme';
 import { FadeInView, SectionHeader, SegmentedControl } from '@components/ui';
 
 import { getPendingProposals } from '../cravingRules';
@@ -22,7 +22,6 @@ interface ProposalListProps {
 
 export function ProposalList({ craving, onAccept }: ProposalListProps) {
   const { t } = useTranslation('cravings');
-  const styles = useStyles();
   const [criterion, setCriterion] = useState<Criterion>('total');
   const proposals = sortProposals(getPendingProposals(craving), criterion);
   useProposalArrival(craving.proposals);
@@ -58,6 +57,6 @@ export function ProposalList({ craving, onAccept }: ProposalListProps) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   list: { gap: spacing.md },
-}));
+});

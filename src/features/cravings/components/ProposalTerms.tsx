@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Craving, Proposal } from '@api/endpoints/cravings';
 import { useFormatters } from '@app/i18n';
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import { Divider, SummaryRow } from '@components/ui';
 import { formatMoney } from '@utils/money';
 
 export function ProposalTerms({ craving, proposal }: { craving: Craving; proposal: Proposal }) {
   const { t } = useTranslation('cravings');
   const format = useFormatters();
-  const styles = useStyles();
 
   return (
     <View style={styles.terms}>
@@ -28,6 +27,6 @@ export function ProposalTerms({ craving, proposal }: { craving: Craving; proposa
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   terms: { gap: spacing.md - 2 },
-}));
+});

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Craving, Proposal } from '@api/endpoints/cravings';
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import { Card, Text } from '@components/ui';
 
 import { ProposalBadges } from './ProposalBadges';
@@ -9,7 +10,6 @@ import { ProposalTerms } from './ProposalTerms';
 
 export function SentProposalCard({ craving, proposal }: { craving: Craving; proposal: Proposal }) {
   const { t } = useTranslation('cravings');
-  const styles = useStyles();
 
   return (
     <Card style={styles.card}>
@@ -21,6 +21,6 @@ export function SentProposalCard({ craving, proposal }: { craving: Craving; prop
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.md },
-}));
+});

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import { Badge, GradientCard, Text, type IconComponent } from '@components/ui';
 
 interface StatusCardProps {
@@ -12,8 +12,6 @@ interface StatusCardProps {
 }
 
 export function StatusCard({ variant, icon, label, title, message }: StatusCardProps) {
-  const styles = useStyles();
-
   return (
     <GradientCard variant={variant} style={styles.card}>
       <Badge tone="onBrand" icon={icon} label={label} />
@@ -27,7 +25,7 @@ export function StatusCard({ variant, icon, label, title, message }: StatusCardP
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.gutter },
   texts: { gap: spacing.xs },
-}));
+});

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Craving } from '@api/endpoints/cravings';
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import { ComalIllustration, TacosIllustration } from '@components/illustrations';
 import { PagedList } from '@components/PagedList';
 import { EmptyState, Screen, SegmentedControl, TabHeader } from '@components/ui';
@@ -23,7 +23,6 @@ function renderCraving({ item }: { item: Craving }) {
 
 export function CookCravingsScreen() {
   const { t } = useTranslation('cravings');
-  const styles = useStyles();
   const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('nearby');
   const { data: kitchen } = useOwnKitchen();
   const { query: nearbyQuery, openCravings } = useNearbyCravings();
@@ -90,6 +89,6 @@ export function CookCravingsScreen() {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   header: { gap: spacing.lg, paddingBottom: spacing.lg },
-}));
+});

@@ -1,8 +1,8 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles } from '@app/theme';
+import { radii, spacing } from '@app/theme';
 import { Avatar, Button } from '@components/ui';
 
 import { usePhotoSource } from '../hooks/usePhotoSource';
@@ -21,7 +21,6 @@ interface AvatarFieldProps {
 
 export function AvatarField({ name, uploads }: AvatarFieldProps) {
   const { t } = useTranslation('media');
-  const styles = useStyles();
   const source = usePhotoSource(uploads);
   const [photo] = uploads.photos;
 
@@ -54,8 +53,8 @@ export function AvatarField({ name, uploads }: AvatarFieldProps) {
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const styles = StyleSheet.create({
   field: { gap: spacing.md },
   avatar: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.pill },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
-}));
+});

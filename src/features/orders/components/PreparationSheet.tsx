@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { KitchenDaySummary } from '@api/endpoints/orders';
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import { Card, Sheet, SummaryRow, Text } from '@components/ui';
 
 interface PreparationSheetProps {
@@ -13,7 +13,6 @@ interface PreparationSheetProps {
 
 export function PreparationSheet({ items, isVisible, onClose }: PreparationSheetProps) {
   const { t } = useTranslation(['orders', 'reviews']);
-  const styles = useStyles();
   const portionCount = items.reduce((count, item) => count + item.quantity, 0);
 
   return (
@@ -49,8 +48,8 @@ export function PreparationSheet({ items, isVisible, onClose }: PreparationSheet
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   item: { gap: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
-}));
+});

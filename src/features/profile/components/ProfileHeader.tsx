@@ -1,16 +1,15 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '@api/useCurrentUser';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { createStyles } from '@app/theme';
+import { spacing } from '@app/theme';
 import { Avatar, GradientCard, IconButton, Text } from '@components/ui';
 import { formatPhone } from '@utils/phone';
 
 export function ProfileHeader() {
   const { t } = useTranslation('profile');
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const user = useCurrentUser();
 
@@ -37,8 +36,8 @@ export function ProfileHeader() {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   card: { paddingLeft: spacing.lg, paddingRight: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1, gap: spacing.xxs },
-}));
+});
