@@ -67,7 +67,7 @@ function buildFailure(config: InternalAxiosRequestConfig, failure: Failure): Axi
   return buildHttpError(config, status, body.message ? { code: 'refused', ...body } : undefined);
 }
 
-/** An axios adapter that stores and returns records. It repeats no business rule. */
+/** An axios adapter that stores and returns records. The server's tests cover the business rules. */
 export class FakeApi {
   readonly requests: RecordedRequest[] = [];
   /** The server's clock minus the device's. */

@@ -35,7 +35,7 @@ export function MessageOptions({ order, entry, onClose }: MessageOptionsProps) {
         targetId={entry.messageId}
         userId={userId}
         userName={name}
-        isVisible
+        visible
         onClose={onClose}
       />
     );

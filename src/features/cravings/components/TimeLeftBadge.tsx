@@ -6,7 +6,7 @@ import { useFormatters } from '@app/i18n';
 import { Badge, useNow } from '@components/ui';
 
 const TICK_INTERVAL_MS = 15_000;
-const URGENT_THRESHOLD_MS = 30 * millisecondsInMinute;
+const URGENCY_THRESHOLD_MS = 30 * millisecondsInMinute;
 
 export function TimeLeftBadge({ expiresAt }: { expiresAt: string }) {
   const { t } = useTranslation('cravings');
@@ -16,7 +16,7 @@ export function TimeLeftBadge({ expiresAt }: { expiresAt: string }) {
   return (
     <Badge
       icon={Timer}
-      tone={remainingMs <= URGENT_THRESHOLD_MS ? 'warning' : 'neutral'}
+      tone={remainingMs <= URGENCY_THRESHOLD_MS ? 'warning' : 'neutral'}
       label={t('timeLeft', { duration: format.duration(remainingMs) })}
     />
   );

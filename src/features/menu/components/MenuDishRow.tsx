@@ -63,7 +63,7 @@ export const MenuDishRow = memo(function MenuDishRow({
   return (
     <Card padding="small" style={styles.card}>
       <View style={styles.row}>
-        <DishSummary dish={dish} />
+        <EditDishButton dish={dish} />
         {!isToday && deleteButton}
         {!dish.isHidden && (
           <Switch
@@ -98,7 +98,7 @@ export const MenuDishRow = memo(function MenuDishRow({
   );
 });
 
-function DishSummary({ dish }: { dish: MenuDish }) {
+function EditDishButton({ dish }: { dish: MenuDish }) {
   const { t } = useTranslation('menu');
   const navigation = useAppNavigation();
   const price = formatMoney(dish.priceMxn);

@@ -20,7 +20,7 @@ export interface SafetyTarget {
 }
 
 interface SafetyMenuProps extends SafetyTarget {
-  isVisible: boolean;
+  visible: boolean;
   onClose: () => void;
 }
 
@@ -30,7 +30,7 @@ export function SafetyMenu({
   targetId,
   userId = targetType === 'user' ? targetId : null,
   userName,
-  isVisible,
+  visible,
   onClose,
   onBlocked,
 }: SafetyMenuProps) {
@@ -56,7 +56,7 @@ export function SafetyMenu({
 
   return (
     <Sheet
-      visible={isVisible}
+      visible={visible}
       onClose={closeMenu}
       title={isConfirming ? t('block.title', { name }) : t('menu.title')}
     >

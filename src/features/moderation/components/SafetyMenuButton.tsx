@@ -24,7 +24,7 @@ export function SafetyMenuButton({ variant, style, ...target }: SafetyMenuButton
       />
       <SafetyMenu
         {...target}
-        isVisible={openTargetId === target.targetId}
+        visible={openTargetId === target.targetId}
         onClose={() => setOpenTargetId(null)}
       />
     </>

@@ -84,7 +84,7 @@ function PreparationTile({ items }: { items: KitchenDaySummary['preparationItems
       </PressableScale>
       <PreparationSheet
         items={items}
-        isVisible={isSheetVisible}
+        visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

@@ -7,17 +7,17 @@ import { Card, Sheet, SummaryRow, Text } from '@components/ui';
 
 interface PreparationSheetProps {
   items: KitchenDaySummary['preparationItems'];
-  isVisible: boolean;
+  visible: boolean;
   onClose: () => void;
 }
 
-export function PreparationSheet({ items, isVisible, onClose }: PreparationSheetProps) {
+export function PreparationSheet({ items, visible, onClose }: PreparationSheetProps) {
   const { t } = useTranslation(['orders', 'reviews']);
   const portionCount = items.reduce((count, item) => count + item.quantity, 0);
 
   return (
     <Sheet
-      visible={isVisible}
+      visible={visible}
       onClose={onClose}
       overline={t('summary.portionCount', { count: portionCount })}
       title={t('summary.toPrepare')}
