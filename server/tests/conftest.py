@@ -23,6 +23,8 @@ def settings(tmp_path_factory):
         DATABASE_URL=server_url.set(database=name).render_as_string(hide_password=False),
         # Parallel test processes share the server's 100 default connections.
         DATABASE_POOL_SIZE="8",
+        # Race tests queue hundreds of requests for those connections.
+        DATABASE_POOL_TIMEOUT_SECONDS="300",
         REDIS_KEY_PREFIX=name,
         MEDIA_DIRECTORY=str(tmp_path_factory.mktemp("media")),
     )

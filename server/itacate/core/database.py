@@ -13,6 +13,7 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         get_database_url(settings),
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        pool_timeout=settings.database_pool_timeout_seconds,
         # Parameters hold phone numbers and coordinates, which must stay out of logged errors.
         hide_parameters=True,
         # The default cache of 100 statements per connection is smaller than the API's working set.

@@ -13,6 +13,7 @@ class Settings(BaseSettings):
 
     database_url: SecretStr
     database_pool_size: int = 20
+    database_pool_timeout_seconds: int = 30
     redis_url: SecretStr
     redis_key_prefix: str = "itacate"
     media_directory: Path

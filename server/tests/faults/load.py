@@ -20,6 +20,8 @@ PHONE_NUMBER = "+525598761234"
 MESSAGE_BODY = "Toca el timbre azul"
 PORTION_COUNT = 100
 RETRY_DELAY_SECONDS = 0.1
+# Leaves processor time for the processes that are restarting.
+SCENARIO_INTERVAL_SECONDS = 0.5
 ACKNOWLEDGEMENT_TIMEOUT_SECONDS = 5
 
 
@@ -126,6 +128,7 @@ class MixedLoad:
                 return
             await customer.call_api("GET", "/dishes", params=self.pin)
             await scenario(customer)
+            await asyncio.sleep(SCENARIO_INTERVAL_SECONDS)
 
     async def create_order(self, customer):
         body = {"dishId": self.dish_id, "quantity": 1, "fulfilment": "delivery", **self.pin}

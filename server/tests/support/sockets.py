@@ -4,7 +4,8 @@ from uuid import uuid4
 
 import socketio
 
-WAIT_TIMEOUT_SECONDS = 60
+# On a saturated machine a server process can take more than a minute to start.
+WAIT_TIMEOUT_SECONDS = 240
 
 
 async def wait_until(predicate):
