@@ -27,6 +27,10 @@
       textarea {
         field-sizing: content;
       }
+      /* A phone's form scrolls a focused field clear of the footer, together with its error. */
+      textarea {
+        scroll-margin-bottom: 48px;
+      }
       /* A page cannot set env(safe-area-inset-*), so override the element that measures it. */
       body > div[style*='safe-area-inset'] {
         padding-top: var(--inset-top) !important;

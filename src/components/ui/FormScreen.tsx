@@ -12,6 +12,7 @@ import { spacing } from '@app/theme';
 import { Notice } from './Notice';
 import { Screen, scrollContentStyle, type ScreenProps } from './Screen';
 import { StickyBar } from './StickyBar';
+import { SetCaretClearanceContext } from './useCaretClearance';
 
 interface FormScreenProps extends Omit<ScreenProps, 'scroll' | 'refreshControl'> {
   /** Shown above the footer, where it is visible at any scroll position. */
@@ -31,18 +32,19 @@ export function FormScreen({
 }: FormScreenProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [caretClearance, setCaretClearance] = useState(0);
 
   return (
     <Screen {...screenProps}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight + spacing.xl}
+        bottomOffset={footerHeight + spacing.xl + caretClearance}
         contentContainerStyle={[scrollContentStyle, contentStyle]}
         keyboardShouldPersistTaps="handled"
         onScroll={onScroll}
         scrollEventThrottle={16}
       >
-        {children}
+        <SetCaretClearanceContext value={setCaretClearance}>{children}</SetCaretClearanceContext>
       </KeyboardAwareScrollView>
       {footer ? (
         // The open keyboard covers the home indicator, so the bar gives that inset back.

@@ -7,6 +7,11 @@ import { countCharacters } from '@utils/text';
 import { FieldError } from './FieldError';
 import { Icon, type IconComponent } from './Icon';
 import { MAX_FONT_SCALE, Text } from './Text';
+import { useCaretClearance } from './useCaretClearance';
+
+const MULTILINE_MIN_HEIGHT = 110;
+/** The part of an empty multiline field that lies below its first line. */
+const MULTILINE_BLANK_HEIGHT = 74;
 
 export type TextFieldRef = ComponentRef<typeof TextInput>;
 
@@ -44,6 +49,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(inputProps.value?.trim() ?? '');
   const isTooLong = maxCharacters !== undefined && characterCount > maxCharacters;
+
+  useCaretClearance(isFocused && inputProps.multiline && error ? MULTILINE_BLANK_HEIGHT : 0);
 
   return (
     <View style={[styles.field, style]}>
@@ -133,5 +140,5 @@ const useStyles = createStyles(({ colors, radii, spacing, typography }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 110, paddingTop: spacing.lg, textAlignVertical: 'top' },
+  multiline: { minHeight: MULTILINE_MIN_HEIGHT, paddingTop: spacing.lg, textAlignVertical: 'top' },
 }));
