@@ -5,7 +5,7 @@ from datetime import date
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.core.clock import get_local_date
-from itacate.dishes.availability import get_available_portion_count
+from itacate.dishes.availability import get_available_portion_count, get_dish_status
 from itacate.dishes.errors import (
     DishHiddenError,
     DishNotPublishedError,
@@ -13,7 +13,7 @@ from itacate.dishes.errors import (
     PortionsChangedError,
 )
 from itacate.dishes.models import Dish
-from itacate.dishes.schemas import MAX_PORTION_COUNT
+from itacate.dishes.schemas import MAX_PORTION_COUNT, DishStatus
 from itacate.follows.alerts import send_menu_alert
 from itacate.kitchens.models import Kitchen
 
@@ -38,16 +38,21 @@ async def set_portion_count(
 
     today = get_local_date(kitchen.time_zone)
     portions_left = get_available_portion_count(dish, today)
-    is_selling = portions_left not in (0, dish.initial_portion_count)
-    if not is_selling:
-        publish_dish(dish, today, portion_count)
-        await send_menu_alert(session, kitchen)
-    # The count that was published marks a retry, which must not bring sold portions back.
-    elif portion_count != dish.initial_portion_count:
+    if portions_left not in (0, dish.initial_portion_count):
+        # Either count can be a retry, which must not bring sold portions back.
+        if portion_count in (dish.initial_portion_count, portions_left):
+            return
         raise PortionsChangedError(
             f"portionsLeft changed to {portions_left} after publication; send a portionDelta",
             portions_left=portions_left,
         )
+    sold_out_count = 0
+    if get_dish_status(dish, today) is DishStatus.SOLD_OUT:
+        sold_out_count = dish.initial_portion_count
+    publish_dish(dish, today, portion_count)
+    # A few more portions after selling out must not shrink the menu that a later day repeats.
+    dish.initial_portion_count = max(portion_count, sold_out_count)
+    await send_menu_alert(session, kitchen)
 
 
 def adjust_portion_count(kitchen: Kitchen, dish: Dish, portion_delta: int) -> None:

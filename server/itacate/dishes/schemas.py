@@ -138,6 +138,8 @@ class MenuDish(ResponseSchema):
     is_available: bool = Field(description="True when `status` is `available`.")
     available_date: date | None
     portions_left: int = Field(description="0 unless `status` is `available`.")
-    initial_portion_count: int = Field(description="The count published on `availableDate`.")
+    initial_portion_count: int = Field(
+        description="The count published on `availableDate`; the larger one after a sell-out."
+    )
     is_hidden: bool = Field(description="Hidden by an operator; only its cook still sees it.")
     created_at: datetime

@@ -5,6 +5,7 @@ import pytest
 from itacate.core.clock import get_current_time, get_local_date
 from tests.support.factories import create_dish, create_user, get_auth_headers, reload_record
 from tests.support.marketplace import get_past_date, put_availability
+from tests.support.orders import post_order
 
 
 async def post_adjustment(client, kitchen, dish, portion_delta, headers=None):
@@ -13,11 +14,6 @@ async def post_adjustment(client, kitchen, dish, portion_delta, headers=None):
         json={"portionDelta": portion_delta},
         headers=get_auth_headers(kitchen.owner_id) | (headers or {}),
     )
-
-
-async def post_order(client, customer, dish):
-    body = {"dishId": str(dish.id), "quantity": 1, "fulfilment": "pickup", "expectedTotalMxn": 80}
-    return await client.post("/orders", json=body, headers=get_auth_headers(customer.id))
 
 
 async def test_publishing_sets_date_and_counts(client, session, kitchen):
@@ -60,7 +56,7 @@ async def test_hidden_dish_cannot_be_published(client, session, kitchen):
 
 async def test_restored_portion_does_not_undo_sold_out(client, session, kitchen):
     dish = await create_dish(session, kitchen)
-    order = (await post_order(client, await create_user(session), dish)).json()
+    order = (await post_order(client, dish, await create_user(session))).json()
     headers = get_auth_headers(kitchen.owner_id)
 
     await put_availability(client, kitchen, dish, 0)
@@ -122,8 +118,29 @@ async def test_concurrent_deltas_and_orders_all_count(client, session, kitchen):
     customers = [await create_user(session) for _ in range(10)]
 
     await asyncio.gather(
-        *(post_order(client, customer, dish) for customer in customers),
+        *(post_order(client, dish, customer) for customer in customers),
         *(post_adjustment(client, kitchen, dish, -1) for _ in range(10)),
     )
 
     assert (await reload_record(session, dish)).portions_left == 10
+
+
+@pytest.mark.parametrize(("portion_count", "expected_initial_count"), [(5, 30), (40, 40)])
+async def test_republishing_sold_out_dish_keeps_larger_count_for_repeat(
+    client, session, kitchen, portion_count, expected_initial_count
+):
+    dish = await create_dish(session, kitchen, portions_left=0, initial_portion_count=30)
+
+    menu_dish = (await put_availability(client, kitchen, dish, portion_count)).json()
+
+    assert menu_dish["portionsLeft"] == portion_count
+    assert menu_dish["initialPortionCount"] == expected_initial_count
+
+
+async def test_republishing_can_be_retried(client, session, kitchen):
+    dish = await create_dish(session, kitchen, portions_left=0, initial_portion_count=30)
+    await put_availability(client, kitchen, dish, 5)
+
+    response = await put_availability(client, kitchen, dish, 5)
+
+    assert (response.status_code, response.json()["portionsLeft"]) == (200, 5)
