@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from itacate.addresses.models import SavedAddress
 from itacate.chat.models import Message
 from itacate.core.clock import get_current_time
+from itacate.core.geo import ERASED_PIN
 from itacate.core.idempotency import IdempotencyKey
 from itacate.cravings.models import Craving, Proposal
 from itacate.dishes.models import Dish
@@ -19,8 +20,7 @@ from itacate.orders.models import Order, OrderSource
 from itacate.reviews.models import Review
 from itacate.users.models import Role, User
 
-# Kitchens and cravings require a pin.
-_ERASED_PIN = {"lat": 0, "lng": 0, "address_details": None}
+_ERASED_LOCATION = {"lat": ERASED_PIN[0], "lng": ERASED_PIN[1], "address_details": None}
 
 
 async def erase_user_data(session: AsyncSession, user: User) -> None:
@@ -39,7 +39,7 @@ async def _erase_customer_data(session: AsyncSession, user_id: UUID) -> None:
     await session.exec(
         update(Craving)
         .where(col(Craving.customer_id) == user_id)
-        .values(text="", photo_url=None, **_ERASED_PIN)
+        .values(text="", photo_url=None, **_ERASED_LOCATION)
     )
     # An order from a craving copies that craving's text and photo.
     is_from_dish = col(Order.source) == OrderSource.DISH
@@ -75,7 +75,7 @@ async def _erase_cook_data(session: AsyncSession, user_id: UUID, kitchen_id: UUI
     await session.exec(
         update(Kitchen)
         .where(col(Kitchen.id) == kitchen_id)
-        .values(name="", bio="", search_text="", time_zone="UTC", active=False, **_ERASED_PIN)
+        .values(name="", bio="", search_text="", time_zone="UTC", active=False, **_ERASED_LOCATION)
     )
     await session.exec(
         update(Dish)

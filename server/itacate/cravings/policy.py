@@ -7,6 +7,7 @@ from sqlmodel import and_, col
 
 from itacate.core.clock import get_current_time
 from itacate.core.geo import (
+    ERASED_PIN,
     build_box_condition,
     build_distance_expression,
     calculate_bounding_box,
@@ -61,6 +62,8 @@ def build_range_condition(
     )
 
 
-def calculate_rounded_distance(craving: Craving, kitchen: Kitchen) -> int:
+def calculate_rounded_distance(craving: Craving, kitchen: Kitchen) -> int | None:
+    if ERASED_PIN in ((craving.lat, craving.lng), (kitchen.lat, kitchen.lng)):
+        return None
     distance_meters = calculate_distance_meters(craving.lat, craving.lng, kitchen.lat, kitchen.lng)
     return max(1, round(distance_meters / DISTANCE_STEP_METERS)) * DISTANCE_STEP_METERS

@@ -59,9 +59,8 @@ def build_craving_detail(
     is_own = viewer_kitchen is None
     has_pending_proposal = ProposalStatus.PENDING in proposal_statuses
     order = row.order if ProposalStatus.ACCEPTED in proposal_statuses else None
-    is_customer_active = not (row.customer.deleted_at or row.customer.suspended_at)
     has_grant = has_pending_proposal or (order is not None and is_contact_open(order))
-    shows_pin = is_own or (has_grant and is_customer_active)
+    shows_pin = is_own or (has_grant and row.customer.is_active)
 
     return CravingDetail(
         id=craving.id,
@@ -80,11 +79,8 @@ def build_craving_detail(
         lat=craving.lat if shows_pin else None,
         lng=craving.lng if shows_pin else None,
         address_details=craving.address_details if is_own else None,
-        # Account deletion erases the craving's pin.
         distance_meters=(
-            policy.calculate_rounded_distance(craving, viewer_kitchen)
-            if viewer_kitchen and not row.customer.deleted_at
-            else None
+            policy.calculate_rounded_distance(craving, viewer_kitchen) if viewer_kitchen else None
         ),
         proposals=list(proposals),
         order_id=order.id if order else None,

@@ -63,7 +63,9 @@ class ProposalDetail(ResponseSchema):
     craving_id: UUID
     kitchen_id: UUID
     kitchen: ProposalKitchen
-    distance_meters: int = Field(description="Rounded to 100 m.")
+    distance_meters: int | None = Field(
+        description="Rounded to 100 m. Null once either account is deleted."
+    )
     price_mxn: Money
     delivery_mxn: Money
     total_mxn: Money

@@ -30,7 +30,7 @@ async def lock_active_user(session: AsyncSession, user_id: UUID) -> User:
     user = await session.get_one(
         User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
-    if user.deleted_at or user.suspended_at:
+    if not user.is_active:
         raise UnauthorizedError(f"User {user_id} is deleted or suspended")
     return user
 

@@ -34,3 +34,7 @@ class User(Record, table=True):
     terms_accepted_at: datetime | None = None
     suspended_at: datetime | None = None
     deleted_at: datetime | None = None
+
+    @property
+    def is_active(self) -> bool:
+        return self.deleted_at is None and self.suspended_at is None

@@ -129,6 +129,19 @@ async def test_applicant_gets_no_distance_to_erased_pin(client, session, user):
     )
 
     assert response.json()["distanceMeters"] is None
+    assert response.json()["proposals"][0]["distanceMeters"] is None
+
+
+async def test_customer_gets_no_distance_to_erased_kitchen(client, session, user):
+    craving = await create_craving(session)
+    await create_proposal(session, craving, await create_kitchen(session, user))
+    await delete_user(client, user.id)
+
+    response = await client.get(
+        f"/cravings/{craving.id}", headers=get_auth_headers(craving.customer_id)
+    )
+
+    assert response.json()["proposals"][0]["distanceMeters"] is None
 
 
 async def test_deletion_does_not_lift_suspension(client, session, user):

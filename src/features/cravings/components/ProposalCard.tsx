@@ -58,9 +58,11 @@ export function ProposalCard({
             </Text>
             <View style={styles.facts}>
               <Rating average={kitchen.ratingAvg} count={kitchen.ratingCount} />
-              <Text variant="caption" color="textSecondary">
-                {formatDistance(proposal.distanceMeters)}
-              </Text>
+              {proposal.distanceMeters !== null && (
+                <Text variant="caption" color="textSecondary">
+                  {formatDistance(proposal.distanceMeters)}
+                </Text>
+              )}
             </View>
           </View>
         </PressableScale>
