@@ -23,7 +23,7 @@ from itacate.orders.models import (
     StoredChoice,
 )
 from itacate.orders.policy import FINAL_STATUSES
-from itacate.orders.service import generate_reference
+from itacate.orders.references import select_reference
 from itacate.users.models import Role
 
 STATUS_INTERVAL = timedelta(minutes=7)
@@ -108,7 +108,7 @@ async def add_order(
     kitchen = await session.get_one(Kitchen, dish.kitchen_id)
     order = build_order(entry, dish, kitchen, now - entry.age)
     order.id = order_id or order.id
-    order.reference = await generate_reference(session, order.cook_id)
+    order.reference = await select_reference(session, order.cook_id)
 
     status_times = {
         status: order.created_at + index * STATUS_INTERVAL

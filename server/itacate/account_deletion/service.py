@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.account_deletion.apple_revocation import schedule_apple_revocation
@@ -19,9 +18,6 @@ from itacate.orders.policy import get_counterpart_id, get_role
 
 async def delete_account(session: AsyncSession, user_id: UUID) -> None:
     """Deletes the photo files at once, so commit right after it."""
-    # Both sides of an order update the same rows in opposite order, so deletions run serially.
-    lock_id = func.hashtextextended("account_deletion", 0)
-    await session.exec(select(func.pg_advisory_xact_lock(lock_id)))
     user = await lock_account(session, user_id)
     if user.deleted_at:
         raise ConflictError(f"User {user_id} is already deleted")

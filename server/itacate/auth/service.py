@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, func, select, update
+from sqlmodel import col, delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.auth.identity import AppleGrant, Identity
@@ -12,6 +12,7 @@ from itacate.core.clock import get_current_time
 from itacate.core.errors import ForbiddenError
 from itacate.core.events import queue_session_end
 from itacate.core.i18n import Language, LocalizedText
+from itacate.core.locks import acquire_advisory_lock
 from itacate.core.settings import get_settings
 from itacate.legal.version import TERMS_VERSION
 from itacate.moderation.suspended_identities import is_identity_suspended
@@ -109,9 +110,7 @@ async def register_push_token(
 ) -> None:
     """Takes the token from the session that held it, which may have signed out offline."""
     # Concurrent registrations of one token would otherwise violate its unique constraint.
-    await session.exec(
-        select(func.pg_advisory_xact_lock(func.hashtextextended(registration.token, 0)))
-    )
+    await acquire_advisory_lock(session, f"push_token:{registration.token}")
     await session.exec(
         update(AuthSession)
         .where(col(AuthSession.push_token) == registration.token)

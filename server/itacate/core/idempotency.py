@@ -8,12 +8,13 @@ from uuid import UUID
 from fastapi import Depends, Header, Request
 from pydantic import BaseModel
 from sqlalchemy import Index
-from sqlmodel import Field, col, delete, func, select
+from sqlmodel import Field, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.core.clock import get_current_time
 from itacate.core.errors import ConflictError
 from itacate.core.events import commit_and_publish_events
+from itacate.core.locks import acquire_advisory_lock
 from itacate.core.runtime import SessionDep
 from itacate.core.tables import Record, Table
 
@@ -48,8 +49,7 @@ class IdempotentRequest:
             return (await write_record()).id
 
         # A concurrent repeat waits here until the first request commits or fails.
-        lock_id = func.hashtextextended(f"{user_id}:{self.key}", 0)
-        await self.session.exec(select(func.pg_advisory_xact_lock(lock_id)))
+        await acquire_advisory_lock(self.session, f"idempotency:{user_id}:{self.key}")
 
         request_hash = sha256(f"{self.path}\n{body.model_dump_json()}".encode()).hexdigest()
         stored_key = await self.session.get(IdempotencyKey, (user_id, self.key))

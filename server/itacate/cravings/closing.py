@@ -3,17 +3,15 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnExpressionArgument
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.core.events import queue_resource_change
+from itacate.core.locks import Condition
 from itacate.cravings.models import Craving, CravingStatus, Proposal, ProposalStatus
 from itacate.cravings.policy import HAS_OPEN_STATUS
 from itacate.cravings.queries import list_cook_ids_in_range
 from itacate.kitchens.models import Kitchen
-
-Condition = ColumnExpressionArgument[bool] | bool
 
 
 async def lock_cravings(session: AsyncSession, *conditions: Condition) -> Sequence[Craving]:

@@ -32,7 +32,8 @@ async def list_last_menu_dishes(
         .order_by(col(Dish.created_at), col(Dish.id))
     )
     if lock:
-        statement = statement.with_for_update(key_share=True)
+        # Cancellations lock these rows in ID order.
+        statement = statement.order_by(None).order_by(col(Dish.id)).with_for_update(key_share=True)
     return (await session.exec(statement)).all()
 
 

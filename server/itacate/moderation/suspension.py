@@ -6,13 +6,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from itacate.auth.service import revoke_user_sessions
 from itacate.core.clock import get_current_time
 from itacate.core.errors import ConflictError, NotFoundError
+from itacate.core.locks import acquire_advisory_lock
 from itacate.cravings.closing import cancel_cravings_by_server, withdraw_proposals_by_server
 from itacate.cravings.models import Craving, Proposal
 from itacate.kitchens.models import Kitchen
 from itacate.moderation.models import SuspendedIdentity
 from itacate.orders.models import Order, OrderStatus
 from itacate.orders.policy import build_participant_condition
-from itacate.orders.transitions import cancel_orders_by_server
+from itacate.orders.transitions import cancel_orders_by_server, lock_orders
 from itacate.users.guards import lock_users
 from itacate.users.models import User
 
@@ -21,6 +22,9 @@ CANCELLABLE_STATUSES = frozenset({OrderStatus.REQUESTED, OrderStatus.ACCEPTED})
 
 async def lock_account(session: AsyncSession, user_id: UUID) -> User:
     """Unlike `lock_active_user`, accepts a suspended or deleted account."""
+    # Two accounts that deal with each other lock the same cravings and orders in opposite order,
+    # so suspensions and deletions run one at a time.
+    await acquire_advisory_lock(session, "account_deactivation")
     users = await lock_users(session, [user_id])
     if not users:
         raise NotFoundError(f"No user has ID {user_id}")
@@ -35,12 +39,7 @@ async def deactivate_account(session: AsyncSession, user: User) -> None:
     await withdraw_proposals_by_server(session, col(Proposal.kitchen_id).in_(kitchen_ids))
     is_participant = build_participant_condition(user.id)
     # Deletion goes on to update the orders that continue, so all are locked together in ID order.
-    await session.exec(
-        select(Order.id)
-        .where(is_participant, col(Order.finished_at).is_(None))
-        .order_by(col(Order.id))
-        .with_for_update(key_share=True)
-    )
+    await lock_orders(session, is_participant, col(Order.finished_at).is_(None))
     await cancel_orders_by_server(
         session, is_participant, col(Order.status).in_(CANCELLABLE_STATUSES)
     )
@@ -51,7 +50,7 @@ async def deactivate_account(session: AsyncSession, user: User) -> None:
 
 async def suspend_account(session: AsyncSession, user_id: UUID) -> None:
     user = await lock_account(session, user_id)
-    if user.deleted_at or user.suspended_at:
+    if not user.is_active:
         raise ConflictError(f"User {user_id} is already deleted or suspended")
     user.suspended_at = get_current_time()
     await deactivate_account(session, user)

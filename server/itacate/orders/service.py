@@ -1,5 +1,3 @@
-import secrets
-from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
@@ -7,7 +5,7 @@ from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.addresses.usage import record_address_use
-from itacate.core.errors import DomainError, NotFoundError
+from itacate.core.errors import NotFoundError
 from itacate.core.events import queue_resource_change
 from itacate.core.settings import get_settings
 from itacate.dishes.models import Dish
@@ -17,12 +15,11 @@ from itacate.moderation.blocks import is_blocked
 from itacate.notifications.service import create_notifications
 from itacate.orders import errors, ordering_rules
 from itacate.orders.models import Fulfilment, Order, OrderSource, OrderStatus
-from itacate.orders.schemas import OrderAdvance, OrderCreate
+from itacate.orders.references import select_reference
+from itacate.orders.schemas import OrderCreate
 from itacate.orders.transitions import (
-    apply_transitions,
     build_status_notification,
     record_status,
-    validate_transition,
 )
 from itacate.users.guards import lock_active_user, require_complete_profile
 from itacate.users.models import User
@@ -30,25 +27,10 @@ from itacate.users.models import User
 REMINDER_DELAY = timedelta(minutes=10)
 RESPONSE_TIMEOUT = timedelta(minutes=30)
 
-# Letters that are hard to mishear in Spanish or to misread as a digit.
-REFERENCE_LETTERS = "ACEFHJKLMRTUXZ"
-
-
-async def generate_reference(session: AsyncSession, cook_id: UUID) -> str:
-    """A reference such as "K482" that none of the cook's unfinished orders has."""
-    result = await session.exec(
-        select(Order.reference).where(Order.cook_id == cook_id, col(Order.finished_at).is_(None))
-    )
-    used_references = set(result)
-    while True:
-        reference = f"{secrets.choice(REFERENCE_LETTERS)}{100 + secrets.randbelow(900)}"
-        if reference not in used_references:
-            return reference
-
 
 async def open_order(session: AsyncSession, order: Order, kitchen: Kitchen) -> None:
     """Inserts `order` in its first status, with its reference and deadlines. Notifies no one."""
-    order.reference = await generate_reference(session, order.cook_id)
+    order.reference = await select_reference(session, order.cook_id)
     session.add(order)
     await session.flush()
     record_status(session, order, order.status)
@@ -154,33 +136,3 @@ async def create_dish_order(session: AsyncSession, customer_id: UUID, body: Orde
     )
     queue_resource_change(session, [customer_id, order.cook_id], "dishes", dish.id)
     return order
-
-
-async def advance_orders(
-    session: AsyncSession, cook_id: UUID, updates: Sequence[OrderAdvance]
-) -> dict[UUID, DomainError]:
-    """Applies every update that is still valid, and returns the others' errors by order ID."""
-    statuses_by_order_id = {update.order_id: update.status for update in updates}
-    locked_orders = await session.exec(
-        select(Order)
-        .where(col(Order.id).in_(statuses_by_order_id), Order.cook_id == cook_id)
-        .order_by(col(Order.id))
-        .with_for_update(key_share=True)
-    )
-    orders_by_id = {order.id: order for order in locked_orders}
-    transitions: list[tuple[Order, OrderStatus]] = []
-    errors_by_order_id: dict[UUID, DomainError] = {}
-    for order_id, status in statuses_by_order_id.items():
-        order = orders_by_id.get(order_id)
-        if order is None:
-            errors_by_order_id[order_id] = NotFoundError(f"Order {order_id} is not the cook's")
-            continue
-        try:
-            validate_transition(order, cook_id, status)
-        except DomainError as error:
-            errors_by_order_id[order_id] = error
-        else:
-            if status != order.status:
-                transitions.append((order, status))
-    await apply_transitions(session, transitions, cook_id)
-    return errors_by_order_id

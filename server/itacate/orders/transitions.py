@@ -1,16 +1,16 @@
-"""Status changes. Every function here expects the order's row to be locked or new."""
+"""Status changes. An order that a function here receives must be locked or new."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnExpressionArgument
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.core.clock import get_current_time
-from itacate.core.errors import ForbiddenError
+from itacate.core.errors import DomainError, ForbiddenError, NotFoundError
 from itacate.core.events import queue_resource_change
+from itacate.core.locks import Condition
 from itacate.dishes.models import Dish
 from itacate.notifications.models import Notification, NotificationType
 from itacate.notifications.service import create_notifications
@@ -23,9 +23,21 @@ from itacate.orders.policy import (
     get_allowed_statuses,
     get_role,
 )
+from itacate.orders.schemas import OrderAdvance
 
 STALLED_ORDER_TIMEOUT = timedelta(hours=24)
 AUTOMATIC_COMPLETION_DELAY = timedelta(hours=12)
+
+
+async def lock_orders(session: AsyncSession, *conditions: Condition) -> Sequence[Order]:
+    orders = await session.exec(
+        select(Order)
+        .where(*conditions)
+        .order_by(col(Order.id))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return orders.all()
 
 
 def calculate_deadline(order: Order) -> datetime | None:
@@ -90,8 +102,7 @@ async def apply_transitions(
             for recipient_id in participant_ids
             if recipient_id != actor_id
         ]
-    if notifications:
-        await create_notifications(session, notifications)
+    await create_notifications(session, notifications)
 
 
 def validate_transition(order: Order, actor_id: UUID, status: OrderStatus) -> None:
@@ -121,21 +132,39 @@ async def transition_order(
     await apply_transitions(session, [(order, status)], actor_id)
 
 
-async def cancel_orders_by_server(
-    session: AsyncSession, *conditions: ColumnExpressionArgument[bool] | bool
-) -> None:
+async def advance_orders(
+    session: AsyncSession, cook_id: UUID, updates: Sequence[OrderAdvance]
+) -> dict[UUID, DomainError]:
+    """Applies every update that is still valid, and returns the others' errors by order ID."""
+    statuses_by_order_id = {update.order_id: update.status for update in updates}
+    locked_orders = await lock_orders(
+        session, col(Order.id).in_(statuses_by_order_id), Order.cook_id == cook_id
+    )
+    orders_by_id = {order.id: order for order in locked_orders}
+    transitions: list[tuple[Order, OrderStatus]] = []
+    errors_by_order_id: dict[UUID, DomainError] = {}
+    for order_id, status in statuses_by_order_id.items():
+        order = orders_by_id.get(order_id)
+        if order is None:
+            errors_by_order_id[order_id] = NotFoundError(f"Order {order_id} is not the cook's")
+            continue
+        try:
+            validate_transition(order, cook_id, status)
+        except DomainError as error:
+            errors_by_order_id[order_id] = error
+        else:
+            if status != order.status:
+                transitions.append((order, status))
+    await apply_transitions(session, transitions, cook_id)
+    return errors_by_order_id
+
+
+async def cancel_orders_by_server(session: AsyncSession, *conditions: Condition) -> None:
     """Locks and cancels the unfinished orders that match `conditions`.
 
     For a block, a suspension or a deletion. `tasks` cancels the orders that time out.
     """
-    result = await session.exec(
-        select(Order)
-        .where(col(Order.finished_at).is_(None), *conditions)
-        .order_by(col(Order.id))
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    orders = result.all()
+    orders = await lock_orders(session, col(Order.finished_at).is_(None), *conditions)
     for order in orders:
         order.server_cancellation_cause = ServerCancellationCause.ACCOUNT_UNAVAILABLE
     await apply_transitions(session, [(order, OrderStatus.CANCELLED) for order in orders], None)

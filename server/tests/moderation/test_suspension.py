@@ -1,8 +1,11 @@
+import asyncio
+
 import pytest
 
 from tests.support.factories import (
     create_craving,
     create_dish,
+    create_kitchen,
     create_order,
     create_proposal,
     create_user,
@@ -86,3 +89,23 @@ async def test_new_craving_notifies_no_suspended_cook(client, session, customer,
 
     assert response.status_code == 201
     assert await list_notifications(session, kitchen.owner_id) == []
+
+
+@pytest.mark.parametrize("round_index", range(4))
+async def test_crossed_proposals_do_not_deadlock_two_suspensions(runtime, session, round_index):
+    async def suspend_in_own_session(user):
+        async with runtime.open_session() as own_session:
+            await own_session.connection()
+            await barrier.wait()
+            await suspend_user(own_session, user.id)
+
+    barrier = asyncio.Barrier(2)
+    users = [await create_user(session) for _ in range(2)]
+    cravings = [await create_craving(session, user) for user in users]
+    for craving, cook in zip(cravings, reversed(users), strict=True):
+        await create_proposal(session, craving, await create_kitchen(session, cook))
+
+    await asyncio.gather(*map(suspend_in_own_session, users))
+
+    for craving in cravings:
+        assert (await reload_record(session, craving)).status == "cancelled"

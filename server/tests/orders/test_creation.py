@@ -185,3 +185,24 @@ async def test_requested_order_quota_holds_under_concurrency(client, session, cu
     responses = await asyncio.gather(*(post_order(client, dish, customer) for dish in dishes))
 
     assert Counter(response.status_code for response in responses) == {201: 5, 409: 2}
+
+
+async def test_order_is_created_when_every_reference_is_in_use(client, session, dish, monkeypatch):
+    monkeypatch.setattr("itacate.orders.references.generate_reference", lambda: "K482")
+    await post_order(client, dish, await create_user(session))
+
+    response = await post_order(client, dish, await create_user(session))
+
+    assert (response.status_code, response.json()["reference"]) == (201, "K482")
+
+
+async def test_reference_differs_from_those_of_unfinished_orders(
+    client, session, dish, monkeypatch
+):
+    references = iter(["K482", "K482", "A100"])
+    monkeypatch.setattr("itacate.orders.references.generate_reference", lambda: next(references))
+    await post_order(client, dish, await create_user(session))
+
+    response = await post_order(client, dish, await create_user(session))
+
+    assert response.json()["reference"] == "A100"
