@@ -21,7 +21,6 @@ from itacate.kitchens.hours import get_serving_window, has_serving_ended
 from itacate.kitchens.links import build_menu_url
 from itacate.kitchens.models import Kitchen
 from itacate.kitchens.queries import find_visible_kitchen, get_visible_kitchen
-from itacate.kitchens.schemas import ServingPeriod
 from itacate.media.references import get_thumbnail_url
 from itacate.users.models import User
 
@@ -35,11 +34,10 @@ async def build_public_kitchen(
         distance_meters = round(distance)
         delivers_to_viewer = is_within_delivery_range(kitchen, distance)
     avatar_url = await session.exec(select(User.avatar_url).where(User.id == kitchen.owner_id))
-    serving_window = get_serving_window(kitchen)
     return PublicKitchen(
         **kitchen.model_dump(),
         avatar_url=get_thumbnail_url(avatar_url.one()),
-        serving_window=ServingPeriod.model_validate(serving_window) if serving_window else None,
+        serving_window=get_serving_window(kitchen),
         has_serving_ended=has_serving_ended(kitchen),
         is_own=kitchen.owner_id == viewer_id,
         is_followed=await is_following(session, viewer_id, kitchen.id),

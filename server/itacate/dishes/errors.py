@@ -32,12 +32,8 @@ class DishNotPublishedError(ConflictError):
     )
 
 
-class PortionsChangedError(ConflictError):
-    code = "portions_changed"
-    user_message = LocalizedText(
-        es="Las porciones cambiaron. Disponibles ahora: {portions_left}.",
-        en="The portions have changed. Available now: {portions_left}.",
-    )
+class PortionCountError(ConflictError):
+    """A conflict whose body reports the dish's current `portions_left`."""
 
     def __init__(self, detail: str, *, portions_left: int) -> None:
         super().__init__(detail, portions_left=portions_left)
@@ -47,6 +43,14 @@ class PortionsChangedError(ConflictError):
         body = super().render_body(language)
         body.portions_left = self.portions_left
         return body
+
+
+class PortionsChangedError(PortionCountError):
+    code = "portions_changed"
+    user_message = LocalizedText(
+        es="Las porciones cambiaron. Disponibles ahora: {portions_left}.",
+        en="The portions have changed. Available now: {portions_left}.",
+    )
 
 
 class PortionLimitError(InvalidFieldError):

@@ -15,7 +15,7 @@ from itacate.kitchens.hours import get_serving_window
 from itacate.kitchens.links import build_menu_url
 from itacate.kitchens.models import Kitchen
 from itacate.kitchens.queries import find_own_kitchen, require_own_kitchen
-from itacate.kitchens.schemas import KitchenInput, OwnKitchen, ServingPeriod
+from itacate.kitchens.schemas import KitchenInput, OwnKitchen
 from itacate.moderation.words import reject_prohibited_words
 from itacate.users.guards import lock_active_user, require_complete_profile
 
@@ -89,10 +89,9 @@ def record_pin_change(kitchen: Kitchen) -> None:
 
 def build_own_kitchen(kitchen: Kitchen) -> OwnKitchen:
     remaining_count = get_settings().max_daily_pin_changes - len(list_recent_pin_changes(kitchen))
-    serving_window = get_serving_window(kitchen)
     return OwnKitchen(
         **kitchen.model_dump(),
-        serving_window=ServingPeriod.model_validate(serving_window) if serving_window else None,
+        serving_window=get_serving_window(kitchen),
         menu_url=build_menu_url(kitchen.id),
         remaining_pin_change_count=max(0, remaining_count),
     )

@@ -16,7 +16,7 @@ from itacate.follows.models import Follow
 from itacate.kitchens.models import Kitchen
 from itacate.moderation.models import Block
 from itacate.moderation.schemas import BlockCreate, BlockedUser
-from itacate.notifications.models import Notification, NotificationType
+from itacate.notifications.models import ORDER_NOTIFICATION_TYPES, Notification
 from itacate.orders.models import Order, OrderStatus
 from itacate.orders.policy import build_contact_open_condition
 from itacate.orders.transitions import cancel_orders_by_server
@@ -24,9 +24,6 @@ from itacate.users.guards import lock_active_user, lock_users
 from itacate.users.models import User
 
 UserPair = tuple[UUID, UUID]
-
-# Orders that are under way continue after a block, so their notifications stay.
-_ORDER_NOTIFICATION_TYPES = [NotificationType.ORDER_STATUS, NotificationType.PROPOSAL_ACCEPTED]
 
 
 class SelfBlockError(InvalidFieldError):
@@ -65,7 +62,7 @@ async def block_user(session: AsyncSession, blocker_id: UUID, body: BlockCreate)
         delete(Notification).where(
             col(Notification.user_id).in_(user_pair),
             col(Notification.actor_id).in_(user_pair),
-            col(Notification.type).not_in(_ORDER_NOTIFICATION_TYPES),
+            col(Notification.type).not_in(ORDER_NOTIFICATION_TYPES),
         )
     )
     await _queue_order_changes(session, user_pair)

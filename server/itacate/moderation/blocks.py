@@ -19,11 +19,17 @@ def build_blocked_condition(
     return user_id_column.in_(union_all(blocked_ids, blocker_ids))
 
 
-async def is_blocked(session: AsyncSession, user_id: UUID, other_user_id: UUID) -> bool:
-    block_exists = exists().where(
+def build_pair_blocked_condition(
+    user_id: SqlUserId, other_user_id: SqlUserId
+) -> ColumnElement[bool]:
+    """`build_blocked_condition` for one pair, or for two columns that both vary by row."""
+    return exists().where(
         or_(
             and_(Block.blocker_id == user_id, Block.blocked_id == other_user_id),
             and_(Block.blocker_id == other_user_id, Block.blocked_id == user_id),
         )
     )
-    return (await session.exec(select(block_exists))).one()
+
+
+async def is_blocked(session: AsyncSession, user_id: UUID, other_user_id: UUID) -> bool:
+    return (await session.exec(select(build_pair_blocked_condition(user_id, other_user_id)))).one()

@@ -21,6 +21,10 @@ class NotificationType(StrEnum):
     MENU_PUBLISHED = "menu_published"
 
 
+# An order in progress continues after a block, a suspension or a deletion, and so do these.
+ORDER_NOTIFICATION_TYPES = (NotificationType.ORDER_STATUS, NotificationType.PROPOSAL_ACCEPTED)
+
+
 class Notification(Record, table=True):
     """Also the push outbox. It stores no names or text, so deletion leaves none behind."""
 

@@ -5,8 +5,8 @@ from sqlmodel import and_, col, func, not_, or_
 
 from itacate.cravings.models import Craving, CravingStatus, Proposal, ProposalStatus
 from itacate.kitchens.models import Kitchen
-from itacate.moderation.models import Block
-from itacate.notifications.models import Notification, NotificationType
+from itacate.moderation.blocks import build_pair_blocked_condition
+from itacate.notifications.models import ORDER_NOTIFICATION_TYPES, Notification, NotificationType
 from itacate.orders.models import Order
 from itacate.users.models import User
 
@@ -48,10 +48,7 @@ def build_is_current_condition(now: datetime) -> ColumnElement[bool]:
         (notification_type == NotificationType.MENU_PUBLISHED, is_kitchen_open),
         else_=True,
     )
-    # An order in progress runs to its end after a block, a suspension or a deletion.
-    is_about_order = notification_type.in_(
-        [NotificationType.ORDER_STATUS, NotificationType.PROPOSAL_ACCEPTED]
-    )
+    is_about_order = notification_type.in_(ORDER_NOTIFICATION_TYPES)
     return and_(
         not_(col(Notification.read)),
         col(Notification.created_at) > now - PUSH_LIFETIME,
@@ -62,14 +59,8 @@ def build_is_current_condition(now: datetime) -> ColumnElement[bool]:
 
 def _build_is_actor_reachable_condition() -> ColumnElement[bool]:
     user_id, actor_id = col(Notification.user_id), col(Notification.actor_id)
-    is_blocked = exists().where(
-        or_(
-            and_(Block.blocker_id == user_id, Block.blocked_id == actor_id),
-            and_(Block.blocker_id == actor_id, Block.blocked_id == user_id),
-        )
-    )
     is_inactive = exists().where(
         col(User.id) == actor_id,
         or_(col(User.deleted_at).is_not(None), col(User.suspended_at).is_not(None)),
     )
-    return not_(or_(is_blocked, is_inactive))
+    return not_(or_(build_pair_blocked_condition(user_id, actor_id), is_inactive))

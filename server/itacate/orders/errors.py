@@ -3,6 +3,7 @@ from decimal import Decimal
 from itacate.core.errors import ConflictError, ErrorBody, ForbiddenError, InvalidFieldError
 from itacate.core.i18n import Language, LocalizedText
 from itacate.core.money import format_money
+from itacate.dishes.errors import PortionCountError
 
 
 class OwnKitchenOrderError(ForbiddenError):
@@ -19,7 +20,7 @@ class DishUnavailableError(ConflictError):
     )
 
 
-class NotEnoughPortionsError(ConflictError):
+class NotEnoughPortionsError(PortionCountError):
     code = "not_enough_portions"
     user_message = LocalizedText(
         es="Ya no alcanzan las porciones. Disponibles: {portions_left}.",
@@ -29,12 +30,6 @@ class NotEnoughPortionsError(ConflictError):
     def __init__(self, quantity: int, portions_left: int) -> None:
         detail = f"quantity={quantity} exceeds portionsLeft={portions_left}"
         super().__init__(detail, portions_left=portions_left)
-        self.portions_left = portions_left
-
-    def render_body(self, language: Language) -> ErrorBody:
-        body = super().render_body(language)
-        body.portions_left = self.portions_left
-        return body
 
 
 class SoldOutError(NotEnoughPortionsError):

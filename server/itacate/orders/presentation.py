@@ -63,9 +63,7 @@ def build_order_detail(
     order = row.order
     role = get_role(order, viewer_id)
     is_customer = role is Role.CUSTOMER
-    is_reachable = not (
-        row.is_blocked or row.counterpart.deleted_at or row.counterpart.suspended_at
-    )
+    is_reachable = row.counterpart.is_active and not row.is_blocked
     shares_contact = is_reachable and is_contact_open(order)
     shows_address = is_customer or shares_contact
     shows_pin = shows_address or (is_reachable and order.status is OrderStatus.REQUESTED)

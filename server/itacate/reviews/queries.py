@@ -5,11 +5,11 @@ from sqlmodel import case, col, or_
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from itacate.core.errors import NotFoundError
 from itacate.core.pagination import PageQuery, paginate_newest_first, split_page
 from itacate.kitchens.models import Kitchen
+from itacate.kitchens.queries import get_visible_kitchen
 from itacate.media.references import get_thumbnail_url
-from itacate.moderation.blocks import build_blocked_condition, is_blocked
+from itacate.moderation.blocks import build_blocked_condition
 from itacate.orders.models import Order, OrderSource
 from itacate.reviews.models import Review, ReviewTargetType
 from itacate.reviews.ratings import ReviewTarget
@@ -56,9 +56,7 @@ async def get_review_detail(
 async def list_kitchen_reviews(
     session: AsyncSession, kitchen_id: UUID, viewer_id: UUID, page_query: PageQuery
 ) -> ReviewPage:
-    kitchen = await session.get(Kitchen, kitchen_id)
-    if not kitchen or kitchen.hidden_at or await is_blocked(session, viewer_id, kitchen.owner_id):
-        raise NotFoundError(f"Kitchen {kitchen_id} is not visible to user {viewer_id}")
+    kitchen = await get_visible_kitchen(session, kitchen_id, viewer_id)
     return await list_reviews(session, kitchen, viewer_id, page_query)
 
 
