@@ -5,7 +5,8 @@ interface GradientDefinition {
   end?: { x: number; y: number };
 }
 
-export type GradientName = 'brand' | 'action' | 'neutral' | 'page' | 'header' | 'photoTop';
+export type GradientName =
+  'brand' | 'action' | 'neutral' | 'page' | 'header' | 'photoTop' | 'tabBar';
 
 export type Gradients = Record<GradientName, GradientDefinition>;
 
@@ -18,13 +19,15 @@ export const lightGradients: Gradients = {
   neutral: { colors: ['#5A7069', '#33443F'], ...DIAGONAL },
   page: { colors: ['#F3F8F8', '#F3F8F8'] },
   header: {
-    colors: ['#0C4A38', '#0F6F50', 'rgba(18, 134, 95, 0.92)', 'rgba(43, 190, 130, 0)'],
-    locations: [0, 0.42, 0.7, 1],
+    colors: ['#0C4A38', '#0F6F50', '#12865F', 'rgba(23, 166, 114, 0)'],
+    locations: [0, 0.45, 0.74, 1],
   },
   photoTop: { colors: ['rgba(13, 30, 25, 0.55)', 'rgba(13, 30, 25, 0)'] },
+  tabBar: { colors: ['rgba(243, 248, 248, 0)', '#F3F8F8'], locations: [0, 0.6] },
 };
 
 export const darkGradients: Gradients = {
   ...lightGradients,
   page: { colors: ['#0A261E', '#09201A', '#081C16'], locations: [0, 0.3, 0.7] },
+  tabBar: { colors: ['rgba(8, 28, 22, 0)', '#081C16'], locations: [0, 0.6] },
 };

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { createStyles, motion, spacing, useTheme } from '@app/theme';
 
 import { CountBadge } from './Badge';
+import { Gradient } from './Gradient';
 import { triggerHaptic } from './haptics';
 import { PressableScale } from './PressableScale';
 import { SlidingIndicator } from './SlidingIndicator';
@@ -28,6 +29,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
+      <Gradient name="tabBar" style={styles.fade} />
       <View style={[styles.bar, { maxWidth: state.routes.length * MAX_TAB_WIDTH }]}>
         <View accessibilityRole="tablist" style={styles.row}>
           <SlidingIndicator
@@ -94,6 +96,8 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
     paddingHorizontal: spacing.gutter,
     pointerEvents: 'box-none',
   },
+  // Without the fade, fragments of the scrolled content show beside and under the bar.
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bar: {
     width: '100%',
     padding: spacing.xs + 1,

@@ -18,7 +18,9 @@ interface ListRowProps {
   tone?: Tone;
   leading?: ReactNode;
   value?: string;
-  /** Replaces the chevron of a pressable row. */
+  /** Truncates the title and the subtitle. */
+  numberOfLines?: number;
+  /** Replaces the chevron of a pressable row. `false` removes it. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** For a row that shows and hides the content under it. */
@@ -33,6 +35,7 @@ export function ListRow({
   tone = 'primary',
   leading,
   value,
+  numberOfLines,
   trailing,
   onPress,
   isExpanded,
@@ -46,6 +49,7 @@ export function ListRow({
         title={title}
         subtitle={subtitle}
         variant="title"
+        numberOfLines={numberOfLines}
         color={tone === 'error' ? 'error' : 'textPrimary'}
       />
       {value ? (

@@ -55,6 +55,8 @@ export function SavedAddressesScreen({ navigation }: ScreenProps<'SavedAddresses
                   icon={MapPin}
                   title={address.label}
                   subtitle={address.addressDetails ?? t('pinOnly')}
+                  numberOfLines={2}
+                  trailing={false}
                   onPress={() => navigation.navigate('AddressForm', { addressId: address.id })}
                   style={styles.row}
                 />

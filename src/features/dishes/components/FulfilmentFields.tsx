@@ -80,6 +80,7 @@ export function FulfilmentFields({ kitchen, form }: FulfilmentFieldsProps) {
             icon={MapPin}
             title={destination.label ?? t('destination.unsaved')}
             subtitle={destination.addressDetails ?? undefined}
+            numberOfLines={2}
             onPress={() => setIsChoosingDestination(true)}
           />
         </ListGroup>

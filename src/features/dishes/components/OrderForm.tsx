@@ -46,7 +46,7 @@ export function OrderForm({
   });
 
   if (placedOrder) {
-    return <OrderSuccess orderId={placedOrder.id} kitchenName={dish.kitchen.name} />;
+    return <OrderSuccess order={placedOrder} kitchenName={dish.kitchen.name} />;
   }
 
   // The user's own order can sell the dish out while its response is pending or lost. Order then

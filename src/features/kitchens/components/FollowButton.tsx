@@ -30,7 +30,7 @@ export function FollowButton({ kitchen: { id, isFollowed } }: { kitchen: PublicK
       label={t(isFollowed ? 'follow.following' : 'follow.action')}
       icon={isFollowed ? Check : Heart}
       variant={isFollowed ? 'secondary' : 'primary'}
-      size="medium"
+      size="small"
       loading={isPending}
       disabled={isOffline}
       onPress={toggleFollow}

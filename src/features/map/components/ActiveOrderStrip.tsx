@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { createStyles } from '@app/theme';
@@ -9,7 +9,7 @@ import { STATUS_APPEARANCES } from '@features/orders/orderStatus';
 
 import { useActiveOrder } from '../hooks/useActiveOrder';
 
-export function ActiveOrderStrip() {
+export function ActiveOrderStrip({ style }: Pick<ViewProps, 'style'>) {
   const { t } = useTranslation('orders');
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -26,6 +26,7 @@ export function ActiveOrderStrip() {
       accessibilityLabel={headline}
       accessibilityHint={summary}
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+      style={style}
     >
       <BrandGradient style={styles.strip}>
         <View style={styles.icon}>

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOffline } from '@api/useIsOffline';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { Button } from '@components/ui';
+import { Button, type ButtonProps } from '@components/ui';
 
-interface CravingButtonProps {
+interface CravingButtonProps extends Pick<ButtonProps, 'size'> {
   /** A search without results, which prefills the craving. */
   query?: string;
 }
 
-export function CravingButton({ query }: CravingButtonProps) {
+export function CravingButton({ query, size = 'medium' }: CravingButtonProps) {
   const { t } = useTranslation('map');
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
@@ -20,7 +20,7 @@ export function CravingButton({ query }: CravingButtonProps) {
     <Button
       label={t(query ? 'noResults.action' : 'craving')}
       icon={Sparkles}
-      size="medium"
+      size={size}
       disabled={isOffline}
       onPress={() => navigation.navigate('CravingForm', params)}
     />

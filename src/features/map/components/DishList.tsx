@@ -19,6 +19,8 @@ interface DishListProps extends Pick<ScrollViewProps, 'onScrollEndDrag'> {
   nearby: Nearby;
   filtersState: DishFiltersState;
   selection: KitchenSelection | null;
+  isCompact: boolean;
+  isExpanded: boolean;
   /** How much of the list lies below the screen at the current snap point. */
   hiddenHeight: number;
 }
@@ -27,6 +29,8 @@ export function DishList({
   nearby,
   filtersState,
   selection,
+  isCompact,
+  isExpanded,
   hiddenHeight,
   onScrollEndDrag,
 }: DishListProps) {
@@ -37,6 +41,8 @@ export function DishList({
   const paddingBottom = useBottomPadding() + hiddenHeight;
   const hasPinsError = pinsQuery.isLoadingError && dishesQuery.isSuccess;
   const isSearching = searchText !== null;
+  const hasRoomForFilters = isExpanded || !isCompact;
+  const hasFilterChips = hasActiveFilter(filters) || (hasRoomForFilters && dishes.length > 0);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -51,21 +57,24 @@ export function DishList({
         <DishCard dish={item} isHighlighted={item.kitchen.id === selection?.kitchenId} />
       )}
       header={
-        <View style={styles.header}>
-          {(dishes.length > 0 || hasActiveFilter(filters)) && (
-            <FilterChips filters={filters} onChange={updateFilters} />
+        <>
+          {hasFilterChips && (
+            <View style={styles.headerRow}>
+              <FilterChips filters={filters} onChange={updateFilters} />
+            </View>
           )}
-          {!isSearching && <ActiveOrderStrip />}
+          {!isSearching && <ActiveOrderStrip style={styles.headerRow} />}
           {hasPinsError && (
             <Notice
               tone="warning"
               message={t('pinsError')}
               action={{ label: t('common:actions.retry'), onPress: () => void pinsQuery.refetch() }}
+              style={styles.headerRow}
             />
           )}
-        </View>
+        </>
       }
-      empty={<NoDishes filters={filters} onClearFilters={clearFilters} />}
+      empty={<NoDishes filters={filters} isCompact={isCompact} onClearFilters={clearFilters} />}
       isCompact
       refetch={() => Promise.all([dishesQuery.refetch(), pinsQuery.refetch()])}
       keyboardDismissMode="on-drag"
@@ -75,4 +84,4 @@ export function DishList({
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ headerRow: { marginBottom: spacing.md } });

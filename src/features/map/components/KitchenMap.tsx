@@ -5,9 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { KitchenPin } from '@api/endpoints/kitchens';
 import { useTheme } from '@app/theme';
 import { MapFallback } from '@components/MapFallback';
-import { createMapRegion } from '@platform/mapRegion';
 import { MapView } from '@platform/MapView';
-import type { Coordinates, MapHandle, MapPadding, MapRegion } from '@platform/types';
+import type { Coordinates, MapHandle, MapPadding } from '@platform/types';
 
 import {
   calculateLngDelta,
@@ -16,10 +15,11 @@ import {
   groupPins,
   type PinCluster,
 } from '../clustering';
+import { fitNearestRegion } from '../nearestRegion';
 import { AreaMarker, ClusterMarker, KitchenMarker } from './Markers';
 
-const MIN_VISIBLE_RADIUS_METERS = 600;
-const VISIBLE_PIN_COUNT = 6;
+const FITTED_PIN_COUNT = 6;
+const COMPACT_FITTED_PIN_COUNT = 2;
 
 interface KitchenMapProps {
   mapRef: RefObject<MapHandle | null>;
@@ -28,13 +28,11 @@ interface KitchenMapProps {
   pins: KitchenPin[] | undefined;
   selectedKitchenId: string | undefined;
   padding: MapPadding;
+  /** The part of the padded map's height that the floating buttons cover. */
+  coveredFraction: number;
+  isCompact: boolean;
   onSelectPin: (pin: KitchenPin) => void;
   onPress: () => void;
-}
-
-function fitNearestPins(center: Coordinates, pins: KitchenPin[] = []): MapRegion {
-  const distanceMeters = pins.slice(0, VISIBLE_PIN_COUNT).at(-1)?.distanceMeters ?? 0;
-  return createMapRegion(center, Math.max(distanceMeters, MIN_VISIBLE_RADIUS_METERS));
 }
 
 export function KitchenMap({
@@ -43,13 +41,16 @@ export function KitchenMap({
   pins,
   selectedKitchenId,
   padding,
+  coveredFraction,
+  isCompact,
   onSelectPin,
   onPress,
 }: KitchenMapProps) {
   const { t } = useTranslation('map');
   const { isDark } = useTheme();
   const { width } = useWindowDimensions();
-  const region = fitNearestPins(center, pins);
+  const fittedPins = pins?.slice(0, isCompact ? COMPACT_FITTED_PIN_COUNT : FITTED_PIN_COUNT);
+  const region = fitNearestRegion(center, fittedPins ?? [], coveredFraction);
   const [zoom, setZoom] = useState(() => calculateZoom(region.lngDelta, width));
   const pinIndex = useMemo(() => createPinIndex(pins ?? []), [pins]);
   const markers = useMemo(() => groupPins(pinIndex, zoom), [pinIndex, zoom]);
@@ -96,6 +97,7 @@ export function KitchenMap({
           key={pin.id}
           pin={pin}
           isSelected={pin.id === selectedKitchenId}
+          isCompact={isCompact}
           onSelect={onSelectPin}
         />
       ))}

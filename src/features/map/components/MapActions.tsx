@@ -18,6 +18,7 @@ interface MapActionsProps {
   /** The buttons stop at this position, and a higher sheet covers them. */
   minPosition: number;
   hasCravingButton: boolean;
+  isCompact: boolean;
   onRecenter: () => void;
 }
 
@@ -25,6 +26,7 @@ export function MapActions({
   sheetPosition,
   minPosition,
   hasCravingButton,
+  isCompact,
   onRecenter,
 }: MapActionsProps) {
   const { t } = useTranslation('map');
@@ -63,7 +65,7 @@ export function MapActions({
       />
       {hasCravingButton && (
         <View style={styles.craving}>
-          <CravingButton />
+          <CravingButton size={isCompact ? 'small' : 'medium'} />
         </View>
       )}
     </Animated.View>
@@ -85,7 +87,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     paddingBottom: spacing.md,
     pointerEvents: 'box-none',
   },
-  locate: shadows.elevation3,
+  locate: { borderWidth: 1, borderColor: colors.border, ...shadows.elevation3 },
   // The disabled button is translucent, and the map must not show through its label.
   craving: { flexShrink: 1, borderRadius: radii.pill, backgroundColor: colors.surface },
 }));

@@ -13,9 +13,9 @@ import { Logo, Wordmark } from '@components/illustrations';
 import { Gradient, Icon, OfflineBanner, PressableScale, Text } from '@components/ui';
 import { NotificationBell } from '@features/notifications/components/NotificationBell';
 
-const FADE_HEIGHT = 40;
+const FADE_HEIGHT = 24;
 // On a narrower screen, the wordmark would truncate the area's name.
-const MIN_WIDTH_FOR_WORDMARK = 360;
+const MIN_WIDTH_FOR_WORDMARK = 375;
 
 export function MapHeader({ onLayout }: Pick<ViewProps, 'onLayout'>) {
   const { t } = useTranslation('map');
@@ -34,7 +34,7 @@ export function MapHeader({ onLayout }: Pick<ViewProps, 'onLayout'>) {
       {isFocused && <StatusBar barStyle="light-content" />}
       <Gradient name="header" style={styles.gradient} />
       <View style={styles.row}>
-        {hasWordmark ? <Wordmark size={24} color="onPrimary" /> : <Logo size={36} />}
+        {hasWordmark ? <Wordmark size={24} color="onPrimary" withLogo /> : <Logo size={36} />}
         <View style={styles.areaSlot}>
           <PressableScale
             accessibilityLabel={t('changeArea', { area: areaName })}

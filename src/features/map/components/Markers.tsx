@@ -18,12 +18,15 @@ const Z_INDEX = { area: 0, kitchen: 1, cluster: 2, selectedKitchen: 3 };
 interface KitchenMarkerProps {
   pin: KitchenPin;
   isSelected: boolean;
+  /** Draws the label alone, centred on the kitchen. */
+  isCompact: boolean;
   onSelect: (pin: KitchenPin) => void;
 }
 
 export const KitchenMarker = memo(function KitchenMarker({
   pin,
   isSelected,
+  isCompact,
   onSelect,
 }: KitchenMarkerProps) {
   const { t } = useTranslation('map');
@@ -34,23 +37,26 @@ export const KitchenMarker = memo(function KitchenMarker({
   return (
     <MapMarker
       coordinates={pin}
+      anchor={isCompact ? 'center' : 'bottom'}
       accessibilityLabel={t('pin', { name: pin.name, price })}
       redrawKey={label}
       zIndex={isSelected ? Z_INDEX.selectedKitchen : Z_INDEX.kitchen}
       onPress={() => onSelect(pin)}
     >
       <View style={styles.kitchen}>
-        <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        <View
+          style={[styles.pill, isCompact && styles.compactPill, isSelected && styles.selectedPill]}
+        >
           <Text
             variant="overline"
-            color={isSelected ? 'onAccent' : 'textPrimary'}
+            color={isCompact && !isSelected ? 'onPrimary' : 'onAccent'}
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
           >
             {label}
           </Text>
         </View>
-        <MapPin size={isSelected ? 44 : 30} icon={CookingPot} />
+        {!isCompact && <MapPin size={isSelected ? 44 : 30} icon={CookingPot} />}
       </View>
     </MapMarker>
   );
@@ -106,17 +112,26 @@ export const AreaMarker = memo(function AreaMarker({ center }: { center: Coordin
 });
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
-  kitchen: { minWidth: MIN_TOUCH_SIZE, maxWidth: 200, alignItems: 'center', gap: 1 },
+  kitchen: {
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: 200,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+  },
   pill: {
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.onPrimary,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-    ...shadows.elevation1,
+    // White in both themes: the dark surface colour disappears on the dark map.
+    backgroundColor: colors.onPrimary,
+    ...shadows.elevation2,
   },
+  compactPill: { borderWidth: 2, borderColor: colors.onPrimary, backgroundColor: colors.primary },
   selectedPill: {
     paddingVertical: spacing.xs,
     borderColor: colors.accent,

@@ -8,10 +8,12 @@ import { CravingButton } from './CravingButton';
 
 interface NoDishesProps {
   filters: DishFilters;
+  /** Drops the illustration of a search, whose field and chips leave no room for it. */
+  isCompact: boolean;
   onClearFilters: () => void;
 }
 
-export function NoDishes({ filters, onClearFilters }: NoDishesProps) {
+export function NoDishes({ filters, isCompact, onClearFilters }: NoDishesProps) {
   const { t } = useTranslation('map');
   const { query } = filters;
 
@@ -29,7 +31,7 @@ export function NoDishes({ filters, onClearFilters }: NoDishesProps) {
   }
   return (
     <EmptyState
-      illustration={<ComalIllustration size={COMPACT_ILLUSTRATION_SIZE} />}
+      illustration={!isCompact && <ComalIllustration size={COMPACT_ILLUSTRATION_SIZE} />}
       title={query ? t('noResults.title', { query }) : t('noResults.filteredTitle')}
       message={t('empty.message')}
       isCompact

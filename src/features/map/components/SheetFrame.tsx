@@ -66,6 +66,8 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.border,
   },
   background: {
+    borderTopWidth: 1,
+    borderColor: colors.border,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,

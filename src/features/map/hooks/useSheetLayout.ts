@@ -10,9 +10,13 @@ export const SNAP_INDEX = { collapsed: 0, half: 1, expanded: 2 } as const;
 
 const HEADER_HEIGHT = 64;
 const TITLE_HEIGHT = 84;
-const MIN_LIST_HEIGHT = 250;
+const FILTER_CHIPS_HEIGHT = 56;
+/** A dish card with a two-line title. */
+const DISH_CARD_HEIGHT = 144;
 const MIN_EMPTY_STATE_HEIGHT = 350;
 const ORDER_STRIP_HEIGHT = 54;
+/** A shorter screen gets smaller markers, and filter chips only in the expanded sheet. */
+const MIN_FULL_SIZE_HEIGHT = 700;
 
 /** Three snap points: the title above the tab bar, half of the screen, and under the header. */
 export function useSheetLayout(isEmpty: boolean) {
@@ -25,9 +29,12 @@ export function useSheetLayout(isEmpty: boolean) {
   const screenHeight = measuredHeight || windowHeight;
   const headerHeight = measuredHeaderHeight || topInset + HEADER_HEIGHT;
 
+  const isCompact = screenHeight < MIN_FULL_SIZE_HEIGHT;
+
   const expanded = screenHeight - headerHeight;
   const emptyStateHeight = MIN_EMPTY_STATE_HEIGHT + (activeOrder ? ORDER_STRIP_HEIGHT : 0);
-  const minHalf = tabBarHeight + (isEmpty ? emptyStateHeight : MIN_LIST_HEIGHT);
+  const listHeight = TITLE_HEIGHT + DISH_CARD_HEIGHT + (isCompact ? 0 : FILTER_CHIPS_HEIGHT);
+  const minHalf = tabBarHeight + (isEmpty ? emptyStateHeight : listHeight);
   const half = Math.min(Math.max(screenHeight * 0.5, minHalf), expanded - 1);
   const collapsed = tabBarHeight + TITLE_HEIGHT * Math.max(fontScale, 1);
   const snapPoints = useMemo(() => [collapsed, half, expanded], [collapsed, half, expanded]);
@@ -35,6 +42,7 @@ export function useSheetLayout(isEmpty: boolean) {
   return {
     screenHeight,
     headerHeight,
+    isCompact,
     heights: { collapsed, half, expanded },
     snapPoints,
     measureScreen: (event: LayoutChangeEvent) => setMeasuredHeight(event.nativeEvent.layout.height),

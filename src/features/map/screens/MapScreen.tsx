@@ -22,9 +22,10 @@ import type { KitchenSelection } from '../hooks/useScrollToKitchen';
 import { SNAP_INDEX, useSheetLayout } from '../hooks/useSheetLayout';
 
 /** A marker is drawn above its coordinates and must stay below the header's gradient. */
-const MARKER_CLEARANCE = 84;
+const MARKER_CLEARANCE = 76;
+const COMPACT_MARKER_CLEARANCE = 30;
 const MIN_MAP_HEIGHT = 100;
-const ACTIONS_HEIGHT = 56;
+const ACTIONS_HEIGHT = 64;
 const LIST_FADE_DISTANCE = 60;
 
 export function MapScreen() {
@@ -43,7 +44,7 @@ export function MapScreen() {
   const [selection, setSelection] = useState<KitchenSelection | null>(null);
   const [snapIndex, setSnapIndex] = useState<number>(SNAP_INDEX.half);
   const layout = useSheetLayout(hasNoRows);
-  const { heights } = layout;
+  const { heights, isCompact } = layout;
   const halfPosition = layout.screenHeight - heights.half;
   const sheetPosition = useSharedValue(halfPosition);
   const isExpanded = snapIndex === SNAP_INDEX.expanded;
@@ -51,6 +52,11 @@ export function MapScreen() {
   const minActionsPosition = layout.headerHeight + ACTIONS_HEIGHT;
   const hasRoomForActions = isCollapsed || (!isExpanded && halfPosition >= minActionsPosition);
   const mapBottomInset = isCollapsed ? heights.collapsed : heights.half;
+  const mapTopInset = Math.min(
+    layout.headerHeight + (isCompact ? COMPACT_MARKER_CLEARANCE : MARKER_CLEARANCE),
+    halfPosition - MIN_MAP_HEIGHT,
+  );
+  const mapHeight = layout.screenHeight - mapTopInset - mapBottomInset;
 
   // Collapsed, only fragments of the list would show around the tab bar.
   const collapsedPosition = layout.screenHeight - heights.collapsed;
@@ -90,12 +96,9 @@ export function MapScreen() {
         center={area}
         pins={pins}
         selectedKitchenId={selection?.kitchenId}
-        padding={{
-          top: Math.min(layout.headerHeight + MARKER_CLEARANCE, halfPosition - MIN_MAP_HEIGHT),
-          right: 0,
-          bottom: mapBottomInset,
-          left: 0,
-        }}
+        padding={{ top: mapTopInset, right: 0, bottom: mapBottomInset, left: 0 }}
+        coveredFraction={hasNoRows ? 0 : ACTIONS_HEIGHT / mapHeight}
+        isCompact={isCompact}
         onSelectPin={selectPin}
         onPress={() => setSelection(null)}
       />
@@ -105,6 +108,7 @@ export function MapScreen() {
           sheetPosition={sheetPosition}
           minPosition={Math.max(halfPosition, minActionsPosition)}
           hasCravingButton={!hasNoResults || isCollapsed}
+          isCompact={isCompact}
           onRecenter={() => mapRef.current?.moveTo(area)}
         />
       )}
@@ -131,6 +135,8 @@ export function MapScreen() {
             nearby={nearby}
             filtersState={filtersState}
             selection={selection}
+            isCompact={isCompact}
+            isExpanded={isExpanded}
             hiddenHeight={isExpanded ? 0 : heights.expanded - mapBottomInset}
             onScrollEndDrag={({ nativeEvent }) => {
               // Browsing needs the room, unless the user is looking at one kitchen on the map.

@@ -40,7 +40,6 @@ export const ReviewCard = memo(function ReviewCard({ review }: { review: Review 
             <Text variant="caption" color="textSecondary">
               {format.relative(review.createdAt)}
             </Text>
-            {review.isOwn && <Badge label={t('ownReview')} tone="primary" />}
           </View>
         </View>
         {author && !review.isOwn && (
@@ -60,6 +59,7 @@ export const ReviewCard = memo(function ReviewCard({ review }: { review: Review 
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.titles}>
           {review.dishTitle ?? t('cravingOrder')}
         </Text>
+        {review.isOwn && <Badge label={t('ownReview')} tone="primary" />}
       </View>
     </Card>
   );

@@ -4,7 +4,7 @@ import type { auth as spanish } from '../es/auth';
 export const auth: Translation<typeof spanish> = {
   signIn: {
     tagline: 'Home cooking, a few blocks away',
-    title: 'Eat like at home today',
+    title: 'Eat home-cooked today',
     message:
       'Order from kitchens in your neighbourhood or sell what you cook. Direct deals, no fees.',
     continueWith: 'Continue with {{provider}}',
@@ -21,7 +21,7 @@ export const auth: Translation<typeof spanish> = {
   },
   setup: {
     title: 'What’s your name?',
-    message: 'This is how your neighbours will know you.',
+    message: 'It’s how neighbours will know you.',
     otherAccount: 'Use another account',
   },
   fields: {
@@ -29,7 +29,7 @@ export const auth: Translation<typeof spanish> = {
     namePlaceholder: 'First and last name',
     phonePlaceholder: '10 digits',
     phone: 'WhatsApp number',
-    phoneHint: 'The other person sees it only once an order is accepted.',
+    phoneHint: 'Shared only when an order is accepted.',
   },
   progress: 'Step {{step}} of {{stepCount}}',
 };

@@ -23,7 +23,7 @@ export const common: Translation<typeof spanish> = {
   },
   loading: 'Loading',
   optional: 'Optional',
-  offline: "You're offline. We'll update when you're back.",
+  offline: "You're offline. We'll catch up soon.",
   labelWithCount: '{{label}}, {{count}}',
   errors: {
     loadTitle: "We couldn't load this",

@@ -13,7 +13,7 @@ export const dishes: Translation<typeof spanish> = {
     '2': 'Spicy',
     '3': 'Very spicy',
   },
-  allergenList: 'Contains {{allergens}}, as declared by the kitchen.',
+  allergenList: 'Contains {{allergens}}, the kitchen says.',
   allergens: {
     gluten: 'gluten',
     dairy: 'dairy',
@@ -68,7 +68,7 @@ export const dishes: Translation<typeof spanish> = {
     unset: 'You pay the kitchen directly',
     cash: 'Cash',
     transfer: 'Transfer',
-    cashNote: "With which note? They'll bring change.",
+    cashNote: "Need change? Say what you'll pay with.",
     cashWith: 'Cash, with {{amount}}',
   },
   note: {

@@ -19,18 +19,17 @@ export const kitchens: Translation<typeof spanish> = {
     title: "Today's dishes",
     empty: 'No dishes posted today.',
     paused: 'This kitchen is paused for now.',
-    closed: 'It has finished serving for today.',
+    closed: 'This kitchen is done for today.',
   },
   followed: {
     title: 'Followed kitchens',
     dishCount_one: '{{count}} dish today',
     dishCount_other: '{{count}} dishes today',
-    priceFrom: 'from {{price}}',
+    priceFrom: 'from\u00A0{{price}}',
     noMenu: 'No menu right now',
     paused: 'Paused',
-    emptyTitle: "You don't follow any kitchen yet",
-    emptyMessage:
-      "Follow your favourites and we'll tell you, once a day, when they post their menu.",
+    emptyTitle: 'No favourites yet',
+    emptyMessage: "Follow a kitchen and we'll tell you, once a day, when its menu is up.",
     explore: "See what's nearby",
   },
 };

@@ -5,7 +5,7 @@ export const location: Translation<typeof spanish> = {
   gate: {
     title: 'Where are you?',
     message:
-      'With your location we show what’s cooking today within 3\u00a0km. If you’d rather not share it, your postal code is enough.',
+      'We’ll show you what’s cooking today within 3\u00a0km. Rather not share your location? A postal code works too.',
     fallbackMessage: 'Tell us your area and we’ll show what’s cooking nearby.',
     retryLocation: 'Try my location',
   },
@@ -25,7 +25,7 @@ export const location: Translation<typeof spanish> = {
   },
   pin: {
     title: 'Mark your area',
-    hint: 'Move the pin to where you want to find food.',
+    hint: 'Move the pin to your area',
     confirm: 'Search here',
   },
   pickerTitle: 'Change area',

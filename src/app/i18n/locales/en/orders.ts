@@ -162,7 +162,7 @@ export const orders: Translation<typeof spanish> = {
       completed: 'Thanks for cooking for your neighbourhood.',
     },
   },
-  responseDeadline: 'They have until {{time}}',
+  responseDeadline: 'Reply by {{time}}',
   cancellation: {
     declinedByViewer: 'You declined this order.',
     declinedByCounterpart: "The kitchen couldn't take your order.",
@@ -214,7 +214,7 @@ export const orders: Translation<typeof spanish> = {
     ownReview: 'Your review',
   },
   celebration: {
-    title: 'Buen provecho!',
+    title: 'Dig in!',
     message: 'Your review helps more neighbours find this kitchen.',
     sheetTitle: 'Order received',
     review: 'Rate the kitchen',

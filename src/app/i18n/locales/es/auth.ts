@@ -3,11 +3,11 @@ export const auth = {
     tagline: 'Comida casera, a unas cuadras',
     title: 'Hoy comes como en casa',
     message:
-      'Pide a las cocinas de tu colonia o vende lo que guisas. Trato directo y sin comisiones.',
+      'Pídeles a las cocinas de tu colonia o vende lo que guisas. Trato directo y sin comisiones.',
     continueWith: 'Continuar con {{provider}}',
     providerError: 'No pudimos entrar con {{provider}}. Inténtalo otra vez.',
     sessionExpired: 'Tu sesión terminó. Vuelve a entrar para seguir.',
-    accountDeleted: 'Eliminamos tu cuenta. Gracias por haber comido con nosotros.',
+    accountDeleted: 'Eliminamos tu cuenta. Gracias por comer con nosotros.',
     legal: 'Al continuar aceptas los términos y el aviso de privacidad.',
     links: { terms: 'Términos', privacy: 'Privacidad', 'account-deletion': 'Eliminar cuenta' },
   },
@@ -26,7 +26,7 @@ export const auth = {
     namePlaceholder: 'Nombre y apellido',
     phonePlaceholder: '10 dígitos',
     phone: 'Número de WhatsApp',
-    phoneHint: 'Solo lo ve la otra persona cuando se acepta un pedido.',
+    phoneHint: 'Solo se comparte cuando se acepta un pedido.',
   },
   progress: 'Paso {{step}} de {{stepCount}}',
 } as const;

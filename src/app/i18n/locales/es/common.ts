@@ -20,7 +20,7 @@ export const common = {
   },
   loading: 'Cargando',
   optional: 'Opcional',
-  offline: 'Sin conexión. Actualizamos en cuanto vuelva.',
+  offline: 'Sin conexión. Esperando señal…',
   labelWithCount: '{{label}}, {{count}}',
   errors: {
     loadTitle: 'No pudimos cargar esto',

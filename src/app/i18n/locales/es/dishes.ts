@@ -55,17 +55,17 @@ export const dishes = {
     outOfRange: 'Aquí es solo para recoger: esta cocina entrega hasta {{radius}}.',
   },
   schedule: {
-    title: 'Para cuándo',
+    title: 'Para qué hora',
     asapFrom: 'Lo antes posible, desde {{start}}',
     asap: 'Lo antes posible',
     time: 'O elige una hora, de {{start}} a {{end}}',
   },
   payment: {
-    title: 'Cómo voy a pagar',
+    title: 'Cómo pagas',
     unset: 'Le pagas directo a la cocina',
     cash: 'Efectivo',
     transfer: 'Transferencia',
-    cashNote: '¿Con cuánto? Así te llevan cambio.',
+    cashNote: '¿Con cuánto pagas? Para tenerte cambio.',
     cashWith: 'Efectivo, con {{amount}}',
   },
   note: {

@@ -23,7 +23,7 @@ export const location = {
   },
   pin: {
     title: 'Marca tu zona',
-    hint: 'Mueve el pin a donde quieres buscar comida.',
+    hint: 'Mueve el pin a tu zona',
     confirm: 'Buscar aquí',
   },
   pickerTitle: 'Cambiar de zona',

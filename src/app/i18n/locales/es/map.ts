@@ -30,7 +30,7 @@ export const map = {
   },
   empty: {
     title: 'Hoy nadie cocina por aquí',
-    message: 'Cuenta qué se te antoja y deja que las cocinas vecinas te lo ofrezcan.',
+    message: 'Dinos qué se te antoja y las cocinas vecinas te mandan propuestas.',
   },
   noResults: {
     title: 'Hoy nadie tiene «{{query}}»',
