@@ -33,9 +33,11 @@ test('customer-cravings', async ({ phone, runScene, createNeighbours, createCook
     const params = { cravingId: craving.id };
     await phone.openRoute(customer, 'CravingDetail', params);
     await phone.captureAllPages('CravingDetail empty');
+    await cook.sendProposal(craving, TYPICAL_CONTENT.proposal);
+    await phone.revealText('cravings:proposal.justArrived');
+    await phone.capture('Proposal arrived');
     await phone.tap('cravings:photoLabel');
     await phone.capture('Reference photo sheet');
-    await cook.sendProposal(craving, TYPICAL_CONTENT.proposal);
     const otherCook = await createCook({ kitchen: { name: 'Antojitos Rosa' } });
     await otherCook.sendProposal(craving, { priceMxn: 190 });
     await captureQueryStates(phone, customer, 'CravingDetail', params);

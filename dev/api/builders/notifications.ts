@@ -12,7 +12,7 @@ export function buildNotification(
     role: 'customer',
     orderStatus: 'accepted',
     title: 'Order accepted!',
-    body: 'Cocina de Carmen will make 1 × Mole poblano for you.',
+    body: 'Cocina de Carmen will make Mole poblano for you.',
     read: false,
     createdAt: new Date().toISOString(),
     ...overrides,

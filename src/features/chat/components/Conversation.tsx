@@ -91,12 +91,12 @@ export function Conversation({ order }: { order: Order }) {
           </ScrollView>
         )}
       </View>
-      {order.canChat && (
-        <QuickReplies order={order} lastSentBody={lastSentBody} onSend={sendMessage} />
-      )}
       <StickyBar style={styles.bar}>
         {order.canChat ? (
-          <Composer orderId={order.id} onSend={sendMessage} />
+          <>
+            <QuickReplies order={order} lastSentBody={lastSentBody} onSend={sendMessage} />
+            <Composer orderId={order.id} onSend={sendMessage} />
+          </>
         ) : (
           <Notice
             tone="neutral"

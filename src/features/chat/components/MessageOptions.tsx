@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Order } from '@api/endpoints/orders';
-import { Button, Notice, Sheet, Text } from '@components/ui';
+import { Button, Card, Notice, Sheet, Text } from '@components/ui';
 import { SafetyMenu } from '@features/moderation/components/SafetyMenu';
 
 import type { TimelineEntry } from '../chatTimeline';
@@ -52,10 +52,12 @@ export function MessageOptions({ order, entry, onClose }: MessageOptionsProps) {
         </>
       }
     >
+      <Card tone="neutral">
+        <Text variant="bodyLarge" selectable>
+          {entry.body}
+        </Text>
+      </Card>
       {entry.refusalMessage ? <Notice tone="error" message={entry.refusalMessage} /> : null}
-      <Text variant="bodyLarge" selectable>
-        {entry.body}
-      </Text>
     </Sheet>
   );
 }

@@ -48,6 +48,6 @@ export function QuickReplies({ order, lastSentBody, onSend }: QuickRepliesProps)
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -9,7 +9,7 @@ import { isSameRoute } from '@app/navigation/isSameRoute';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { QueryState } from '@components/QueryState';
-import { AppBar, Avatar, IconButton, Screen } from '@components/ui';
+import { AppBar, Avatar, Divider, IconButton, Screen } from '@components/ui';
 import { useOrder } from '@features/orders/hooks/useOrder';
 import { useOrderTexts } from '@features/orders/hooks/useOrderTexts';
 
@@ -68,7 +68,14 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
         )}
       >
         {order => (
-          <Screen header={<ChatHeader order={order} />}>
+          <Screen
+            header={
+              <>
+                <ChatHeader order={order} />
+                <Divider />
+              </>
+            }
+          >
             <Conversation key={order.id} order={order} />
           </Screen>
         )}

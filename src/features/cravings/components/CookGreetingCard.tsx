@@ -28,7 +28,7 @@ export function CookGreetingCard({
           {t('cook.greeting', { kitchen: kitchenName })}
         </Text>
         <Text variant="heading2" color="onPrimary">
-          {openCount > 0 ? t(countKey, { count: openCount }) : t('cook.noOpenCount')}
+          {t(countKey, { count: openCount })}
         </Text>
       </View>
     </GradientCard>
@@ -36,6 +36,6 @@ export function CookGreetingCard({
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', padding: spacing.gutter },
-  texts: { gap: spacing.xs },
+  card: { overflow: 'hidden', paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
+  texts: { gap: spacing.xxs },
 });

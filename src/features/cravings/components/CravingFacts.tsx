@@ -5,24 +5,50 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Craving } from '@api/endpoints/cravings';
 import { spacing } from '@app/theme';
-import { Badge } from '@components/ui';
+import { Icon, Text, type IconComponent } from '@components/ui';
 
 import { FULFILMENT_ICONS } from '../cravingAppearance';
 import { useCravingLabels } from '../hooks/useCravingLabels';
+
+interface FactProps {
+  icon: IconComponent;
+  label: string;
+  isEmphasized?: boolean;
+}
+
+function Fact({ icon, label, isEmphasized = false }: FactProps) {
+  const color = isEmphasized ? 'textAccent' : 'textSecondary';
+
+  return (
+    <View style={styles.fact}>
+      <Icon icon={icon} size={15} color={color} />
+      <Text variant={isEmphasized ? 'buttonSmall' : 'caption'} color={color} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
 
 export function CravingFacts({ craving }: { craving: Craving }) {
   const labels = useCravingLabels(craving);
 
   return (
     <View style={styles.facts}>
-      <Badge tone="primary" icon={Wallet} label={labels.budget} />
-      {labels.distance ? <Badge icon={MapPin} label={labels.distance} /> : null}
-      <Badge icon={Clock} label={labels.wantedBy} />
-      <Badge icon={FULFILMENT_ICONS[craving.fulfilment]} label={labels.fulfilment} />
+      <View style={styles.column}>
+        <Fact icon={Wallet} label={labels.budget} isEmphasized />
+        {labels.distance ? <Fact icon={MapPin} label={labels.distance} /> : null}
+      </View>
+      <View style={styles.column}>
+        <Fact icon={Clock} label={labels.wantedBy} />
+        <Fact icon={FULFILMENT_ICONS[craving.fulfilment]} label={labels.fulfilment} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
+  column: { flexGrow: 1, minWidth: '42%', maxWidth: '100%', gap: spacing.xs },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2, minHeight: 20 },
+  label: { flexShrink: 1 },
 });

@@ -86,6 +86,7 @@ export function CravingForm({ defaultValues, onPosted }: CravingFormProps) {
       <PhotoField label={t('form.photo')} uploads={photos} error={form.getError('photoUrl')} />
       <TextField
         label={t('form.budget')}
+        placeholder={t('form.budgetPlaceholder')}
         hint={t('form.budgetHint')}
         prefix="$"
         inputMode="decimal"

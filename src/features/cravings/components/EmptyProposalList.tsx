@@ -54,6 +54,6 @@ export function EmptyProposalList({ craving }: { craving: Craving }) {
 }
 
 const styles = StyleSheet.create({
-  state: { paddingVertical: spacing.sm },
+  state: { gap: spacing.sm, paddingHorizontal: 0, paddingVertical: 0 },
   halo: { padding: spacing.lg },
 });

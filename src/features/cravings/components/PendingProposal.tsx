@@ -94,7 +94,7 @@ export function PendingProposal({
 }
 
 const styles = StyleSheet.create({
-  celebration: { gap: spacing.xs, paddingVertical: 0 },
+  celebration: { gap: spacing.xs, paddingTop: 0, paddingBottom: spacing.md },
   location: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },

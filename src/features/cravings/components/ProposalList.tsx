@@ -10,6 +10,7 @@ import { FadeInView, SectionHeader, SegmentedControl } from '@components/ui';
 import { getPendingProposals } from '../cravingRules';
 import { useProposalArrival } from '../hooks/useProposalArrival';
 import { CRITERIA, findLeadingCriteria, sortProposals, type Criterion } from '../proposalRanking';
+import { ArrivalHighlight } from './ArrivalHighlight';
 import { EmptyProposalList } from './EmptyProposalList';
 import { ProposalCard } from './ProposalCard';
 
@@ -24,7 +25,7 @@ export function ProposalList({ craving, onAccept }: ProposalListProps) {
   const { t } = useTranslation('cravings');
   const [criterion, setCriterion] = useState<Criterion>('total');
   const proposals = sortProposals(getPendingProposals(craving), criterion);
-  useProposalArrival(craving.proposals);
+  const arrivalId = useProposalArrival(craving.proposals);
 
   if (proposals.length === 0) {
     return <EmptyProposalList craving={craving} />;
@@ -50,6 +51,7 @@ export function ProposalList({ craving, onAccept }: ProposalListProps) {
               isFirst={index === 0}
               onAccept={() => onAccept(proposal)}
             />
+            {proposal.id === arrivalId && <ArrivalHighlight />}
           </FadeInView>
         </Animated.View>
       ))}

@@ -6,7 +6,13 @@ import type { Craving } from '@api/endpoints/cravings';
 import { spacing } from '@app/theme';
 import { ComalIllustration, TacosIllustration } from '@components/illustrations';
 import { PagedList } from '@components/PagedList';
-import { EmptyState, Screen, SegmentedControl, TabHeader } from '@components/ui';
+import {
+  COMPACT_ILLUSTRATION_SIZE,
+  EmptyState,
+  Screen,
+  SegmentedControl,
+  TabHeader,
+} from '@components/ui';
 import { PausedKitchenNotice } from '@features/menu/components/PausedKitchenNotice';
 import { useOwnKitchen } from '@features/menu/hooks/useOwnKitchen';
 import { NotificationBell } from '@features/notifications/components/NotificationBell';
@@ -35,18 +41,18 @@ export function CookCravingsScreen() {
         message={t('cook.pausedMessage')}
         resumeLabel={t('cook.resume')}
       />
-      {kitchen?.active && (
+      <SegmentedControl
+        options={LIST_NAMES.map(value => ({ value, label: t(`cook.${value}`) }))}
+        value={listName}
+        onChange={setListName}
+      />
+      {listName === 'nearby' && kitchen?.active && openCravings.length > 0 && (
         <CookGreetingCard
           kitchenName={kitchen.name}
           openCount={openCravings.length}
           isCountPartial={nearbyQuery.hasNextPage}
         />
       )}
-      <SegmentedControl
-        options={LIST_NAMES.map(value => ({ value, label: t(`cook.${value}`) }))}
-        value={listName}
-        onChange={setListName}
-      />
     </View>
   );
 
@@ -60,7 +66,8 @@ export function CookCravingsScreen() {
           renderItem={renderCraving}
           empty={
             <EmptyState
-              illustration={<ComalIllustration />}
+              illustration={<ComalIllustration size={COMPACT_ILLUSTRATION_SIZE} />}
+              isCompact
               title={t('cook.emptyNearbyTitle')}
               message={kitchen?.active === false ? undefined : t('cook.emptyNearbyMessage')}
             />
@@ -73,7 +80,8 @@ export function CookCravingsScreen() {
           renderItem={renderCraving}
           empty={
             <EmptyState
-              illustration={<TacosIllustration />}
+              illustration={<TacosIllustration size={COMPACT_ILLUSTRATION_SIZE} />}
+              isCompact
               title={t('cook.emptyAppliedTitle')}
               message={t('cook.emptyAppliedMessage')}
               action={{
@@ -90,5 +98,5 @@ export function CookCravingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.lg, paddingBottom: spacing.lg },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
 });

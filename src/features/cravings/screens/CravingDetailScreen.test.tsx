@@ -68,6 +68,18 @@ test('shows a proposal as it arrives, with one haptic and no banner', async () =
   expect(screen.queryByText('Banner title')).not.toBeOnTheScreen();
 });
 
+test('highlights only a proposal that arrives while the screen is open', async () => {
+  const craving = buildCravingWithProposals();
+  const { emitSocketEvent } = await renderDetail(craving);
+  await screen.findByText('2 proposals');
+  expect(screen.queryByText('Just in!')).not.toBeOnTheScreen();
+  craving.proposals.push(buildProposal());
+
+  await emitSocketEvent('resource:changed', { resource: 'cravings', id: craving.id });
+
+  expect(await screen.findByText('Just in!')).toBeOnTheScreen();
+});
+
 test('finds a proposal whose event was lost at the next refetch', async () => {
   const craving = buildCravingWithProposals();
   await renderDetail(craving);

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import type { Craving } from '@api/endpoints/cravings';
 import type { ScreenProps } from '@app/navigation/routes';
+import { radii } from '@app/theme';
 import { QueryState } from '@components/QueryState';
-import { DetailSkeleton, Screen } from '@components/ui';
+import { FormSkeleton, Screen, Skeleton } from '@components/ui';
 import { useOwnKitchen } from '@features/menu/hooks/useOwnKitchen';
 
 import { PendingProposal } from '../components/PendingProposal';
@@ -15,7 +16,12 @@ import { useCookCraving } from '../hooks/useCraving';
 import { useCreateProposal } from '../hooks/useProposalMutations';
 
 const FALLBACK_PROPS = {
-  skeleton: <DetailSkeleton />,
+  skeleton: (
+    <>
+      <Skeleton height={164} radius={radii.card} />
+      <FormSkeleton fieldHeights={[56, 44, 110]} />
+    </>
+  ),
   renderFallback: (fallback: ReactNode) => (
     <Screen scroll header={<ProposalHeader />}>
       {fallback}

@@ -77,6 +77,7 @@ function BlockedUserCard({ user, onUnblock }: BlockedUserCardProps) {
         size="small"
         disabled={isOffline}
         onPress={() => onUnblock(user)}
+        style={styles.unblock}
       />
     </Card>
   );
@@ -108,13 +109,13 @@ function UnblockDialog({ user, onClose }: { user: BlockedUser; onClose: () => vo
 }
 
 const styles = StyleSheet.create({
-  // On a narrow screen or with large text, the button wraps below the name.
+  // On a narrow screen or with large text, the button wraps below the name and fills its line.
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: spacing.sm,
   },
-  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: 0 },
+  identity: { flexGrow: 100, flexShrink: 1, flexBasis: 180, paddingVertical: 0 },
+  unblock: { flexGrow: 1 },
 });

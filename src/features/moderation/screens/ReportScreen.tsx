@@ -16,6 +16,7 @@ import {
   Notice,
   Screen,
   SectionHeader,
+  StickyBar,
   TextField,
 } from '@components/ui';
 
@@ -26,13 +27,11 @@ const MAX_DETAILS_LENGTH = 500;
 
 const reportSchema = z
   .object({
-    reason: z
-      .custom<ReportReason | null>()
-      .pipe(
-        z.custom<ReportReason>(Boolean, {
-          error: () => i18n.t('moderation:report.reasonRequired'),
-        }),
-      ),
+    reason: z.custom<ReportReason | null>().pipe(
+      z.custom<ReportReason>(Boolean, {
+        error: () => i18n.t('moderation:report.reasonRequired'),
+      }),
+    ),
     details: optionalText(MAX_DETAILS_LENGTH),
   })
   .refine(({ reason, details }) => reason !== 'other' || details !== null, {
@@ -54,12 +53,19 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
 
   if (report.isSuccess) {
     return (
-      <Screen header={header} scroll>
+      <Screen
+        scroll
+        header={header}
+        footer={
+          <StickyBar>
+            <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
+          </StickyBar>
+        }
+      >
         <EmptyState
           icon={ShieldCheck}
           title={t('report.sentTitle')}
           message={t('report.sentMessage')}
-          action={{ label: t('common:actions.done'), onPress: () => navigation.goBack() }}
         />
       </Screen>
     );

@@ -8,7 +8,7 @@ export const moderation: Translation<typeof spanish> = {
   menu: {
     open: 'Report or block',
     title: 'Is something wrong?',
-    reportHint: 'We review it without saying it was you.',
+    reportHint: 'They won’t know it was you.',
     block: 'Block {{name}}',
     blockHint: 'You will stop seeing and messaging each other.',
   },
@@ -41,7 +41,7 @@ export const moderation: Translation<typeof spanish> = {
     submit: 'Send report',
     sentTitle: 'Thanks for telling us',
     sentMessage:
-      'We will review your report within 24 hours. That is how we all look after the neighbourhood.',
+      'We will review your report within 24 hours. You’re helping keep the neighbourhood safe.',
   },
   block: {
     title: 'Block {{name}}?',

@@ -12,12 +12,12 @@ export const chat = {
   empty: {
     title: 'Aún no hay mensajes',
     customer: 'Pregúntale a la cocina lo que necesites o dile cómo llegar.',
-    cook: 'Avisa cómo va el pedido o pregunta lo que te falte saber.',
+    cook: 'Cuéntale cómo va su pedido o pregúntale lo que necesites.',
   },
   status: { received: 'Recibido', queued: 'Por enviar', sent: 'Enviado', refused: 'No se envió' },
   locked: {
     notAccepted: 'El chat se abre cuando la cocina acepta el pedido.',
-    closed: 'Este chat ya se cerró y no recibe más mensajes.',
+    closed: 'Este chat ya se cerró.',
   },
   options: { received: 'Reportar o bloquear', refused: 'Enviar otra vez o borrar' },
   actions: { resend: 'Enviar otra vez', discard: 'Borrar mensaje' },

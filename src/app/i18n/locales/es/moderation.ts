@@ -5,7 +5,7 @@ export const moderation = {
   menu: {
     open: 'Reportar o bloquear',
     title: '¿Algo no está bien?',
-    reportHint: 'Lo revisamos sin decir que fuiste tú.',
+    reportHint: 'No sabrá que fuiste tú.',
     block: 'Bloquear a {{name}}',
     blockHint: 'Dejarán de verse y de escribirse.',
   },
@@ -21,7 +21,7 @@ export const moderation = {
     privacy: 'No le diremos a la otra persona quién la reportó.',
     reasons: {
       food_safety: {
-        title: 'Comida insegura',
+        title: 'Comida que hace daño',
         description: 'En mal estado o con alérgenos sin avisar',
       },
       harassment: {
@@ -29,12 +29,12 @@ export const moderation = {
         description: 'Insultos, intimidación o discriminación',
       },
       offensive_content: { title: 'Contenido ofensivo', description: 'Sexual, violento o ilegal' },
-      fraud: { title: 'Fraude o engaño', description: 'Cobros indebidos o información falsa' },
+      fraud: { title: 'Fraude o engaño', description: 'Cobros de más o datos falsos' },
       spam: { title: 'Spam', description: 'Publicidad o algo que no es comida' },
       other: { title: 'Otra cosa', description: 'Cuéntanos con tus palabras' },
     },
     details: 'Detalles',
-    detailsPlaceholder: 'Lo que nos ayude a entender qué pasó',
+    detailsPlaceholder: 'Cuéntanos un poco más',
     reasonRequired: 'Elige un motivo.',
     detailsRequired: 'Cuéntanos qué pasó.',
     emergency: 'Si alguien está en peligro, llama al 911.',
@@ -45,7 +45,7 @@ export const moderation = {
   },
   block: {
     title: '¿Bloquear a {{name}}?',
-    visibility: 'No verán sus platillos ni sus antojos.',
+    visibility: 'Ya no verás sus platillos ni sus antojos, ni verá los tuyos.',
     orders:
       'Se cancelan los pedidos sin aceptar y las propuestas pendientes. Los pedidos aceptados siguen.',
     contact: 'Se cierra el chat y se ocultan teléfonos y direcciones.',

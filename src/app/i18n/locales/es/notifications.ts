@@ -27,14 +27,14 @@ export const notifications = {
     dismiss: 'Ahora no',
     deniedTitle: 'Tu teléfono tiene los avisos apagados',
     deniedMessage:
-      'Los sigues viendo dentro de Itacate. Actívalos en los ajustes para recibirlos con la app cerrada.',
+      'Aquí los sigues viendo. Préndelos en los ajustes para que te lleguen con la app cerrada.',
   },
   settings: {
     title: 'Ajustes de avisos',
     note: 'Lo que apagues ya no suena, pero lo sigues viendo en tu lista de avisos.',
     groups: { orders: 'Pedidos', customer: 'Cuando pides', cook: 'Cuando cocinas' },
     types: {
-      order_status: { label: 'Estado del pedido', description: 'Pedidos nuevos y cada cambio' },
+      order_status: { label: 'Estado del pedido', description: 'Cada vez que hay novedades' },
       new_message: { label: 'Mensajes', description: 'Cuando te escriben en el chat' },
       new_review: { label: 'Reseñas', description: 'Cuando alguien te califica' },
       new_proposal: { label: 'Propuestas', description: 'Cuando responden a tu antojo' },
