@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { radii, spacing } from '@app/theme';
+import { createStyles, radii } from '@app/theme';
 
 import { Card, Photo, PressableScale, Text } from './ui';
 
@@ -35,6 +35,8 @@ export function ActivityCard({
   onPress,
   children,
 }: ActivityCardProps) {
+  const styles = useStyles();
+
   return (
     <Card padding="none">
       <PressableScale
@@ -66,7 +68,7 @@ export function ActivityCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   content: { gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
@@ -78,4 +80,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
-});
+}));

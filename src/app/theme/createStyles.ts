@@ -5,10 +5,7 @@ import { darkTheme, lightTheme, type Theme } from './themes';
 
 type NamedStyles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 
-/**
- * Returns a hook whose styles are built once per theme, so their identity is stable.
- * Styles that use only `spacing` and `radii` need no hook: use `StyleSheet.create`.
- */
+/** Returns a hook whose styles are built once per theme, so their identity is stable. */
 export function createStyles<Styles extends NamedStyles>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 
 import { IconButton } from './IconButton';
 import { TitleBlock } from './TitleBlock';
@@ -20,6 +20,7 @@ interface AppBarProps extends HeaderProps {
 }
 
 export function AppBar({ title, subtitle, leading, actions }: AppBarProps) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useTranslation();
 
@@ -40,6 +41,8 @@ export function AppBar({ title, subtitle, leading, actions }: AppBarProps) {
 }
 
 export function TabHeader({ title, subtitle, actions }: HeaderProps) {
+  const styles = useStyles();
+
   return (
     <View style={[styles.row, styles.tabHeader]}>
       <TitleBlock
@@ -54,7 +57,7 @@ export function TabHeader({ title, subtitle, actions }: HeaderProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -64,4 +67,4 @@ const styles = StyleSheet.create({
   appBar: { paddingLeft: spacing.xs, paddingVertical: spacing.sm },
   back: { marginRight: -spacing.xs },
   tabHeader: { minHeight: 68, paddingLeft: spacing.gutter, paddingVertical: spacing.md },
-});
+}));

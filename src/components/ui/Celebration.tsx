@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -9,7 +9,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { artworkColors, motion, radii } from '@app/theme';
+import { artworkColors, createStyles, motion } from '@app/theme';
 import { SuccessIllustration } from '@components/illustrations';
 
 import { EmptyState, type EmptyStateProps } from './EmptyState';
@@ -19,6 +19,7 @@ const PARTICLE_COUNT = 18;
 const PARTICLE_COLORS = [artworkColors.marigold, artworkColors.tomato, artworkColors.greenLight];
 
 function ConfettiParticle({ index, progress }: { index: number; progress: SharedValue<number> }) {
+  const styles = useStyles();
   const angle = (index / PARTICLE_COUNT) * 2 * Math.PI;
   const distance = index % 2 === 0 ? 125 : 95;
   const animatedStyle = useAnimatedStyle(() => ({
@@ -35,6 +36,7 @@ function ConfettiParticle({ index, progress }: { index: number; progress: Shared
 }
 
 export function Celebration(props: Omit<EmptyStateProps, 'illustration' | 'icon'>) {
+  const styles = useStyles();
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -62,7 +64,7 @@ export function Celebration(props: Omit<EmptyStateProps, 'illustration' | 'icon'
   return <EmptyState illustration={illustration} {...props} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ radii }) => ({
   stage: { alignItems: 'center', justifyContent: 'center' },
   particle: { position: 'absolute', width: 7, height: 12, borderRadius: radii.xs },
-});
+}));

@@ -1,9 +1,9 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { ErrorIllustration } from '@components/illustrations';
 
 import { Button, type ButtonProps } from './Button';
@@ -35,6 +35,8 @@ export function EmptyState({
   children,
   style,
 }: EmptyStateProps) {
+  const styles = useStyles();
+
   return (
     <FadeInView style={[styles.container, isCompact && styles.compact, style]}>
       {icon ? <IconTile icon={icon} size={96} shape="circle" /> : illustration}
@@ -74,7 +76,7 @@ export function ErrorState({ message, onRetry, isCompact }: ErrorStateProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -85,4 +87,4 @@ const styles = StyleSheet.create({
   },
   compact: { gap: spacing.md, paddingHorizontal: 0, paddingVertical: 0 },
   texts: { maxWidth: 300, gap: spacing.sm - 2 },
-});
+}));

@@ -1,12 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function FieldError({ message }: { message?: string | null }) {
+  const styles = useStyles();
   if (!message) return null;
 
   return (
@@ -19,7 +20,7 @@ export function FieldError({ message }: { message?: string | null }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.xs },
   message: { flex: 1 },
-});
+}));

@@ -3,7 +3,7 @@ import { useId } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-import { artworkColors, useTheme, type GradientName } from '@app/theme';
+import { artworkColors, createStyles, useTheme, type GradientName } from '@app/theme';
 
 interface GradientProps extends ViewProps {
   name: GradientName;
@@ -17,6 +17,7 @@ export function Gradient({ name, ...viewProps }: GradientProps) {
 
 /** The highlight sits on the darkest corner, where it cannot lower the contrast below 4.5:1. */
 export function BrandGradient({ children, style, ...viewProps }: ViewProps) {
+  const styles = useStyles();
   const highlightId = useId();
 
   return (
@@ -38,7 +39,7 @@ export function BrandGradient({ children, style, ...viewProps }: ViewProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(() => ({
   clipped: { overflow: 'hidden' },
   highlight: { pointerEvents: 'none' },
-});
+}));

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { toneColors, useTheme, type ColorToken, type Tone } from '@app/theme';
+import { createStyles, toneColors, useTheme, type ColorToken, type Tone } from '@app/theme';
 
 export type IconComponent = LucideIcon;
 
@@ -30,6 +30,7 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, tone = 'primary', size = 40, shape = 'square' }: IconTileProps) {
+  const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
   const borderRadius = size * (shape === 'circle' ? 0.5 : 0.32);
@@ -46,6 +47,6 @@ export function IconTile({ icon, tone = 'primary', size = 40, shape = 'square' }
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(() => ({
   tile: { alignItems: 'center', justifyContent: 'center' },
-});
+}));

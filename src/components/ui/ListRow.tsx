@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { motion, spacing, type Tone } from '@app/theme';
+import { createStyles, motion, type Tone } from '@app/theme';
 
 import { Card } from './Card';
 import { Divider } from './Divider';
@@ -41,6 +41,7 @@ export function ListRow({
   isExpanded,
   style,
 }: ListRowProps) {
+  const styles = useStyles();
   const rowStyle = [styles.row, style];
   const content = (
     <>
@@ -82,6 +83,7 @@ interface ListGroupProps {
 }
 
 export function ListGroup({ title, children }: ListGroupProps) {
+  const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (
@@ -103,7 +105,7 @@ export function ListGroup({ title, children }: ListGroupProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -115,4 +117,4 @@ const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   title: { paddingHorizontal: spacing.xs },
   card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-});
+}));

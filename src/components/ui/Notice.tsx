@@ -2,9 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, spacing, toneColors, useTheme, type Tone } from '@app/theme';
+import { createStyles, toneColors, useTheme, type Tone } from '@app/theme';
 
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconComponent } from './Icon';
@@ -28,6 +28,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, title, tone = 'info', icon, action, style }: NoticeProps) {
+  const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
   const isError = tone === 'error';
@@ -54,7 +55,7 @@ export function Notice({ message, title, tone = 'info', icon, action, style }: N
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ radii, spacing }) => ({
   notice: {
     flexDirection: 'row',
     gap: spacing.md - 2,
@@ -63,4 +64,4 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, gap: spacing.sm },
   action: { alignSelf: 'flex-start', borderWidth: 0 },
-});
+}));

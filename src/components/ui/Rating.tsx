@@ -1,8 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -25,6 +25,7 @@ interface RatingProps {
 }
 
 export function Rating({ average, count }: RatingProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
 
   if (!average || count === 0) {
@@ -52,6 +53,6 @@ export function Rating({ average, count }: RatingProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-});
+}));

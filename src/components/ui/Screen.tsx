@@ -1,7 +1,6 @@
 import { useContext, type ReactNode } from 'react';
 import {
   ScrollView,
-  StyleSheet,
   View,
   type ScrollViewProps,
   type StyleProp,
@@ -9,7 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@app/theme';
+import { createStyles, spacing } from '@app/theme';
 
 import { Gradient } from './Gradient';
 import { OfflineBanner, OfflineContext } from './OfflineBanner';
@@ -43,6 +42,7 @@ export function Screen({
   contentStyle,
   refreshControl,
 }: ScreenProps) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const isOffline = useContext(OfflineContext);
@@ -72,7 +72,7 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(() => ({
   fill: { flex: 1 },
   banner: { marginBottom: spacing.sm },
-});
+}));

@@ -1,6 +1,6 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 
 import { Button, type ButtonAction } from './Button';
 import { TitleBlock } from './TitleBlock';
@@ -13,6 +13,8 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, subtitle, action, style }: SectionHeaderProps) {
+  const styles = useStyles();
+
   return (
     <View style={[styles.row, style]}>
       <TitleBlock title={title} subtitle={subtitle} variant="heading3" />
@@ -21,7 +23,7 @@ export function SectionHeader({ title, subtitle, action, style }: SectionHeaderP
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   action: { maxWidth: '50%', marginRight: -spacing.md },
-});
+}));

@@ -1,7 +1,7 @@
 import NativeSlider from '@react-native-community/slider';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing, useTheme } from '@app/theme';
+import { createStyles, MIN_TOUCH_SIZE, useTheme } from '@app/theme';
 
 import { Badge } from './Badge';
 import { Text } from './Text';
@@ -17,6 +17,7 @@ interface SliderProps {
 }
 
 export function Slider({ label, valueLabel, value, min, max, step, onChange }: SliderProps) {
+  const styles = useStyles();
   const { colors } = useTheme();
 
   return (
@@ -45,8 +46,8 @@ export function Slider({ label, valueLabel, value, min, max, step, onChange }: S
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
   slider: { height: MIN_TOUCH_SIZE },
-});
+}));

@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { motion, radii, spacing } from '@app/theme';
+import { createStyles, motion } from '@app/theme';
 
 import { triggerHaptic } from './haptics';
 import { IconButton } from './IconButton';
@@ -56,6 +56,7 @@ export function Stepper({
   max = Infinity,
   disabled = false,
 }: StepperProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const digitStyle = useDigitStyle(value);
 
@@ -97,8 +98,8 @@ export function Stepper({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ radii, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   button: { borderRadius: radii.thumbnail },
   value: { minWidth: 32, fontVariant: ['tabular-nums'] },
-});
+}));

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 
 import { Text } from './Text';
 
@@ -11,6 +11,8 @@ interface SummaryRowProps {
 }
 
 export function SummaryRow({ label, value, emphasized = false }: SummaryRowProps) {
+  const styles = useStyles();
+
   return (
     <View accessible style={styles.row}>
       <Text
@@ -27,8 +29,8 @@ export function SummaryRow({ label, value, emphasized = false }: SummaryRowProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   label: { flex: 1 },
   value: { maxWidth: '60%' },
-});
+}));

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import type { ColorToken, TextVariant } from '@app/theme';
+import { createStyles, type ColorToken, type TextVariant } from '@app/theme';
 
 import { Text } from './Text';
 
@@ -22,6 +22,8 @@ export function TitleBlock({
   color,
   numberOfLines,
 }: TitleBlockProps) {
+  const styles = useStyles();
+
   return (
     <View style={styles.block}>
       <Text
@@ -41,6 +43,6 @@ export function TitleBlock({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(() => ({
   block: { flex: 1 },
-});
+}));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
-import { motion, radii, spacing, useTheme } from '@app/theme';
+import { createStyles, motion, useTheme } from '@app/theme';
 import { PressableScale, Text } from '@components/ui';
 
 import type { Provider } from '../hooks/useSignIn';
@@ -16,6 +16,7 @@ interface ProviderButtonProps {
 
 export function ProviderButton({ provider, loading, disabled, onPress }: ProviderButtonProps) {
   const { t } = useTranslation('auth');
+  const styles = useStyles();
   const colors = PROVIDER_COLORS[provider][useTheme().isDark ? 'dark' : 'light'];
   const label = t('signIn.continueWith', { provider });
   const mark = provider === 'Apple' ? <AppleMark color={colors.text} /> : <GoogleMark />;
@@ -37,7 +38,7 @@ export function ProviderButton({ provider, loading, disabled, onPress }: Provide
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ radii, spacing }) => ({
   button: {
     minHeight: 56,
     flexDirection: 'row',
@@ -50,4 +51,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1 },
-});
+}));

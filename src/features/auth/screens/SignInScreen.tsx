@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ApiError } from '@api/ApiError';
 import { useSessionStore } from '@app/store/sessionStore';
-import { MIN_TOUCH_SIZE, spacing } from '@app/theme';
+import { createStyles, MIN_TOUCH_SIZE } from '@app/theme';
 import { Logo, Wordmark } from '@components/illustrations';
 import { FadeInView, Notice, PressableScale, Text } from '@components/ui';
 
@@ -17,6 +17,7 @@ const COMPACT_HEIGHT = 660;
 
 export function SignInScreen() {
   const { t } = useTranslation('auth');
+  const styles = useStyles();
   const { mutate: signIn, error, isIdle, isPending, variables: selectedProvider } = useSignIn();
   const endReason = useSessionStore(state => state.endReason);
 
@@ -56,6 +57,7 @@ export function SignInScreen() {
 
 function Hero() {
   const { t } = useTranslation('auth');
+  const styles = useStyles();
   const { height } = useWindowDimensions();
   const isCompact = height < COMPACT_HEIGHT;
   return (
@@ -71,6 +73,7 @@ function Hero() {
 
 function LegalFooter() {
   const { t } = useTranslation('auth');
+  const styles = useStyles();
   const openLegalPage = useOpenLegalPage();
   return (
     <View>
@@ -96,10 +99,10 @@ function LegalFooter() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   hero: { alignItems: 'center', gap: spacing.xs },
   buttons: { gap: spacing.md },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.sm },
   linkText: { textDecorationLine: 'underline' },
-});
+}));

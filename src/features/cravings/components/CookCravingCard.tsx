@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Craving } from '@api/endpoints/cravings';
 import { useIsOffline } from '@api/useIsOffline';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { Badge, Button, Card, Divider, PressableScale, Text } from '@components/ui';
 import { formatMoney } from '@utils/money';
 
@@ -19,6 +19,7 @@ import { TimeLeftBadge } from './TimeLeftBadge';
 
 export const CookCravingCard = memo(function CookCravingCard({ craving }: { craving: Craving }) {
   const { t } = useTranslation('cravings');
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const labels = useCravingLabels(craving);
@@ -76,7 +77,7 @@ export const CookCravingCard = memo(function CookCravingCard({ craving }: { crav
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   stack: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
@@ -88,4 +89,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   apply: { minWidth: 104 },
-});
+}));

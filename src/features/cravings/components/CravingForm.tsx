@@ -1,11 +1,11 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useIsOffline } from '@api/useIsOffline';
 import { getServerTime } from '@app/store/clockStore';
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { DiscardChangesDialog } from '@components/form';
 import { TimeField } from '@components/TimeField';
 import { Button, FormScreen, TextField } from '@components/ui';
@@ -33,6 +33,7 @@ interface CravingFormProps {
 
 export function CravingForm({ defaultValues, onPosted }: CravingFormProps) {
   const { t } = useTranslation('cravings');
+  const styles = useStyles();
   const isOffline = useIsOffline();
   const createCraving = useCreateCraving();
   const { isReviewed, scrollRef, handleSectionLayout, handleScroll, scrollToPin } = usePinReview();
@@ -112,7 +113,7 @@ export function CravingForm({ defaultValues, onPosted }: CravingFormProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   content: { gap: spacing.xl },
   group: { gap: spacing.sm },
-});
+}));

@@ -1,10 +1,10 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { SavedAddress } from '@api/endpoints/addresses';
 import { useArea } from '@app/store/locationStore';
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import type { Form } from '@components/form';
 import { PinPicker } from '@components/PinPicker';
 import { SectionHeader, SegmentedControl } from '@components/ui';
@@ -22,6 +22,7 @@ const MAP_HEIGHT = 260;
 
 export function CravingLocationFields({ form }: { form: Form<CravingFormValues> }) {
   const { t } = useTranslation('cravings');
+  const styles = useStyles();
   const area = useArea();
   const pin = form.values.pin ?? area;
   // Invalid details stay visible for pickup, where they would otherwise block the form unseen.
@@ -67,6 +68,6 @@ export function CravingLocationFields({ form }: { form: Form<CravingFormValues> 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   section: { gap: spacing.md },
-});
+}));

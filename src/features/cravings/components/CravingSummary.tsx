@@ -3,10 +3,10 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Craving } from '@api/endpoints/cravings';
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { Card, IconButton, Text } from '@components/ui';
 import { countCharacters } from '@utils/text';
 
@@ -22,6 +22,7 @@ const MAX_TITLE_LENGTH = 90;
 
 export function CravingSummary({ craving }: { craving: Craving }) {
   const { t } = useTranslation('cravings');
+  const styles = useStyles();
   const labels = useCravingLabels(craving);
   const [isExpanded, setIsExpanded] = useState(false);
   const isLong = countCharacters(craving.text) > MAX_TITLE_LENGTH;
@@ -74,9 +75,9 @@ export function CravingSummary({ craving }: { craving: Craving }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   texts: { flex: 1, alignSelf: 'center', gap: spacing.xxs },
   toggle: { marginTop: -spacing.md, marginRight: -spacing.md, marginLeft: -spacing.lg },
-});
+}));

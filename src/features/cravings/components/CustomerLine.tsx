@@ -1,12 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Craving } from '@api/endpoints/cravings';
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { Rating, Text } from '@components/ui';
 
 import { useCravingLabels } from '../hooks/useCravingLabels';
 
 export function CustomerLine({ craving }: { craving: Craving }) {
+  const styles = useStyles();
   const { customerName } = useCravingLabels(craving);
   const { displayName, ratingAvg, ratingCount } = craving.customer;
 
@@ -20,7 +21,7 @@ export function CustomerLine({ craving }: { craving: Craving }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
-});
+}));

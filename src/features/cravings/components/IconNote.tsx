@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { Icon, Text, type IconComponent } from '@components/ui';
 
 export function IconNote({ icon, text }: { icon: IconComponent; text: string }) {
+  const styles = useStyles();
+
   return (
     <View style={styles.note}>
       <Icon icon={icon} size={16} color="textAccent" />
@@ -14,7 +16,7 @@ export function IconNote({ icon, text }: { icon: IconComponent; text: string }) 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   note: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1 },
-});
+}));

@@ -5,11 +5,11 @@ import Tag from 'lucide-react-native/icons/tag';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Craving, Proposal } from '@api/endpoints/cravings';
 import { useFormatters } from '@app/i18n';
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { Badge, useNow, type IconComponent } from '@components/ui';
 import { formatMoney } from '@utils/money';
 
@@ -30,6 +30,7 @@ interface ProposalBadgesProps {
 export function ProposalBadges({ craving, proposal, leadingCriteria = [] }: ProposalBadgesProps) {
   const { t } = useTranslation('cravings');
   const format = useFormatters();
+  const styles = useStyles();
   const excessMxn = proposal.totalMxn - (craving.budgetMxn ?? 0);
   const delayMs = Date.parse(proposal.readyAt) - Date.parse(craving.wantedBy);
   const now = useNow(millisecondsInMinute);
@@ -72,6 +73,6 @@ export function ProposalBadges({ craving, proposal, leadingCriteria = [] }: Prop
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
-});
+}));

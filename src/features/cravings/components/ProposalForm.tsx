@@ -1,13 +1,13 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Craving, ProposalInput } from '@api/endpoints/cravings';
 import { useIsOffline } from '@api/useIsOffline';
 import { useFormatters } from '@app/i18n';
 import { getServerTime } from '@app/store/clockStore';
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { DiscardChangesDialog, useForm } from '@components/form';
 import { TimeField } from '@components/TimeField';
 import { Button, FormScreen, Notice, Text, TextField } from '@components/ui';
@@ -37,6 +37,7 @@ interface ProposalFormProps {
 export function ProposalForm({ craving, defaultDeliveryMxn, onSubmit }: ProposalFormProps) {
   const { t } = useTranslation('cravings');
   const format = useFormatters();
+  const styles = useStyles();
   const isOffline = useIsOffline();
   const form = useForm({
     schema: proposalSchema,
@@ -146,9 +147,9 @@ export function ProposalForm({ craving, defaultDeliveryMxn, onSubmit }: Proposal
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   group: { gap: spacing.sm },
   amounts: { flexDirection: 'row', gap: spacing.md },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   fill: { flex: 1 },
-});
+}));

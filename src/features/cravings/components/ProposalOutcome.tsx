@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Craving } from '@api/endpoints/cravings';
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { Celebration, Screen, StickyBar } from '@components/ui';
 
 import { OUTCOME_APPEARANCES } from '../cravingAppearance';
@@ -20,6 +19,7 @@ interface ProposalOutcomeProps {
 
 export function ProposalOutcome({ craving, outcome }: ProposalOutcomeProps) {
   const { t } = useTranslation('cravings');
+  const styles = useStyles();
   const [proposal] = craving.proposals;
   const title = t(`outcome.${outcome}.title`);
   const message = t(`outcome.${outcome}.message`);
@@ -53,6 +53,6 @@ export function ProposalOutcome({ craving, outcome }: ProposalOutcomeProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   celebration: { flexGrow: 0, paddingVertical: spacing.sm },
-});
+}));

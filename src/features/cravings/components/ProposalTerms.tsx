@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Craving, Proposal } from '@api/endpoints/cravings';
 import { useFormatters } from '@app/i18n';
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { Divider, SummaryRow } from '@components/ui';
 import { formatMoney } from '@utils/money';
 
 export function ProposalTerms({ craving, proposal }: { craving: Craving; proposal: Proposal }) {
   const { t } = useTranslation('cravings');
   const format = useFormatters();
+  const styles = useStyles();
 
   return (
     <View style={styles.terms}>
@@ -27,6 +28,6 @@ export function ProposalTerms({ craving, proposal }: { craving: Craving; proposa
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   terms: { gap: spacing.md - 2 },
-});
+}));

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Craving, Proposal } from '@api/endpoints/cravings';
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { Card, Text } from '@components/ui';
 
 import { ProposalBadges } from './ProposalBadges';
@@ -10,6 +9,7 @@ import { ProposalTerms } from './ProposalTerms';
 
 export function SentProposalCard({ craving, proposal }: { craving: Craving; proposal: Proposal }) {
   const { t } = useTranslation('cravings');
+  const styles = useStyles();
 
   return (
     <Card style={styles.card}>
@@ -21,6 +21,6 @@ export function SentProposalCard({ craving, proposal }: { craving: Craving; prop
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.md },
-});
+}));

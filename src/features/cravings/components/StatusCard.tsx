@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { Badge, GradientCard, Text, type IconComponent } from '@components/ui';
 
 interface StatusCardProps {
@@ -12,6 +12,8 @@ interface StatusCardProps {
 }
 
 export function StatusCard({ variant, icon, label, title, message }: StatusCardProps) {
+  const styles = useStyles();
+
   return (
     <GradientCard variant={variant} style={styles.card}>
       <Badge tone="onBrand" icon={icon} label={label} />
@@ -25,7 +27,7 @@ export function StatusCard({ variant, icon, label, title, message }: StatusCardP
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.sm, padding: spacing.gutter },
   texts: { gap: spacing.xs },
-});
+}));

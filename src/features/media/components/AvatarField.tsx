@@ -1,8 +1,8 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { radii, spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { Avatar, Button } from '@components/ui';
 
 import { usePhotoSource } from '../hooks/usePhotoSource';
@@ -21,6 +21,7 @@ interface AvatarFieldProps {
 
 export function AvatarField({ name, uploads }: AvatarFieldProps) {
   const { t } = useTranslation('media');
+  const styles = useStyles();
   const source = usePhotoSource(uploads);
   const [photo] = uploads.photos;
 
@@ -53,8 +54,8 @@ export function AvatarField({ name, uploads }: AvatarFieldProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ radii, spacing }) => ({
   field: { gap: spacing.md },
   avatar: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.pill },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
-});
+}));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { artworkColors, radii, spacing } from '@app/theme';
+import { artworkColors, createStyles, spacing } from '@app/theme';
 import {
   Button,
   FadeInView,
@@ -41,6 +41,7 @@ function CameraContent({ onConfirm, onError, onClose }: CameraContentProps) {
   const { t } = useTranslation(['media', 'common']);
   const { camera } = usePlatform();
   const insets = useSafeAreaInsets();
+  const styles = useStyles();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [position, setPosition] = useState<'back' | 'front'>('back');
   const [canCapture, setCanCapture] = useState(false);
@@ -131,7 +132,7 @@ function CameraContent({ onConfirm, onError, onClose }: CameraContentProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ radii }) => ({
   screen: { flex: 1, gap: spacing.md, backgroundColor: artworkColors.ink },
   topBar: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.md },
   frame: { flex: 1, overflow: 'hidden', borderRadius: radii.card },
@@ -155,4 +156,4 @@ const styles = StyleSheet.create({
   },
   shutterCore: { flex: 1, borderRadius: radii.pill, backgroundColor: artworkColors.white },
   disabled: { opacity: 0.45 },
-});
+}));

@@ -2,11 +2,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Order } from '@api/endpoints/orders';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { motion, spacing } from '@app/theme';
+import { createStyles, motion } from '@app/theme';
 import {
   Avatar,
   Button,
@@ -27,6 +27,7 @@ const AVATAR_SIZE = 46;
 
 function CounterpartIdentity({ order }: { order: Order }) {
   const { t } = useTranslation('orders');
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const { counterpartName } = useOrderTexts(order);
   const { name, avatarUrl, ratingAvg, ratingCount } = order.counterpart;
@@ -58,6 +59,7 @@ function CounterpartIdentity({ order }: { order: Order }) {
 
 function ContactButtons({ order }: { order: Order }) {
   const { t } = useTranslation('orders');
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const openUrl = useOpenUrl();
   const { unreadMessages } = useOrderTexts(order);
@@ -95,6 +97,7 @@ function ContactButtons({ order }: { order: Order }) {
 
 export function CounterpartCard({ order }: { order: Order }) {
   const { t } = useTranslation(['orders', 'moderation']);
+  const styles = useStyles();
   // An accepted order outlives a block, a suspension or a deletion, without its contact data.
   const isContactRevoked = order.status !== 'requested' && !order.finishedAt && !order.canChat;
 
@@ -112,11 +115,11 @@ export function CounterpartCard({ order }: { order: Order }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
   count: { position: 'absolute', top: -spacing.xs, right: 0, pointerEvents: 'none' },
-});
+}));

@@ -1,15 +1,16 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useCurrentUser } from '@api/useCurrentUser';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { Avatar, GradientCard, IconButton, Text } from '@components/ui';
 import { formatPhone } from '@utils/phone';
 
 export function ProfileHeader() {
   const { t } = useTranslation('profile');
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const user = useCurrentUser();
 
@@ -36,8 +37,8 @@ export function ProfileHeader() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   card: { paddingLeft: spacing.lg, paddingRight: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1, gap: spacing.xxs },
-});
+}));

@@ -2,11 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getErrorMessage } from '@api/ApiError';
 import { useIsOffline } from '@api/useIsOffline';
-import { spacing, type Tone } from '@app/theme';
+import { createStyles, type Tone } from '@app/theme';
 import { QueryState } from '@components/QueryState';
 import {
   AppBar,
@@ -96,6 +96,7 @@ interface DataListProps {
 }
 
 function DataList({ title, icon, tone, items }: DataListProps) {
+  const styles = useStyles();
   return (
     <Card style={styles.list}>
       <Text variant="heading4">{title}</Text>
@@ -109,8 +110,8 @@ function DataList({ title, icon, tone, items }: DataListProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   list: { gap: spacing.md },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   itemText: { flex: 1 },
-});
+}));
