@@ -88,7 +88,11 @@ class RenderContext:
             return texts.UNKNOWN_ORDER_LABEL.render(language)
         if order.source == OrderSource.CRAVING:
             return texts.CRAVING_ORDER_LABEL.render(language, reference=order.reference)
-        return texts.DISH_ORDER_LABEL.render(language, quantity=order.quantity, title=order.title)
+        if order.quantity == 1:
+            return order.title
+        return texts.MULTIPLE_PORTIONS_LABEL.render(
+            language, quantity=order.quantity, title=order.title
+        )
 
 
 async def load_render_context(

@@ -21,7 +21,9 @@ def _build_template(*, es: tuple[str, str], en: tuple[str, str]) -> Template:
 
 
 UNKNOWN_ACTOR = LocalizedText(es="Alguien", en="Someone")
-DISH_ORDER_LABEL = LocalizedText(es="{quantity} × {title}", en="{quantity} × {title}")
+MULTIPLE_PORTIONS_LABEL = LocalizedText(
+    es="{title} ({quantity} porciones)", en="{title} ({quantity} portions)"
+)
 # A craving order's title is the customer's free text, which can contain an address.
 CRAVING_ORDER_LABEL = LocalizedText(es="el antojo {reference}", en="craving {reference}")
 UNKNOWN_ORDER_LABEL = LocalizedText(es="el pedido", en="the order")
@@ -30,7 +32,7 @@ _TEMPLATES_BY_TYPE = {
     NotificationType.NEW_CRAVING_NEARBY: _build_template(
         es=(
             "Hay un antojo cerca de ti",
-            "Alguien a menos de 1 km tiene hambre. ¿Le propones algo?",
+            "A alguien de la colonia se le antojó algo. ¿Te animas?",
         ),
         en=("New craving nearby", "A neighbour within 1 km is hungry. Send a proposal."),
     ),
@@ -43,7 +45,7 @@ _TEMPLATES_BY_TYPE = {
         en=("Proposal accepted!", "{actor} chose your kitchen. You can start cooking."),
     ),
     NotificationType.NEW_MESSAGE: _build_template(
-        es=("Nuevo mensaje", "{actor} te escribió sobre el pedido."),
+        es=("Te llegó un mensaje", "{actor} te escribió sobre el pedido."),
         en=("New message", "{actor} wrote to you about the order."),
     ),
     NotificationType.NEW_REVIEW: _build_template(
@@ -66,8 +68,8 @@ _TEMPLATES_BY_ORDER_STATUS = {
         en=("Order accepted!", "{actor} will make {order} for you."),
     ),
     OrderStatus.PREPARING: _build_template(
-        es=("Tu comida ya está en la lumbre", "{actor} está preparando {order}."),
-        en=("Your food is on the stove", "{actor} is preparing {order}."),
+        es=("Ya está en la lumbre", "{actor} está preparando {order}."),
+        en=("Now cooking", "{actor} is preparing {order}."),
     ),
     OrderStatus.ON_THE_WAY: _build_template(
         es=("Tu pedido va en camino", "{actor} ya salió con {order}."),
@@ -78,8 +80,8 @@ _TEMPLATES_BY_ORDER_STATUS = {
         en=("Ready for pickup", "{actor} is waiting for you with {order}."),
     ),
     OrderStatus.COMPLETED: _build_template(
-        es=("Pedido entregado", "Se entregó {order}. Cuéntanos cómo te fue."),
-        en=("Order completed", "That wraps up {order}. Tell us how it went."),
+        es=("Pedido entregado", "Cuéntanos cómo te fue con {order}."),
+        en=("Order completed", "Tell us how it went with {order}."),
     ),
     OrderStatus.CANCELLED: _build_template(
         es=("Pedido cancelado", "{actor} canceló {order}."),

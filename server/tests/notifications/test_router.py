@@ -29,7 +29,7 @@ async def test_pages_from_newest_to_oldest(client, session):
 
 @pytest.mark.parametrize(
     ("language", "expected_body"),
-    [("es", "{Ana} te pidió 1 × Mole."), ("en", "{Ana} ordered 1 × Mole.")],
+    [("es", "{Ana} te pidió Mole."), ("en", "{Ana} ordered Mole.")],
 )
 async def test_renders_text_in_requested_language(client, session, language, expected_body):
     order = await create_order(session, await create_user(session, display_name="{Ana}"))
@@ -38,6 +38,15 @@ async def test_renders_text_in_requested_language(client, session, language, exp
     [item] = (await list_notifications(client, order.cook_id, language))["items"]
 
     assert (item["body"], item["role"]) == (expected_body, "cook")
+
+
+async def test_counts_portions_when_order_has_several(client, session):
+    order = await create_order(session, quantity=2, unit_price_mxn=40)
+    await notify_cook_of_order(session, order)
+
+    [item] = (await list_notifications(client, order.cook_id))["items"]
+
+    assert item["body"].endswith("te pidió Mole (2 porciones).")
 
 
 async def test_names_kitchen_instead_of_cook_for_customer(client, session):

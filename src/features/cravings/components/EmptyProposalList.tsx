@@ -29,7 +29,7 @@ export function EmptyProposalList({ craving }: { craving: Craving }) {
           variant: 'secondary',
           onPress: () => navigation.popTo('Tabs', { screen: 'Map' }),
         }}
-        style={styles.state}
+        isCompact
       />
     );
   }
@@ -48,12 +48,11 @@ export function EmptyProposalList({ craving }: { craving: Craving }) {
           ? t('detail.waitingCount', { count: kitchenCount })
           : t('detail.waitingMessage')
       }
-      style={styles.state}
+      isCompact
     />
   );
 }
 
 const styles = StyleSheet.create({
-  state: { gap: spacing.sm, paddingHorizontal: 0, paddingVertical: 0 },
-  halo: { padding: spacing.lg },
+  halo: { padding: spacing.md },
 });

@@ -6,13 +6,7 @@ import type { Craving } from '@api/endpoints/cravings';
 import { spacing } from '@app/theme';
 import { ComalIllustration, TacosIllustration } from '@components/illustrations';
 import { PagedList } from '@components/PagedList';
-import {
-  COMPACT_ILLUSTRATION_SIZE,
-  EmptyState,
-  Screen,
-  SegmentedControl,
-  TabHeader,
-} from '@components/ui';
+import { EmptyState, Screen, SegmentedControl, TabHeader } from '@components/ui';
 import { PausedKitchenNotice } from '@features/menu/components/PausedKitchenNotice';
 import { useOwnKitchen } from '@features/menu/hooks/useOwnKitchen';
 import { NotificationBell } from '@features/notifications/components/NotificationBell';
@@ -66,7 +60,7 @@ export function CookCravingsScreen() {
           renderItem={renderCraving}
           empty={
             <EmptyState
-              illustration={<ComalIllustration size={COMPACT_ILLUSTRATION_SIZE} />}
+              illustration={<ComalIllustration />}
               isCompact
               title={t('cook.emptyNearbyTitle')}
               message={kitchen?.active === false ? undefined : t('cook.emptyNearbyMessage')}
@@ -80,7 +74,7 @@ export function CookCravingsScreen() {
           renderItem={renderCraving}
           empty={
             <EmptyState
-              illustration={<TacosIllustration size={COMPACT_ILLUSTRATION_SIZE} />}
+              illustration={<TacosIllustration />}
               isCompact
               title={t('cook.emptyAppliedTitle')}
               message={t('cook.emptyAppliedMessage')}

@@ -34,7 +34,7 @@ export const notifications: Translation<typeof spanish> = {
   },
   settings: {
     title: 'Notification settings',
-    note: 'What you turn off stays silent, but still shows in your notification list.',
+    note: 'What you turn off stays silent, but is still listed.',
     groups: { orders: 'Orders', customer: 'When you order', cook: 'When you cook' },
     types: {
       order_status: { label: 'Order status', description: 'New orders and every change' },
