@@ -5,7 +5,6 @@ from functools import partial
 from typing import Any
 
 import socketio
-import structlog
 from sqlalchemy import ARRAY, Uuid, any_, literal
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -23,6 +22,7 @@ from itacate.core.events import (
     get_session_room,
     get_user_room,
 )
+from itacate.core.failures import report_failure
 from itacate.core.i18n import Language, parse_accept_language
 from itacate.core.runtime import Runtime
 from itacate.core.settings import get_settings
@@ -33,8 +33,6 @@ SESSION_CHECK_INTERVAL_SECONDS = 15
 
 JsonObject = dict[str, Any]
 EventHandler = Callable[[AsyncSession, Caller, str, object], Awaitable[JsonObject]]
-
-logger = structlog.get_logger()
 
 
 @dataclass(frozen=True, slots=True)
@@ -125,7 +123,7 @@ class SocketServer:
             try:
                 await self.disconnect_ended_sessions()
             except Exception as error:
-                logger.error("session_check_failed", exc_info=error)
+                report_failure(error)
 
     async def disconnect_ended_sessions(self) -> None:
         session_ids_by_socket = {

@@ -29,10 +29,13 @@ async def test_notifies_recipient_outside_room_without_body(live_url, connect_us
     assert "Uxmal" not in str(cook.events)
 
 
-async def test_stranger_cannot_join_or_send(session, live_url, connect_user, order):
-    stranger = await connect_user(live_url, (await create_user(session)).id)
+async def test_unrelated_user_cannot_join_or_send(session, live_url, connect_user, order):
+    unrelated_user = await connect_user(live_url, (await create_user(session)).id)
 
-    acknowledgements = [await stranger.join_chat(order), await stranger.send_message(order)]
+    acknowledgements = [
+        await unrelated_user.join_chat(order),
+        await unrelated_user.send_message(order),
+    ]
 
     assert [item["status"] for item in acknowledgements] == [404, 404]
 
@@ -81,6 +84,15 @@ async def test_refuses_malformed_payload(live_url, connect_user, order, payload)
     acknowledgement = await customer.client.call("chat:send", payload)
 
     assert acknowledgement["status"] == 422
+
+
+async def test_deeply_nested_payload_leaves_socket_usable(live_url, connect_user, order):
+    customer = await connect_user(live_url, order.customer_id)
+
+    # The client's JSON encoder cannot nest this deeply, so the packet is written as text.
+    await customer.client.eio.send(f'2["chat:send",{"[" * 8000}{"]" * 8000}]')
+
+    assert (await customer.send_message(order))["ok"] is True
 
 
 async def test_closes_socket_on_oversized_message(live_url, connect_user, order):
