@@ -15,6 +15,8 @@ def create_celery(settings: Settings) -> Celery:
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             # By default a publisher tries to connect for 6 s, which exhausts the thread pool.
             "max_retries": 0,
+            # Restoring prefetched tasks after a lost connection crashes the worker (Celery 5.7).
+            "ack_emulation": False,
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
         },
