@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@api/ApiError';
 import { flattenPages } from '@api/pagination';
@@ -11,10 +11,7 @@ import { spacing, useTheme } from '@app/theme';
 import { QueryRefreshControl } from './QueryRefreshControl';
 import { QueryFallback } from './QueryState';
 import { RefetchErrorNotice } from './RefetchErrorNotice';
-import { Notice, useBottomPadding } from './ui';
-
-/** In a shorter window, the floating tab bar would cover the full-size error state's Retry. */
-const MIN_FULL_SIZE_HEIGHT = 640;
+import { Notice, useBottomPadding, useIsWindowShort } from './ui';
 
 type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
 
@@ -49,7 +46,7 @@ export function PagedList<Row extends { id: string }>({
   ...listProps
 }: PagedListProps<Row>) {
   const paddingBottom = useBottomPadding();
-  const isWindowShort = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isWindowShort = useIsWindowShort();
   const { data } = query;
   const listRows = useMemo(() => rows ?? (flattenPages(data) as Row[]), [rows, data]);
 

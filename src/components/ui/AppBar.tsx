@@ -9,6 +9,9 @@ import { createStyles } from '@app/theme';
 import { IconButton } from './IconButton';
 import { TitleBlock } from './TitleBlock';
 
+/** A header does not scroll, so a larger title would take its space from the content. */
+const MAX_TITLE_SCALE = 1.4;
+
 interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -34,7 +37,13 @@ export function AppBar({ title, subtitle, leading, actions }: AppBarProps) {
         style={styles.back}
       />
       {leading}
-      <TitleBlock title={title} subtitle={subtitle} variant="heading3" numberOfLines={1} />
+      <TitleBlock
+        title={title}
+        subtitle={subtitle}
+        variant="heading3"
+        numberOfLines={1}
+        maxTitleScale={MAX_TITLE_SCALE}
+      />
       {actions}
     </View>
   );
@@ -51,6 +60,7 @@ export function TabHeader({ title, subtitle, actions }: HeaderProps) {
         variant="display3"
         subtitleVariant="body"
         numberOfLines={2}
+        maxTitleScale={MAX_TITLE_SCALE}
       />
       {actions}
     </View>

@@ -101,5 +101,5 @@ export function Stepper({
 const useStyles = createStyles(({ radii, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   button: { borderRadius: radii.thumbnail },
-  value: { minWidth: 32, fontVariant: ['tabular-nums'] },
+  value: { minWidth: 32, paddingHorizontal: spacing.xxs, fontVariant: ['tabular-nums'] },
 }));

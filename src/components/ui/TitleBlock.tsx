@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { createStyles, type ColorToken, type TextVariant } from '@app/theme';
 
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 interface TitleBlockProps {
   title: string;
@@ -11,6 +11,7 @@ interface TitleBlockProps {
   subtitleVariant?: TextVariant;
   color?: ColorToken;
   numberOfLines?: number;
+  maxTitleScale?: number;
 }
 
 /** A title over its subtitle, filling the free width of a row. */
@@ -21,6 +22,7 @@ export function TitleBlock({
   subtitleVariant = 'bodySmall',
   color,
   numberOfLines,
+  maxTitleScale = MAX_FONT_SCALE,
 }: TitleBlockProps) {
   const styles = useStyles();
 
@@ -30,6 +32,7 @@ export function TitleBlock({
         variant={variant}
         color={color}
         numberOfLines={numberOfLines}
+        maxFontSizeMultiplier={maxTitleScale}
         accessibilityRole={variant === 'title' ? undefined : 'header'}
       >
         {title}

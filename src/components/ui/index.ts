@@ -39,4 +39,5 @@ export { TextField, type TextFieldProps, type TextFieldRef } from './TextField';
 export { Timeline, type TimelineStep } from './Timeline';
 export { ToastProvider, useToast } from './Toast';
 export { useBottomPadding, useTabBarHeight } from './useBottomPadding';
+export { useIsWindowShort } from './useIsWindowShort';
 export { useNow } from './useNow';

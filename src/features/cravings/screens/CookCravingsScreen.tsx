@@ -6,7 +6,7 @@ import type { Craving } from '@api/endpoints/cravings';
 import { spacing } from '@app/theme';
 import { ComalIllustration, TacosIllustration } from '@components/illustrations';
 import { PagedList } from '@components/PagedList';
-import { EmptyState, Screen, SegmentedControl, TabHeader } from '@components/ui';
+import { EmptyState, Screen, SegmentedControl, TabHeader, useIsWindowShort } from '@components/ui';
 import { PausedKitchenNotice } from '@features/menu/components/PausedKitchenNotice';
 import { useOwnKitchen } from '@features/menu/hooks/useOwnKitchen';
 import { NotificationBell } from '@features/notifications/components/NotificationBell';
@@ -27,6 +27,9 @@ export function CookCravingsScreen() {
   const { data: kitchen } = useOwnKitchen();
   const { query: nearbyQuery, openCravings } = useNearbyCravings();
   const appliedQuery = useAppliedCravings();
+  const isPaused = kitchen?.active === false;
+  // The paused notice takes the illustration's space.
+  const hasIllustration = !(useIsWindowShort() && isPaused);
 
   const header = (
     <View style={styles.header}>
@@ -60,10 +63,10 @@ export function CookCravingsScreen() {
           renderItem={renderCraving}
           empty={
             <EmptyState
-              illustration={<ComalIllustration />}
+              illustration={hasIllustration && <ComalIllustration />}
               isCompact
               title={t('cook.emptyNearbyTitle')}
-              message={kitchen?.active === false ? undefined : t('cook.emptyNearbyMessage')}
+              message={isPaused ? undefined : t('cook.emptyNearbyMessage')}
             />
           }
         />
@@ -74,7 +77,7 @@ export function CookCravingsScreen() {
           renderItem={renderCraving}
           empty={
             <EmptyState
-              illustration={<TacosIllustration />}
+              illustration={hasIllustration && <TacosIllustration />}
               isCompact
               title={t('cook.emptyAppliedTitle')}
               message={t('cook.emptyAppliedMessage')}
@@ -92,5 +95,5 @@ export function CookCravingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.md, marginTop: -spacing.sm, paddingBottom: spacing.md },
 });

@@ -94,7 +94,7 @@ export function TodayCard({ kitchen, todaysDishes, lastMenu }: TodayCardProps) {
           <Text variant="heading1" color="onPrimary">
             {title}
           </Text>
-          <Text color="onPrimaryMuted" numberOfLines={3}>
+          <Text color="onPrimaryMuted" numberOfLines={4}>
             {message}
           </Text>
         </View>

@@ -83,6 +83,7 @@ export function CancelOrderSheet({
       </ChipGroup>
       <TextField
         label={t(`cancelSheet.${status}.label`)}
+        placeholder={t('cancelSheet.placeholder')}
         hint={t(`cancelSheet.hint.${order.role}`)}
         maxCharacters={MAX_REASON_LENGTH}
         returnKeyType="done"

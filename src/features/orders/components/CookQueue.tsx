@@ -59,9 +59,10 @@ export function CookQueue() {
         getItemType={getRowType}
         refetch={() => Promise.all([query.refetch(), refetchSummary()])}
         header={
-          <View style={styles.header}>
+          <View style={[styles.header, rows.length === 0 && styles.headerWithoutRows]}>
             <PausedKitchenNotice message={t('queue.paused')} resumeLabel={t('queue.resume')} />
-            <DaySummaryCard />
+            {/* The list's error state retries the summary too. */}
+            {!query.isLoadingError && <DaySummaryCard />}
             {canPromptForPush && <PushPermissionCard reason="kitchen" />}
           </View>
         }
@@ -74,4 +75,8 @@ export function CookQueue() {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.xs },
+  // The first group header brings its own top margin.
+  headerWithoutRows: { paddingBottom: spacing.md },
+});

@@ -140,7 +140,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingTop: spacing.xs,
   },
   // A long amount moves the chart to its own row instead of breaking between digits.
-  amounts: { flexGrow: 1, flexShrink: 1 },
+  amounts: { flexGrow: 2, flexShrink: 1 },
   fill: { flex: 1 },
   tiles: { flexDirection: 'row', gap: spacing.sm },
   tile: {

@@ -142,7 +142,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   card: { borderWidth: 2, borderColor: colors.surfaceRaised },
   selected: { borderColor: colors.textAccent },
   content: { gap: spacing.sm, padding: spacing.lg - 2 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   besideCheckbox: { paddingRight: spacing.xxl },
   fill: { flex: 1 },
   customer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },

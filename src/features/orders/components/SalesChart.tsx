@@ -50,8 +50,8 @@ export function SalesChart({ dailySales }: Pick<KitchenDaySummary, 'dailySales'>
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs + 1 },
-  day: { width: 12, alignItems: 'center', gap: spacing.xs },
+  chart: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs + 1 },
+  day: { flexGrow: 1, width: 12, alignItems: 'center', gap: spacing.xs },
   bar: {
     alignSelf: 'stretch',
     borderRadius: radii.xs * 2,

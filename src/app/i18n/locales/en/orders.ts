@@ -186,6 +186,7 @@ export const orders: Translation<typeof spanish> = {
       customer: 'The kitchen will see the reason.',
       cook: 'Your customer will see the reason.',
     },
+    placeholder: 'Or use your own words',
     reasonRequired: 'Choose or write a reason.',
     reasons: {
       mistake: 'I ordered by mistake',

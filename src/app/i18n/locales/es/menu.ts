@@ -13,7 +13,7 @@ export const menu = {
     other: 'Tus otros platillos',
     all: 'Tus platillos',
     todayHint: 'Resta las porciones que vendas en tu puerta.',
-    otherHint: 'Enciende los que vas a vender hoy.',
+    otherHint: 'Prende los que vas a vender hoy.',
   },
   today: {
     available_one: 'Te queda {{count}} porción',
@@ -27,7 +27,7 @@ export const menu = {
     editHours: 'Cambiar mi horario',
     unpublished: 'Falta el menú de hoy',
     lastMenu: 'La última vez: {{titles}}',
-    unpublishedHint: 'Enciende un platillo para que tus vecinos lo vean.',
+    unpublishedHint: 'Prende un platillo para que tus vecinos lo vean.',
   },
   pause: {
     label: 'Pausar mi cocina',
@@ -85,7 +85,8 @@ export const menu = {
     todayOnHint: 'Tus vecinos lo verán en el mapa.',
     todayOffHint: 'Se queda guardado para otro día.',
     onSaleHint: '{{portions}}. Ajústalas en Mis platillos.',
-    hiddenNotice: 'Moderación ocultó este platillo. Tus vecinos no lo ven y no se puede publicar.',
+    hiddenNotice:
+      'Ocultamos este platillo tras revisarlo. Tus vecinos no lo ven y no se puede publicar.',
     published: 'Tu platillo ya está en el menú de hoy.',
     saved: 'Guardamos tu platillo.',
   },
@@ -95,7 +96,7 @@ export const menu = {
     vegetarian: 'Vegetariano',
     spiceLevel: '¿Pica?',
     notSpicy: 'No pica',
-    allergens: 'Alérgenos que contiene',
+    allergens: '¿Lleva algún alérgeno?',
   },
   choices: {
     title: 'Opciones a elegir',

@@ -118,7 +118,7 @@ export const orders = {
     failed_one: '{{count}} pedido no se actualizó',
     failed_other: '{{count}} pedidos no se actualizaron',
     paused: 'Tu cocina está en pausa: no aparece en el mapa ni recibe pedidos nuevos.',
-    resume: 'Reanudar',
+    resume: 'Activar mi cocina',
   },
   headline: {
     customer: {
@@ -181,6 +181,7 @@ export const orders = {
     },
     cancelled: { title: '¿Cancelar el pedido?', confirm: 'Sí, cancelar', label: 'Motivo' },
     hint: { customer: 'La cocina verá el motivo.', cook: 'Tu cliente verá el motivo.' },
+    placeholder: 'O dilo con tus palabras',
     reasonRequired: 'Elige o escribe un motivo.',
     reasons: {
       mistake: 'Pedí por error',
