@@ -26,7 +26,6 @@ function DishList({ fetchPage }) {
       query={query}
       renderItem={({ item }) => <Text>{item.id}</Text>}
       empty={<Text>No dishes</Text>}
-      skeleton={<Text>Skeleton</Text>}
     />
   );
 }
@@ -55,7 +54,7 @@ beforeEach(async () => {
 test('shows the skeleton while loading', async () => {
   await renderList(() => new Promise(() => undefined));
 
-  expect(screen.getByText('Skeleton')).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
 test('shows the empty state for no items', async () => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '@app/theme';
+import { createStyles } from '@app/theme';
 import { FoodPattern } from '@components/illustrations';
 import { GradientCard, Text } from '@components/ui';
 
@@ -18,6 +18,7 @@ export function CookGreetingCard({
   isCountPartial,
 }: CookGreetingCardProps) {
   const { t } = useTranslation('cravings');
+  const styles = useStyles();
   const countKey = isCountPartial ? 'cook.partialOpenCount' : 'cook.openCount';
 
   return (
@@ -35,7 +36,7 @@ export function CookGreetingCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   card: { overflow: 'hidden', paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
   texts: { gap: spacing.xxs },
-});
+}));

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Craving, Proposal } from '@api/endpoints/cravings';
-import { radii, spacing } from '@app/theme';
+import { createStyles, radii } from '@app/theme';
 import { DirectionsButton } from '@components/DirectionsButton';
 import { PinMap } from '@components/PinMap';
 import {
@@ -43,6 +43,7 @@ export function PendingProposal({
   onRetry,
 }: PendingProposalProps) {
   const { t } = useTranslation(['cravings', 'common']);
+  const styles = useStyles();
   const withdrawProposal = useWithdrawProposal(proposal.id);
   const pin = getCravingPin(craving);
   const confirmation = { title: t('offer.sentTitle'), message: t('offer.sentMessage') };
@@ -93,9 +94,9 @@ export function PendingProposal({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing }) => ({
   celebration: { gap: spacing.xs, paddingTop: 0, paddingBottom: spacing.md },
   location: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-});
+}));

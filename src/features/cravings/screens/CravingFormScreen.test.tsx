@@ -24,7 +24,7 @@ async function waitForPostedBody(api) {
 
 beforeEach(() => jest.useFakeTimers());
 
-test('posts the text, photo and budget at the area, then opens My Orders', async () => {
+test('posts the text, photo and budget at the area', async () => {
   const { api } = await renderScreen('CravingForm');
   await fillField(TEXT_LABEL, `  ${TEXT} `);
   await fillField('Maximum budget (optional)', '$1,200.50');
@@ -44,7 +44,15 @@ test('posts the text, photo and budget at the area, then opens My Orders', async
     lng: TEST_AREA.lng,
     addressDetails: null,
   });
+});
+
+test('opens My Orders after the confirmation', async () => {
+  const { api } = await renderScreen('CravingForm', { params: { text: TEXT } });
+  await postCraving();
+  await waitForPostedBody(api);
+
   await act(() => jest.advanceTimersByTimeAsync(2000));
+
   expect(getCurrentRoute().name).toBe('Orders');
 });
 
