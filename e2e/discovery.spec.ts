@@ -118,6 +118,22 @@ test("a pin scrolls the sheet to its kitchen's dishes on a later page", async ({
   await expect(getDishRow(page)).toBeInViewport({ ratio: 1 });
 });
 
+test('the Map of a small phone shows the first dish above the tab bar', async ({
+  createCook,
+  createCustomer,
+  openApp,
+}) => {
+  await (await createCook()).publishDish({ title: 'Mole poblano con pollo y arroz' });
+  const page = await openApp(await createCustomer());
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await expect(async () => {
+    const row = await getDishRow(page).boundingBox();
+    const tabBar = await page.getByRole('tablist').boundingBox();
+    expect(row.y + row.height).toBeLessThan(tabBar.y);
+  }).toPass({ timeout: 10_000 });
+});
+
 test('ordering the same dish again, to the saved address, takes 4 taps', async ({
   createCook,
   createCustomer,

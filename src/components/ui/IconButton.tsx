@@ -67,7 +67,12 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
   disabled: { opacity: 0.45 },
   plain: {},
   tinted: { backgroundColor: colors.primaryMuted },
-  surface: { backgroundColor: colors.surfaceRaised, ...shadows.elevation2 },
+  surface: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+    ...shadows.elevation2,
+  },
   primary: { backgroundColor: colors.primary },
   onBrand: { backgroundColor: colors.onPrimaryOverlay },
   overlay: { backgroundColor: colors.photoOverlay },

@@ -34,7 +34,7 @@ test('shows tags and allergens', async () => {
 
   expect(screen.getByText('Vegetarian')).toBeOnTheScreen();
   expect(screen.getByText('Spicy')).toBeOnTheScreen();
-  expect(screen.getByText(/^Contains gluten, sesame/)).toBeOnTheScreen();
+  expect(screen.getByText(/contains: gluten, sesame/)).toBeOnTheScreen();
 });
 
 test('shows every photo, numbered for screen readers', async () => {

@@ -38,6 +38,7 @@ export function DishList({
   const { dishes, dishesQuery, pinsQuery } = nearby;
   const { filters, searchText, updateFilters, clearFilters } = filtersState;
   const listRef = useScrollToKitchen(selection, nearby);
+  const paddingTop = dishes.length > 0 || dishesQuery.isLoading ? spacing.xs : spacing.md;
   const paddingBottom = useBottomPadding() + hiddenHeight;
   const hasPinsError = pinsQuery.isLoadingError && dishesQuery.isSuccess;
   const isSearching = searchText !== null;
@@ -79,7 +80,7 @@ export function DishList({
       refetch={() => Promise.all([dishesQuery.refetch(), pinsQuery.refetch()])}
       keyboardDismissMode="on-drag"
       onScrollEndDrag={onScrollEndDrag}
-      contentContainerStyle={{ paddingTop: spacing.xs, paddingBottom }}
+      contentContainerStyle={{ paddingTop, paddingBottom }}
     />
   );
 }

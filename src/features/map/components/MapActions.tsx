@@ -87,7 +87,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     paddingBottom: spacing.md,
     pointerEvents: 'box-none',
   },
-  locate: { borderWidth: 1, borderColor: colors.border, ...shadows.elevation3 },
+  locate: shadows.elevation3,
   // The disabled button is translucent, and the map must not show through its label.
   craving: { flexShrink: 1, borderRadius: radii.pill, backgroundColor: colors.surface },
 }));

@@ -25,7 +25,9 @@ import { SNAP_INDEX, useSheetLayout } from '../hooks/useSheetLayout';
 const MARKER_CLEARANCE = 76;
 const COMPACT_MARKER_CLEARANCE = 30;
 const MIN_MAP_HEIGHT = 100;
-const ACTIONS_HEIGHT = 64;
+const ACTIONS_HEIGHT = 56;
+/** Keeps the fitted markers from touching the buttons. */
+const ACTIONS_CLEARANCE = 20;
 const LIST_FADE_DISTANCE = 60;
 
 export function MapScreen() {
@@ -54,7 +56,7 @@ export function MapScreen() {
   const mapBottomInset = isCollapsed ? heights.collapsed : heights.half;
   const mapTopInset = Math.min(
     layout.headerHeight + (isCompact ? COMPACT_MARKER_CLEARANCE : MARKER_CLEARANCE),
-    halfPosition - MIN_MAP_HEIGHT,
+    Math.max(halfPosition - MIN_MAP_HEIGHT, 0),
   );
   const mapHeight = layout.screenHeight - mapTopInset - mapBottomInset;
 
@@ -97,7 +99,7 @@ export function MapScreen() {
         pins={pins}
         selectedKitchenId={selection?.kitchenId}
         padding={{ top: mapTopInset, right: 0, bottom: mapBottomInset, left: 0 }}
-        coveredFraction={hasNoRows ? 0 : ACTIONS_HEIGHT / mapHeight}
+        coveredFraction={hasNoRows ? 0 : (ACTIONS_HEIGHT + ACTIONS_CLEARANCE) / mapHeight}
         isCompact={isCompact}
         onSelectPin={selectPin}
         onPress={() => setSelection(null)}

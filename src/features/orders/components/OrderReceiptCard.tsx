@@ -33,9 +33,11 @@ export function OrderReceiptCard({ order }: { order: Order }) {
       <OrderInstructions order={order} />
       <Divider />
       <View style={styles.totals}>
-        <SummaryRow label={t('detail.subtotal')} value={formatMoney(order.itemsMxn)} />
         {order.fulfilment === 'delivery' && (
-          <SummaryRow label={t('detail.delivery')} value={deliveryCost} />
+          <>
+            <SummaryRow label={t('detail.subtotal')} value={formatMoney(order.itemsMxn)} />
+            <SummaryRow label={t('detail.delivery')} value={deliveryCost} />
+          </>
         )}
         <SummaryRow label={t('detail.total')} value={texts.total} emphasized />
       </View>

@@ -70,7 +70,7 @@ function Face({ score, size, selectedScore }: FaceProps) {
     const scale = withSpring(isSelected ? SELECTED_SCALE : restingScale, motion.releaseSpring);
     return { transform: [{ scale }] };
   });
-  const diameter = size * 1.5;
+  const diameter = size * 1.4;
 
   return (
     <Animated.View

@@ -13,7 +13,7 @@ export const dishes: Translation<typeof spanish> = {
     '2': 'Spicy',
     '3': 'Very spicy',
   },
-  allergenList: 'Contains {{allergens}}, the kitchen says.',
+  allergenList: 'The kitchen says it contains: {{allergens}}.',
   allergens: {
     gluten: 'gluten',
     dairy: 'dairy',

@@ -22,7 +22,7 @@ export const kitchens: Translation<typeof spanish> = {
     closed: 'This kitchen is done for today.',
   },
   followed: {
-    title: 'Followed kitchens',
+    title: 'Kitchens I follow',
     dishCount_one: '{{count}} dish today',
     dishCount_other: '{{count}} dishes today',
     priceFrom: 'from\u00A0{{price}}',

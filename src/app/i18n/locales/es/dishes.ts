@@ -10,7 +10,7 @@ export const dishes = {
     '2': 'Picante',
     '3': 'Muy picante',
   },
-  allergenList: 'Contiene {{allergens}}, según la cocina.',
+  allergenList: 'La cocina avisa que lleva: {{allergens}}.',
   allergens: {
     gluten: 'gluten',
     dairy: 'lácteos',
