@@ -92,7 +92,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     paddingVertical: spacing.xs,
     borderWidth: 1.5,
     borderColor: colors.border,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
     backgroundColor: colors.surfaceRaised,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },

@@ -42,7 +42,13 @@ export function MapHeader({ onLayout }: Pick<ViewProps, 'onLayout'>) {
             style={styles.area}
           >
             <Icon icon={MapPin} size={16} color="accent" />
-            <Text variant="label" color="onPrimary" numberOfLines={1} style={styles.areaName}>
+            <Text
+              variant="label"
+              color="onPrimary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.areaName}
+            >
               {areaName}
             </Text>
             <Icon icon={ChevronDown} size={16} color="onPrimary" />

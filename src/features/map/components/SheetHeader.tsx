@@ -11,6 +11,9 @@ import { IconButton, Text, TextField } from '@components/ui';
 
 import { MAX_QUERY_LENGTH } from '../filters';
 
+/** The header does not scroll, so larger text would leave no room for the list. */
+const MAX_FONT_SCALE = 1.5;
+
 interface SheetHeaderProps {
   pins: KitchenPin[] | undefined;
   /** Null shows the title instead of the search field. */
@@ -60,9 +63,11 @@ export function SheetHeader({
   return (
     <View style={styles.row}>
       <View style={styles.fill}>
-        <Text variant="heading2">{t('sheet.title')}</Text>
+        <Text variant="heading2" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t('sheet.title')}
+        </Text>
         {pins && dishCount ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {`${t('sheet.dishCount', { count: dishCount })} · ${t('sheet.kitchenCount', { count: pins.length })}`}
           </Text>
         ) : null}

@@ -149,8 +149,8 @@ export const orders: Translation<typeof spanish> = {
       requested: "We'll let you know as soon as they answer.",
       accepted: "We'll let you know when they start cooking.",
       preparing: "We'll let you know as soon as it's ready.",
-      on_the_way: 'When it arrives, confirm that you received it.',
-      ready_for_pickup: 'When you pick it up, confirm that you received it.',
+      on_the_way: 'Confirm here once it arrives.',
+      ready_for_pickup: 'Confirm here once you pick it up.',
       completed: 'Thanks for buying from your neighbourhood.',
     },
     cook: {
@@ -162,7 +162,7 @@ export const orders: Translation<typeof spanish> = {
       completed: 'Thanks for cooking for your neighbourhood.',
     },
   },
-  responseDeadline: 'Reply by {{time}}',
+  responseDeadline: 'Answer due {{time}}',
   cancellation: {
     declinedByViewer: 'You declined this order.',
     declinedByCounterpart: "The kitchen couldn't take your order.",

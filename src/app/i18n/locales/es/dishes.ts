@@ -65,7 +65,7 @@ export const dishes = {
     unset: 'Le pagas directo a la cocina',
     cash: 'Efectivo',
     transfer: 'Transferencia',
-    cashNote: '¿Con cuánto pagas? Para tenerte cambio.',
+    cashNote: '¿Con cuánto pagas? Así te tienen cambio.',
     cashWith: 'Efectivo, con {{amount}}',
   },
   note: {
