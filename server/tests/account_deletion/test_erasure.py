@@ -144,8 +144,8 @@ async def create_account_records(client, session, account):
     await account.send_request("PUT", "/me/push-token", token=SECRET, platform="android")
     await account.upload_photo()
 
-    stranger = Account(client, await create_user(session))
-    for blocker, blocked in [(account, stranger), (stranger, account)]:
+    unrelated_user = Account(client, await create_user(session))
+    for blocker, blocked in [(account, unrelated_user), (unrelated_user, account)]:
         await blocker.send_request("POST", "/me/blocks", userId=str(blocked.id), name=SECRET)
         await blocker.send_request(
             "POST", "/reports", targetType="user", targetId=str(blocked.id), reason="spam"

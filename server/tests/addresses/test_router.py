@@ -113,19 +113,21 @@ async def test_concurrent_requests_respect_limit(client, headers, settings, monk
     assert sorted(response.status_code for response in responses) == [200, 200, 409, 409]
 
 
-async def test_stranger_lists_nothing(client, session, headers):
+async def test_unrelated_user_lists_nothing(client, session, headers):
     await post_address(client, headers)
-    stranger = await create_user(session)
+    unrelated_user = await create_user(session)
 
-    assert await list_labels(client, get_auth_headers(stranger.id)) == []
+    assert await list_labels(client, get_auth_headers(unrelated_user.id)) == []
 
 
 @pytest.mark.parametrize("method", ["GET", "PATCH", "DELETE"])
-async def test_stranger_cannot_reach_address(client, session, headers, method):
+async def test_unrelated_user_cannot_reach_address(client, session, headers, method):
     url = await create_address_url(client, headers)
-    stranger_headers = get_auth_headers((await create_user(session)).id)
+    unrelated_user_headers = get_auth_headers((await create_user(session)).id)
 
-    response = await client.request(method, url, json={"label": "Mía"}, headers=stranger_headers)
+    response = await client.request(
+        method, url, json={"label": "Mía"}, headers=unrelated_user_headers
+    )
 
     assert response.status_code == 404
     assert await list_labels(client, headers) == ["Casa"]

@@ -78,13 +78,13 @@ async def test_query_count_is_constant(client, order, executed_statements):
 
 
 @pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("POST", "/read")])
-async def test_refuses_stranger_and_signed_out_caller(client, session, order, method, suffix):
+async def test_refuses_unrelated_user_and_signed_out_caller(client, session, order, method, suffix):
     url = f"/orders/{order.id}/messages{suffix}"
-    stranger_headers = get_auth_headers((await create_user(session)).id)
+    unrelated_user_headers = get_auth_headers((await create_user(session)).id)
 
     responses = [
         await client.request(method, url, json={"sequence": 1}, headers=headers)
-        for headers in (stranger_headers, {})
+        for headers in (unrelated_user_headers, {})
     ]
 
     assert [response.status_code for response in responses] == [404, 401]

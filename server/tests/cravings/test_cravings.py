@@ -86,10 +86,10 @@ async def test_cook_cannot_cancel_a_craving(client, craving, kitchen):
 
 
 @pytest.mark.parametrize("send_request", [get_craving, cancel_craving, post_proposal])
-async def test_stranger_cannot_reach_a_craving(client, session, craving, send_request):
-    stranger = await create_user(session)
+async def test_unrelated_user_cannot_reach_a_craving(client, session, craving, send_request):
+    unrelated_user = await create_user(session)
 
-    assert (await send_request(client, craving.id, stranger.id)).status_code == 404
+    assert (await send_request(client, craving.id, unrelated_user.id)).status_code == 404
 
 
 @pytest.mark.parametrize("path", ["/cravings/nearby", "/cravings/applied"])

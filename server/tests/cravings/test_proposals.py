@@ -134,7 +134,7 @@ async def test_customer_cannot_withdraw_a_proposal(client, customer, proposal):
 
 
 @pytest.mark.parametrize("send_request", [accept_proposal, withdraw_proposal])
-async def test_stranger_cannot_reach_a_proposal(client, session, proposal, send_request):
-    stranger = await create_user(session)
+async def test_unrelated_user_cannot_reach_a_proposal(client, session, proposal, send_request):
+    unrelated_user = await create_user(session)
 
-    assert (await send_request(client, proposal.id, stranger.id)).status_code == 404
+    assert (await send_request(client, proposal.id, unrelated_user.id)).status_code == 404

@@ -32,7 +32,7 @@ def select_pin_far_from_midnight():
 
 
 @dataclass
-class Ledger:
+class AcknowledgedState:
     """What the server has acknowledged."""
 
     write_count: int = 0
@@ -45,9 +45,9 @@ class Ledger:
 
 
 class Account:
-    def __init__(self, client, ledger):
+    def __init__(self, client, acknowledged):
         self.client = client
-        self.ledger = ledger
+        self.acknowledged = acknowledged
         self.headers = {}
         self.socket = SocketClient()
 
@@ -62,13 +62,13 @@ class Account:
                     break
             await asyncio.sleep(RETRY_DELAY_SECONDS)
         assert response.is_success, f"{method} {path}: {response.status_code} {response.text}"
-        self.ledger.write_count += method != "GET"
+        self.acknowledged.write_count += method != "GET"
         return response.json() if response.content else None
 
     async def sign_in(self):
         session = await self.call_api("POST", "/auth/google", {"idToken": f"dev:{uuid4()}:Ana"})
         push_token = uuid4().hex
-        self.ledger.tokens += [session["token"], push_token]
+        self.acknowledged.tokens += [session["token"], push_token]
         self.token = session["token"]
         self.headers = {"Authorization": f"Bearer {self.token}"}
         await self.call_api("PATCH", "/me", {"phoneE164": PHONE_NUMBER})
@@ -94,22 +94,22 @@ class Account:
                     break
             await asyncio.sleep(RETRY_DELAY_SECONDS)
         assert acknowledgement["ok"], acknowledgement
-        self.ledger.write_count += 1
-        self.ledger.message_ids.append(acknowledgement["chatMessage"]["id"])
+        self.acknowledged.write_count += 1
+        self.acknowledged.message_ids.append(acknowledgement["chatMessage"]["id"])
 
     async def set_order_status(self, order_id, status):
         body = {"status": status, "cancelReason": "Cambio de planes"}
         await self.call_api("PATCH", f"/orders/{order_id}/status", body)
-        self.ledger.statuses_by_order_id[order_id].append(status)
+        self.acknowledged.statuses_by_order_id[order_id].append(status)
 
 
 class MixedLoad:
     """Customers who order from one cook until `is_stopping` is set."""
 
     def __init__(self, client, customer_count):
-        self.ledger = Ledger()
-        self.cook = Account(client, self.ledger)
-        self.customers = [Account(client, self.ledger) for _ in range(customer_count)]
+        self.acknowledged = AcknowledgedState()
+        self.cook = Account(client, self.acknowledged)
+        self.customers = [Account(client, self.acknowledged) for _ in range(customer_count)]
         self.pin = select_pin_far_from_midnight()
         self.is_stopping = False
 
@@ -133,8 +133,8 @@ class MixedLoad:
     async def create_order(self, customer):
         body = {"dishId": self.dish_id, "quantity": 1, "fulfilment": "delivery", **self.pin}
         order = await customer.call_api("POST", "/orders", body | {"expectedTotalMxn": 80})
-        self.ledger.statuses_by_order_id[order["id"]] = ["requested"]
-        self.ledger.portions_left -= 1
+        self.acknowledged.statuses_by_order_id[order["id"]] = ["requested"]
+        self.acknowledged.portions_left -= 1
         return order["id"]
 
     async def complete_order(self, customer):
@@ -149,20 +149,20 @@ class MixedLoad:
         await self.cook.call_api(
             "POST", f"/dishes/{self.dish_id}/portion-adjustments", {"portionDelta": 1}
         )
-        self.ledger.portions_left += 2
+        self.acknowledged.portions_left += 2
 
     async def accept_proposal(self, customer):
         body = {"text": "Unos chilaquiles verdes", "fulfilment": "delivery", **self.pin}
         craving = await customer.call_api(
             "POST", "/cravings", body | {"wantedBy": format_future_time(hours=2)}
         )
-        self.ledger.craving_ids.append(craving["id"])
+        self.acknowledged.craving_ids.append(craving["id"])
         proposal = await self.cook.call_api(
             "POST",
             f"/cravings/{craving['id']}/proposals",
             {"priceMxn": 90, "readyAt": format_future_time(hours=1)},
         )
-        self.ledger.proposal_ids.append(proposal["id"])
+        self.acknowledged.proposal_ids.append(proposal["id"])
         order = await customer.call_api("POST", f"/proposals/{proposal['id']}/accept")
-        self.ledger.statuses_by_order_id[order["id"]] = ["accepted"]
+        self.acknowledged.statuses_by_order_id[order["id"]] = ["accepted"]
         await customer.send_message(order["id"])

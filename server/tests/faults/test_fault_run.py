@@ -28,10 +28,10 @@ async def deployment(tmp_path_factory):
         yield deployment
 
 
-async def inject_faults(deployment, ledger):
+async def inject_faults(deployment, acknowledged):
     async def wait_for_writes():
-        expected_count = ledger.write_count + WRITES_PER_PHASE
-        await wait_until(lambda: ledger.write_count >= expected_count)
+        expected_count = acknowledged.write_count + WRITES_PER_PHASE
+        await wait_until(lambda: acknowledged.write_count >= expected_count)
 
     await wait_for_writes()
     deployment.kill_api_process()
@@ -67,7 +67,7 @@ async def load(deployment):
         async with asyncio.timeout(10 * WAIT_TIMEOUT_SECONDS), asyncio.TaskGroup() as tasks:
             for index, customer in enumerate(load.customers):
                 tasks.create_task(load.run_customer(customer, index % 3))
-            await inject_faults(deployment, load.ledger)
+            await inject_faults(deployment, load.acknowledged)
             load.is_stopping = True
         yield load
         for account in [load.cook, *load.customers]:
@@ -87,18 +87,21 @@ async def test_orders_have_exactly_the_acknowledged_statuses(load, database):
         " FROM order_status_events GROUP BY order_id"
     )
 
-    assert dict(rows) == load.ledger.statuses_by_order_id
+    assert dict(rows) == load.acknowledged.statuses_by_order_id
 
 
 @pytest.mark.parametrize("record_name", ["message", "craving", "proposal"])
 async def test_each_acknowledged_record_is_stored_once(load, database, record_name):
     stored_ids = await database.fetchval(f"SELECT array_agg(id::text) FROM {record_name}s")
 
-    assert sorted(stored_ids) == sorted(getattr(load.ledger, f"{record_name}_ids"))
+    assert sorted(stored_ids) == sorted(getattr(load.acknowledged, f"{record_name}_ids"))
 
 
 async def test_portions_are_conserved(load, database):
-    assert await database.fetchval("SELECT portions_left FROM dishes") == load.ledger.portions_left
+    assert (
+        await database.fetchval("SELECT portions_left FROM dishes")
+        == load.acknowledged.portions_left
+    )
 
 
 async def test_each_status_change_has_one_notification(database):
@@ -146,7 +149,7 @@ def test_log_reports_no_unexpected_error(deployment, load, log_name):
 @pytest.mark.parametrize("log_name", ["api", "worker", "beat"])
 def test_log_holds_no_private_value(deployment, load, log_name):
     coordinates = [str(value) for value in [*load.pin.values(), CENTER["lat"]]]
-    private_values = [*load.ledger.tokens, PHONE_NUMBER[3:], MESSAGE_BODY, *coordinates]
+    private_values = [*load.acknowledged.tokens, PHONE_NUMBER[3:], MESSAGE_BODY, *coordinates]
 
     log = deployment.read_log(log_name)
 

@@ -6,7 +6,7 @@ from tests.fuzzing.valid_requests import NOON, create_records
 
 
 @pytest.fixture(autouse=True)
-def lift_rate_limit(settings, monkeypatch):
+def disable_rate_limit(settings, monkeypatch):
     monkeypatch.setattr(settings, "max_writes_per_minute", 1_000_000)
 
 

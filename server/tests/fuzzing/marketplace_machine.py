@@ -1,4 +1,4 @@
-"""Users act in any order. The rules below restate the specification and import no policy."""
+"""Users act in any order. The rules below restate docs/business-rules.md and import no policy."""
 
 from collections import Counter
 from datetime import timedelta

@@ -64,7 +64,7 @@ async def create_records(client, session):
     sauce = {"name": "Salsa", "options": ["Verde", "Roja"], "default_option": "Verde"}
     records = {
         "caller": caller,
-        "stranger": await factories.create_user(session),
+        "unrelated_user": await factories.create_user(session),
         "other_kitchen": other_kitchen,
         "own_dish": await factories.create_dish(session, kitchen),
         "other_dish": await factories.create_dish(session, other_kitchen, choice_groups=[sauce]),
@@ -164,8 +164,8 @@ def build_bodies(ids):
         },
         "create_review": {"orderId": ids["completed_order"], **review},
         "update_review": review,
-        "mark_notifications_read": {"notificationIds": [ids["stranger"]]},
-        "block_user": {"userId": ids["stranger"], "name": "Ana"},
+        "mark_notifications_read": {"notificationIds": [ids["unrelated_user"]]},
+        "block_user": {"userId": ids["unrelated_user"], "name": "Ana"},
         "create_report": {
             "targetType": "dish",
             "targetId": ids["other_dish"],
@@ -188,7 +188,7 @@ def build_valid_request(operation_id, ids):
         "order_id": ids["own_order"],
         "proposal_id": ids["own_proposal" if path.endswith("withdraw") else "incoming_proposal"],
         "review_id": ids["review"],
-        "user_id": ids["stranger"],
+        "user_id": ids["unrelated_user"],
     }
     query = {"limit": 1, "cursor": "", "km": 3, "query": "mole", "maxPriceMxn": 100, **CENTER}
     return ApiRequest(

@@ -48,10 +48,10 @@ async def test_details_may_quote_prohibited_word(client, customer, cook):
     assert response.status_code == 204
 
 
-async def test_stranger_cannot_report_message(client, session, target_ids):
-    stranger = await create_user(session)
+async def test_unrelated_user_cannot_report_message(client, session, target_ids):
+    unrelated_user = await create_user(session)
 
-    response = await post_report(client, stranger.id, "message", target_ids["message"])
+    response = await post_report(client, unrelated_user.id, "message", target_ids["message"])
 
     assert response.status_code == 404
 

@@ -39,10 +39,10 @@ async def test_history_includes_declined_orders(client, customer, order_ids):
 
 @pytest.mark.parametrize("role", ["customer", "cook"])
 @pytest.mark.usefixtures("order_ids")
-async def test_stranger_lists_no_orders(client, session, role):
-    stranger = await create_user(session)
+async def test_unrelated_user_lists_no_orders(client, session, role):
+    unrelated_user = await create_user(session)
 
-    assert await collect_order_ids(client, stranger.id, role=role) == []
+    assert await collect_order_ids(client, unrelated_user.id, role=role) == []
 
 
 @pytest.mark.usefixtures("order_ids")

@@ -68,19 +68,19 @@ async def test_finished_order_can_be_reordered_while_its_dish_is_available(
     assert (await fetch_order(client, order.id, customer.id))["canReorder"] is True
 
 
-async def test_stranger_cannot_read_an_order(client, session):
+async def test_unrelated_user_cannot_read_an_order(client, session):
     order = await create_order(session)
-    stranger = await create_user(session)
+    unrelated_user = await create_user(session)
 
-    response = await client.get(f"/orders/{order.id}", headers=get_auth_headers(stranger.id))
+    response = await client.get(f"/orders/{order.id}", headers=get_auth_headers(unrelated_user.id))
 
     assert response.status_code == 404
 
 
-async def test_stranger_cannot_change_an_order(client, session):
+async def test_unrelated_user_cannot_change_an_order(client, session):
     order = await create_order(session)
-    stranger = await create_user(session)
+    unrelated_user = await create_user(session)
 
-    response = await patch_order_status(client, order.id, stranger.id, "cancelled")
+    response = await patch_order_status(client, order.id, unrelated_user.id, "cancelled")
 
     assert response.status_code == 404

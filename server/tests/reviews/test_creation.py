@@ -86,10 +86,10 @@ async def test_refuses_review_of_deleted_account(client, session):
     assert (await post_review(client, order, order.cook_id)).status_code == 409
 
 
-async def test_stranger_cannot_review(client, session, order):
-    stranger = await create_user(session)
+async def test_unrelated_user_cannot_review(client, session, order):
+    unrelated_user = await create_user(session)
 
-    assert (await post_review(client, order, stranger.id)).status_code == 404
+    assert (await post_review(client, order, unrelated_user.id)).status_code == 404
 
 
 async def test_blocked_customer_can_review_without_notifying(client, session, order):

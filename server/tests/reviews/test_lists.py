@@ -25,14 +25,14 @@ async def test_unrated_kitchen_has_no_average(client, kitchen):
     assert page["summary"]["ratingAvg"] is None
 
 
-async def test_stranger_gets_no_order_id_or_craving_text(client, session, kitchen):
+async def test_unrelated_user_gets_no_order_id_or_craving_text(client, session, kitchen):
     order = await create_order(
         session, kitchen=kitchen, status="completed", source=OrderSource.CRAVING, title="Caldo"
     )
     await post_review(client, order)
-    stranger = await create_user(session)
+    unrelated_user = await create_user(session)
 
-    [review] = (await get_kitchen_reviews(client, kitchen.id, stranger.id)).json()["items"]
+    [review] = (await get_kitchen_reviews(client, kitchen.id, unrelated_user.id)).json()["items"]
 
     assert (review["orderId"], review["dishTitle"], review["isOwn"]) == (None, None, False)
 

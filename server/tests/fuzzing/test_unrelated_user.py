@@ -45,8 +45,8 @@ OWNER_OPERATION_IDS = [
 
 
 @pytest.fixture
-async def send_as_stranger(clock, client, session):
-    """The stranger has a kitchen nearby, so that no route refuses the role before the record."""
+async def send_as_unrelated_user(clock, client, session):
+    """The user has a kitchen nearby, so that no route refuses the role before the record."""
     ids = await create_records(client, session)
     for model, fields in PRIVATE_FIELDS_BY_MODEL.items():
         await session.exec(update(model).values(fields))
@@ -59,19 +59,19 @@ async def send_as_stranger(clock, client, session):
             sequence=1,
         )
     )
-    stranger_id = (await factories.create_kitchen(session)).owner_id
-    ids["photo"] = (await factories.create_upload(session, stranger_id)).url
+    unrelated_user_id = (await factories.create_kitchen(session)).owner_id
+    ids["photo"] = (await factories.create_upload(session, unrelated_user_id)).url
 
     def send_request(operation_id):
         request = build_valid_request(operation_id, ids)
-        return replace(request, headers=factories.get_auth_headers(stranger_id)).send(client)
+        return replace(request, headers=factories.get_auth_headers(unrelated_user_id)).send(client)
 
     return send_request
 
 
 @pytest.mark.parametrize("operation_id", OPERATIONS_BY_ID)
-async def test_response_holds_no_private_value(send_as_stranger, operation_id):
-    response = await send_as_stranger(operation_id)
+async def test_response_holds_no_private_value(send_as_unrelated_user, operation_id):
+    response = await send_as_unrelated_user(operation_id)
 
     private_values = [PRIVATE_TEXT, PRIVATE_PHONE]
     # A proposal grants the craving's pin, but not its address.
@@ -82,8 +82,8 @@ async def test_response_holds_no_private_value(send_as_stranger, operation_id):
 
 
 @pytest.mark.parametrize("operation_id", OWNER_OPERATION_IDS)
-async def test_owner_operation_is_refused(send_as_stranger, operation_id):
-    response = await send_as_stranger(operation_id)
+async def test_owner_operation_is_refused(send_as_unrelated_user, operation_id):
+    response = await send_as_unrelated_user(operation_id)
 
     # A nearby cook can see the craving, so the refusal names the role.
     assert response.status_code == (403 if operation_id == "cancel_craving" else 404)
