@@ -59,6 +59,7 @@ export function CookCravingsScreen() {
         <PagedList
           query={nearbyQuery}
           rows={openCravings}
+          contentContainerStyle={styles.list}
           header={header}
           renderItem={renderCraving}
           empty={
@@ -73,6 +74,7 @@ export function CookCravingsScreen() {
       ) : (
         <PagedList
           query={appliedQuery}
+          contentContainerStyle={styles.list}
           header={header}
           renderItem={renderCraving}
           empty={
@@ -95,5 +97,7 @@ export function CookCravingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, marginTop: -spacing.sm, paddingBottom: spacing.md },
+  // Aligns the segments with those of the Orders tab.
+  list: { paddingTop: 0 },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
 });

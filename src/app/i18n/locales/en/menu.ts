@@ -86,7 +86,7 @@ export const menu: Translation<typeof spanish> = {
     descriptionPlaceholder: 'Ingredients and sides',
     price: 'Price',
     today: 'Available today',
-    todayOnHint: 'Your neighbours will see it on the map.',
+    todayOnHint: 'Neighbours see it on the map.',
     todayOffHint: 'It stays saved for another day.',
     onSaleHint: '{{portions}}. Adjust them in My dishes.',
     hiddenNotice:
@@ -172,7 +172,7 @@ export const menu: Translation<typeof spanish> = {
     deliveryCostHint: 'Per order. Enter 0 if it is free.',
     deliveryRadius: 'Delivery radius',
     hours: 'I have serving hours',
-    hoursHint: 'At closing time, your dishes leave the map.',
+    hoursHint: 'Your dishes hide when you close.',
     opensAt: 'From',
     closesAt: 'Until',
     hoursInvalid: 'Choose a later closing time on the same day.',

@@ -106,7 +106,7 @@ export const cravings = {
       rejected: 'No elegida',
       withdrawn: 'Retirada',
     },
-    overBudget: 'Se pasa por {{amount}}',
+    overBudget: '{{amount}} arriba del presupuesto',
     late: '{{duration}} tarde',
     pastReadyTime: 'La hora propuesta ya pasó',
     readyAt: 'Listo',
