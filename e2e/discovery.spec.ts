@@ -123,12 +123,15 @@ test('the Map of a small phone shows the first dish above the tab bar', async ({
   createCustomer,
   openApp,
 }) => {
-  await (await createCook()).publishDish({ title: 'Mole poblano con pollo y arroz' });
+  const title = 'Mole poblano con pollo y arroz';
+  await (await createCook()).publishDish({ title });
   const page = await openApp(await createCustomer());
   await page.setViewportSize({ width: 320, height: 568 });
+  await page.reload();
+  await expect(getDishRow(page, title)).toBeVisible();
 
   await expect(async () => {
-    const row = await getDishRow(page).boundingBox();
+    const row = await getDishRow(page, title).boundingBox();
     const tabBar = await page.getByRole('tablist').boundingBox();
     expect(row.y + row.height).toBeLessThan(tabBar.y);
   }).toPass({ timeout: 10_000 });
