@@ -118,7 +118,13 @@ async def test_each_status_change_has_one_notification(database):
 
 async def test_periodic_tasks_and_pushes_resume(deployment, load, database):
     order_id = await load.create_order(load.customers[0])
-    await wait_until(lambda: order_id in deployment.read_log("worker"))
+    # The worker records a push after sending it, which would overwrite an earlier UPDATE.
+    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+        while await database.fetchval(  # noqa: ASYNC110
+            "SELECT push_due_at FROM notifications WHERE ref_id = $1", order_id
+        ):
+            await asyncio.sleep(0.1)
+    assert order_id in deployment.read_log("worker")
 
     # Only the scheduler's sweep can find a row that no request enqueued.
     await database.execute(
