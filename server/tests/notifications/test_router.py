@@ -127,14 +127,14 @@ async def test_keeps_notification_newer_than_created_until_unread(client, sessio
     assert [item["read"] for item in items] == [False, True]
 
 
-async def test_stranger_cannot_list_or_mark_notification(client, session):
-    owner, stranger = await create_user(session), await create_user(session)
+async def test_unrelated_user_cannot_list_or_mark_notification(client, session):
+    owner, unrelated_user = await create_user(session), await create_user(session)
     notification = await notify_user(session, owner.id)
 
     body = {"notificationIds": [str(notification.id)]}
-    await client.post("/notifications/read", json=body, headers=get_auth_headers(stranger.id))
+    await client.post("/notifications/read", json=body, headers=get_auth_headers(unrelated_user.id))
 
-    assert (await list_notifications(client, stranger.id))["items"] == []
+    assert (await list_notifications(client, unrelated_user.id))["items"] == []
     assert await get_unread_count(client, owner.id) == 1
 
 
