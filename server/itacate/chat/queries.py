@@ -12,6 +12,7 @@ from itacate.core.errors import NotFoundError
 from itacate.core.pagination import Page, PageQuery, decode_cursor, split_page
 from itacate.moderation.blocks import build_blocked_condition
 from itacate.orders.models import Order
+from itacate.users.guards import IS_USER_ACTIVE
 from itacate.users.models import User
 
 _SORT_KEY_ADAPTER: TypeAdapter[tuple[int]] = TypeAdapter(tuple[SequenceNumber])
@@ -23,8 +24,7 @@ _COUNTERPART_ID = case(
     (col(Order.cook_id) == _USER_ID, Order.customer_id),
 )
 _IS_COUNTERPART_REACHABLE = and_(
-    col(User.deleted_at).is_(None),
-    col(User.suspended_at).is_(None),
+    IS_USER_ACTIVE,
     ~build_blocked_condition(col(User.id), _USER_ID),
 )
 _SELECT_CHAT = (

@@ -12,7 +12,7 @@ from itacate.core.events import SocketEvent, get_chat_room, queue_event
 from itacate.notifications.models import Notification, NotificationType
 from itacate.notifications.service import create_notifications, mark_notifications_read
 from itacate.orders.models import Order
-from itacate.orders.policy import get_counterpart_id, get_role, is_contact_open
+from itacate.orders.policy import get_counterpart_id, get_role, get_unread_count, is_contact_open
 from itacate.users.guards import lock_active_user
 from itacate.users.models import Role
 
@@ -102,11 +102,6 @@ async def mark_messages_read(
             col(Notification.ref_id) == order.id,
             col(Notification.type) == NotificationType.NEW_MESSAGE,
         )
-
-
-def get_unread_count(order: Order, user_id: UUID) -> int:
-    is_customer = get_role(order, user_id) is Role.CUSTOMER
-    return order.customer_unread_count if is_customer else order.cook_unread_count
 
 
 def set_unread_count(order: Order, user_id: UUID, unread_count: int) -> None:

@@ -8,6 +8,7 @@ from itacate.kitchens.models import Kitchen
 from itacate.moderation.blocks import build_pair_blocked_condition
 from itacate.notifications.models import ORDER_NOTIFICATION_TYPES, Notification, NotificationType
 from itacate.orders.models import Order
+from itacate.users.guards import IS_USER_ACTIVE
 from itacate.users.models import User
 
 PUSH_LIFETIME = timedelta(hours=1)
@@ -59,8 +60,5 @@ def build_is_current_condition(now: datetime) -> ColumnElement[bool]:
 
 def _build_is_actor_reachable_condition() -> ColumnElement[bool]:
     user_id, actor_id = col(Notification.user_id), col(Notification.actor_id)
-    is_inactive = exists().where(
-        col(User.id) == actor_id,
-        or_(col(User.deleted_at).is_not(None), col(User.suspended_at).is_not(None)),
-    )
+    is_inactive = exists().where(col(User.id) == actor_id, ~IS_USER_ACTIVE)
     return not_(or_(build_pair_blocked_condition(user_id, actor_id), is_inactive))

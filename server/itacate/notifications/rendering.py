@@ -6,7 +6,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists
-from sqlmodel import and_, col, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.auth.models import AuthSession
@@ -16,6 +16,7 @@ from itacate.notifications import texts
 from itacate.notifications.models import Notification, NotificationType
 from itacate.notifications.schemas import NotificationItem
 from itacate.orders.models import Order, OrderSource
+from itacate.users.guards import IS_USER_ACTIVE
 from itacate.users.models import Role, User
 
 _TYPES_WITH_ORDER_LABEL = {NotificationType.ORDER_STATUS, NotificationType.NEW_REVIEW}
@@ -36,7 +37,7 @@ _USER_PROFILE_COLUMNS = [
     col(User.id),
     col(User.display_name),
     select(Kitchen.name).where(Kitchen.owner_id == User.id).scalar_subquery(),
-    and_(col(User.deleted_at).is_(None), col(User.suspended_at).is_(None)),
+    IS_USER_ACTIVE,
     col(User.muted_notification_types),
     select(AuthSession.language)
     .where(AuthSession.user_id == User.id)

@@ -34,6 +34,11 @@ def get_counterpart_id(order: Order, user_id: UUID) -> UUID:
     return order.cook_id if user_id == order.customer_id else order.customer_id
 
 
+def get_unread_count(order: Order, user_id: UUID) -> int:
+    is_customer = get_role(order, user_id) is Role.CUSTOMER
+    return order.customer_unread_count if is_customer else order.cook_unread_count
+
+
 def get_allowed_statuses(order: Order, role: Role) -> list[OrderStatus]:
     """The statuses that `role` may set next, the forward one first."""
     match role, order.status:

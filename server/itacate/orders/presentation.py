@@ -9,7 +9,7 @@ from itacate.kitchens.models import Kitchen
 from itacate.media.references import get_thumbnail_url
 from itacate.orders.models import Fulfilment, Order, OrderStatus, OrderStatusEvent
 from itacate.orders.ordering_rules import count_orderable_portions
-from itacate.orders.policy import get_allowed_statuses, get_role, is_contact_open
+from itacate.orders.policy import get_allowed_statuses, get_role, get_unread_count, is_contact_open
 from itacate.orders.schemas import (
     OrderCounterpart,
     OrderDetail,
@@ -84,9 +84,7 @@ def build_order_detail(
         status_events=[OrderTimelineEntry.model_validate(event) for event in status_events],
         allowed_statuses=get_allowed_statuses(order, role),
         can_chat=shares_contact,
-        unread_message_count=order.customer_unread_count
-        if is_customer
-        else order.cook_unread_count,
+        unread_message_count=get_unread_count(order, viewer_id),
         can_review=is_order_reviewable(order, row.counterpart) and not row.own_review,
         review=build_own_review(row.own_review) if row.own_review else None,
         can_reorder=is_customer and is_reachable and bool(order.finished_at) and has_portions,

@@ -1,12 +1,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.core.errors import ForbiddenError, UnauthorizedError
 from itacate.core.i18n import LocalizedText
 from itacate.users.models import User
+
+IS_USER_ACTIVE = and_(col(User.deleted_at).is_(None), col(User.suspended_at).is_(None))
 
 
 class IncompleteProfileError(ForbiddenError):
