@@ -27,7 +27,7 @@ export const notifications = {
     dismiss: 'Ahora no',
     deniedTitle: 'Tu teléfono tiene los avisos apagados',
     deniedMessage:
-      'Aquí los sigues viendo. Préndelos en los ajustes para que te lleguen con la app cerrada.',
+      'Los sigues viendo dentro de Itacate. Préndelos en los ajustes para que te lleguen con la app cerrada.',
   },
   settings: {
     title: 'Ajustes de avisos',

@@ -160,7 +160,7 @@ export const orders = {
       completed: 'Gracias por cocinar para tu colonia.',
     },
   },
-  responseDeadline: 'Tiene hasta las {{time}}',
+  responseDeadline: 'Hora límite: {{time}}',
   cancellation: {
     declinedByViewer: 'Rechazaste este pedido.',
     declinedByCounterpart: 'La cocina no pudo tomar tu pedido.',

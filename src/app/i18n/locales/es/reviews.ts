@@ -54,7 +54,7 @@ export const reviews = {
     audience: {
       kitchen: 'Tus vecinos verán tu reseña con tu nombre. Puedes editarla los primeros 7 días.',
       customer:
-        'Tu cliente verá tu reseña y otras cocinas solo su promedio. Puedes editarla los primeros 7 días.',
+        'Tu cliente verá tu reseña. Otras cocinas solo verán su promedio. Puedes editarla los primeros 7 días.',
     },
     submit: 'Enviar reseña',
     save: 'Guardar cambios',
