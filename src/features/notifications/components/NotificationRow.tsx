@@ -77,7 +77,7 @@ export const NotificationRow = memo(function NotificationRow({
             {age}
           </Text>
         </View>
-        <Text color={read ? 'textSecondary' : 'textPrimary'} numberOfLines={2}>
+        <Text color={read ? 'textSecondary' : 'textPrimary'} numberOfLines={3}>
           {body}
         </Text>
       </View>

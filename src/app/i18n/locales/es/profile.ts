@@ -11,7 +11,7 @@ export const profile = {
     followedKitchens: 'Cocinas que sigo',
     reviews: 'Reseñas que recibí',
     blockedUsers: 'Personas bloqueadas',
-    notifications: 'Notificaciones',
+    notifications: 'Avisos',
   },
   language: { title: 'Idioma', system: 'Automático', es: 'Español', en: 'English' },
   theme: { title: 'Apariencia', system: 'Automática', light: 'Clara', dark: 'Oscura' },
