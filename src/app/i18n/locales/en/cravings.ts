@@ -123,8 +123,8 @@ export const cravings: Translation<typeof spanish> = {
   accept: {
     overline: 'Accept proposal',
     payment: 'You pay the kitchen directly, with no fees.',
-    otherProposals_one: 'The other proposal is rejected.',
-    otherProposals_other: 'The other {{count}} proposals are rejected.',
+    otherProposals_one: 'The other proposal will be rejected.',
+    otherProposals_other: 'The other {{count}} proposals will be rejected.',
     unavailable: 'This proposal is no longer available.',
     confirm: 'Accept for {{total}}',
     success: "It's a deal with {{kitchen}}!",

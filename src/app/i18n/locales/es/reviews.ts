@@ -64,7 +64,7 @@ export const reviews = {
     lockedMessage: 'Esta reseña ya no se puede editar.',
     unavailableTitle: 'No puedes calificar este pedido',
     unavailableMessage:
-      'Solo se califican los pedidos completados, mientras la otra cuenta siga activa.',
+      'Solo se califican los pedidos entregados, mientras la otra cuenta siga activa.',
   },
   received: {
     title: 'Reseñas recibidas',
