@@ -19,7 +19,7 @@ export const dishes: Translation<typeof spanish> = {
     dairy: 'dairy',
     egg: 'egg',
     peanuts: 'peanuts',
-    nuts: 'nuts',
+    nuts: 'tree nuts',
     soy: 'soy',
     sesame: 'sesame',
     fish: 'fish',

@@ -73,7 +73,7 @@ export const menu: Translation<typeof spanish> = {
     action: 'Delete dish',
     label: 'Delete {{title}}',
     title: 'Delete {{title}}?',
-    message: 'The dish and its photos are deleted. Your existing orders stay as they are.',
+    message: 'The dish and its photos leave your menu. Your existing orders stay as they are.',
     done: 'This dish was deleted',
   },
   dish: {
