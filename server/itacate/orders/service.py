@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import col, func, or_, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.addresses.usage import record_address_use
@@ -21,8 +21,7 @@ from itacate.orders.transitions import (
     build_status_notification,
     record_status,
 )
-from itacate.users.guards import lock_active_user, require_complete_profile
-from itacate.users.models import User
+from itacate.users.guards import lock_active_user, lock_users, require_complete_profile
 
 REMINDER_DELAY = timedelta(minutes=10)
 RESPONSE_TIMEOUT = timedelta(minutes=30)
@@ -48,12 +47,7 @@ async def lock_dish_for_order(
 ) -> tuple[Dish, Kitchen]:
     """Also locks both users, so that no block, suspension or deletion misses the new order."""
     owner_id = select(Kitchen.owner_id).join(Dish).where(Dish.id == dish_id).scalar_subquery()
-    await session.exec(
-        select(User.id)
-        .where(or_(User.id == customer_id, User.id == owner_id))
-        .order_by(col(User.id))
-        .with_for_update(key_share=True)
-    )
+    await lock_users(session, [customer_id, owner_id])
     result = await session.exec(
         select(Dish, Kitchen)
         .join(Kitchen)

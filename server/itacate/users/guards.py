@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import ScalarSelect
 from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -37,7 +38,9 @@ async def lock_active_user(session: AsyncSession, user_id: UUID) -> User:
     return user
 
 
-async def lock_users(session: AsyncSession, user_ids: Sequence[UUID]) -> Sequence[User]:
+async def lock_users(
+    session: AsyncSession, user_ids: Sequence[UUID | ScalarSelect[UUID]]
+) -> Sequence[User]:
     """Locks in ID order, so that two transactions on the same users cannot deadlock."""
     users = await session.exec(
         select(User)
