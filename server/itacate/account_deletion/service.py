@@ -11,7 +11,7 @@ from itacate.media.cleanup import delete_user_uploads
 from itacate.moderation.models import SuspendedIdentity
 from itacate.moderation.suspended_identities import hash_auth_id
 from itacate.moderation.suspension import deactivate_account, lock_account
-from itacate.notifications.models import Notification, NotificationType
+from itacate.notifications.models import NewNotification, NotificationType
 from itacate.notifications.service import create_notifications
 from itacate.orders.policy import get_counterpart_id, get_role
 
@@ -38,7 +38,7 @@ async def _notify_counterparts_of_continuing_orders(session: AsyncSession, user_
         recipient_id = get_counterpart_id(order, user_id)
         # Without `order_status`, the text says that the other side closed their account.
         notifications.append(
-            Notification(
+            NewNotification(
                 user_id=recipient_id,
                 type=NotificationType.ORDER_STATUS,
                 ref_id=order.id,

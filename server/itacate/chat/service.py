@@ -9,7 +9,7 @@ from itacate.chat.models import Message
 from itacate.chat.queries import Chat, lock_chat
 from itacate.chat.schemas import ChatMessage, ChatSend
 from itacate.core.events import SocketEvent, get_chat_room, queue_event
-from itacate.notifications.models import Notification, NotificationType
+from itacate.notifications.models import NewNotification, Notification, NotificationType
 from itacate.notifications.service import create_notifications, mark_notifications_read
 from itacate.orders.models import Order
 from itacate.orders.policy import get_counterpart_id, get_role, get_unread_count, is_contact_open
@@ -71,7 +71,7 @@ async def replace_message_notification(
     recipient_id = get_counterpart_id(order, sender_id)
     params = {"order_id": order.id, "user_id": recipient_id}
     await session.exec(_DELETE_MESSAGE_NOTIFICATION, params=params)
-    notification = Notification(
+    notification = NewNotification(
         user_id=recipient_id,
         type=NotificationType.NEW_MESSAGE,
         ref_id=order.id,

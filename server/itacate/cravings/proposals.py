@@ -15,7 +15,7 @@ from itacate.cravings.service import lock_visible_craving, require_open_craving
 from itacate.kitchens.models import Kitchen
 from itacate.kitchens.queries import require_own_kitchen
 from itacate.moderation.words import reject_prohibited_words
-from itacate.notifications.models import Notification, NotificationType
+from itacate.notifications.models import NewNotification, NotificationType
 from itacate.notifications.service import create_notifications
 from itacate.orders.models import Fulfilment, Order, OrderSource, OrderStatus
 from itacate.orders.service import open_order
@@ -59,7 +59,7 @@ async def create_proposal(
     if craving.fulfilment is Fulfilment.PICKUP:
         proposal.delivery_mxn = Decimal(0)
     session.add(proposal)
-    notification = Notification(
+    notification = NewNotification(
         user_id=craving.customer_id,
         type=NotificationType.NEW_PROPOSAL,
         ref_id=craving_id,
@@ -146,7 +146,7 @@ async def accept_proposal(session: AsyncSession, proposal_id: UUID, user_id: UUI
     await close_craving_early(session, craving, CravingStatus.MATCHED)
     order = build_craving_order(proposal, craving, kitchen)
     await open_order(session, order, kitchen)
-    notification = Notification(
+    notification = NewNotification(
         user_id=order.cook_id,
         type=NotificationType.PROPOSAL_ACCEPTED,
         ref_id=order.id,

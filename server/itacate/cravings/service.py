@@ -15,7 +15,7 @@ from itacate.cravings.queries import get_craving_detail, list_cook_ids_in_range
 from itacate.cravings.schemas import CravingCreate
 from itacate.media.references import require_own_photos
 from itacate.moderation.words import reject_prohibited_words
-from itacate.notifications.models import Notification, NotificationType
+from itacate.notifications.models import NewNotification, NotificationType
 from itacate.notifications.service import create_notifications
 from itacate.users.guards import lock_active_user, require_complete_profile
 from itacate.users.models import Role
@@ -36,7 +36,7 @@ async def enforce_open_craving_quota(session: AsyncSession, customer_id: UUID) -
 async def notify_kitchens_in_range(session: AsyncSession, craving: Craving) -> None:
     cook_ids = await list_cook_ids_in_range(session, craving.customer_id, craving.lat, craving.lng)
     notifications = [
-        Notification(
+        NewNotification(
             user_id=cook_id,
             type=NotificationType.NEW_CRAVING_NEARBY,
             ref_id=craving.id,

@@ -7,7 +7,7 @@ from itacate.dishes.models import Dish
 from itacate.follows.models import Follow
 from itacate.kitchens.models import Kitchen
 from itacate.moderation.blocks import build_blocked_condition
-from itacate.notifications.models import Notification, NotificationType
+from itacate.notifications.models import NewNotification, NotificationType
 from itacate.notifications.service import create_notifications
 from itacate.users.models import Role, User
 
@@ -43,7 +43,7 @@ async def send_menu_alert(session: AsyncSession, kitchen: Kitchen) -> None:
         )
     )
     notifications = [
-        Notification(
+        NewNotification(
             user_id=follower_id,
             type=NotificationType.MENU_PUBLISHED,
             ref_id=kitchen.id,

@@ -25,16 +25,8 @@ class NotificationType(StrEnum):
 ORDER_NOTIFICATION_TYPES = (NotificationType.ORDER_STATUS, NotificationType.PROPOSAL_ACCEPTED)
 
 
-class Notification(Record, table=True):
-    """Also the push outbox. It stores no names or text, so deletion leaves none behind."""
-
-    __tablename__ = "notifications"
-    __table_args__ = (
-        Index(None, "user_id", "created_at", "id"),
-        Index(None, "user_id", postgresql_where=text("NOT read")),
-        Index(None, "actor_id", "user_id"),
-        Index(None, "push_due_at", postgresql_where=text("push_due_at IS NOT NULL")),
-    )
+class NewNotification(Record):
+    """A notification's columns. It is about ten times cheaper to construct than the table model."""
 
     user_id: UUID = Field(foreign_key="users.id")
     type: NotificationType = Field(sa_type=create_enum_type(NotificationType))
@@ -52,3 +44,15 @@ class Notification(Record, table=True):
     # Pydantic copies this default. With `default_factory=list` it would parse the signature of
     # `list` for each instance, which doubles the cost of notifying many recipients.
     pushed_session_ids: list[UUID] = Field(default=[], sa_type=ARRAY(Uuid))
+
+
+class Notification(NewNotification, table=True):
+    """Also the push outbox. It stores no names or text, so deletion leaves none behind."""
+
+    __tablename__ = "notifications"
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", postgresql_where=text("NOT read")),
+        Index(None, "actor_id", "user_id"),
+        Index(None, "push_due_at", postgresql_where=text("push_due_at IS NOT NULL")),
+    )

@@ -13,7 +13,7 @@ from itacate.auth.models import AuthSession
 from itacate.core.i18n import Language
 from itacate.kitchens.models import Kitchen
 from itacate.notifications import texts
-from itacate.notifications.models import Notification, NotificationType
+from itacate.notifications.models import NewNotification, NotificationType
 from itacate.notifications.schemas import NotificationItem
 from itacate.orders.models import Order, OrderSource
 from itacate.users.guards import IS_USER_ACTIVE
@@ -58,7 +58,7 @@ class RenderContext:
     orders_by_id: dict[UUID, Order]
 
     def render_notification(
-        self, notification: Notification, language: Language
+        self, notification: NewNotification, language: Language
     ) -> NotificationItem:
         template = texts.get_template(notification)
         values = {
@@ -77,13 +77,13 @@ class RenderContext:
             created_at=notification.created_at,
         )
 
-    def _get_actor_name(self, notification: Notification) -> str | None:
+    def _get_actor_name(self, notification: NewNotification) -> str | None:
         if notification.actor_id is None:
             return None
         actor = self.users_by_id[notification.actor_id]
         return actor.kitchen_name if notification.role == Role.CUSTOMER else actor.display_name
 
-    def _render_order_label(self, notification: Notification, language: Language) -> str:
+    def _render_order_label(self, notification: NewNotification, language: Language) -> str:
         order = self.orders_by_id.get(notification.ref_id)
         if order is None:
             return texts.UNKNOWN_ORDER_LABEL.render(language)
@@ -97,7 +97,7 @@ class RenderContext:
 
 
 async def load_render_context(
-    session: AsyncSession, notifications: Sequence[Notification]
+    session: AsyncSession, notifications: Sequence[NewNotification]
 ) -> RenderContext:
     """Takes at most two queries, however many `notifications` there are."""
     user_ids = {item.user_id for item in notifications} | {

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from itacate.core.i18n import LocalizedText
-from itacate.notifications.models import Notification, NotificationType
+from itacate.notifications.models import NewNotification, NotificationType
 from itacate.orders.models import OrderStatus
 from itacate.users.models import Role
 
@@ -116,7 +116,7 @@ _SERVER_CANCELLATION_BY_ROLE = {
 }
 
 
-def get_template(notification: Notification) -> Template:
+def get_template(notification: NewNotification) -> Template:
     if notification.is_reminder:
         return _ORDER_REMINDER
     if notification.type != NotificationType.ORDER_STATUS:

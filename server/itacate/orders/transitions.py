@@ -12,7 +12,7 @@ from itacate.core.errors import DomainError, ForbiddenError, NotFoundError
 from itacate.core.events import queue_resource_change
 from itacate.core.locks import Condition
 from itacate.dishes.models import Dish
-from itacate.notifications.models import Notification, NotificationType
+from itacate.notifications.models import NewNotification, NotificationType
 from itacate.notifications.service import create_notifications
 from itacate.orders.errors import InvalidTransitionError, MissingCancelReasonError
 from itacate.orders.models import Order, OrderStatus, OrderStatusEvent, ServerCancellationCause
@@ -51,8 +51,8 @@ def calculate_deadline(order: Order) -> datetime | None:
 
 def build_status_notification(
     order: Order, recipient_id: UUID, actor_id: UUID | None, *, is_reminder: bool = False
-) -> Notification:
-    return Notification(
+) -> NewNotification:
+    return NewNotification(
         user_id=recipient_id,
         type=NotificationType.ORDER_STATUS,
         ref_id=order.id,
@@ -89,7 +89,7 @@ async def apply_transitions(
     session: AsyncSession, transitions: Sequence[tuple[Order, OrderStatus]], actor_id: UUID | None
 ) -> None:
     """Changes each order and notifies its participants. No `actor_id` means the server."""
-    notifications: list[Notification] = []
+    notifications: list[NewNotification] = []
     # Sorting by dish makes concurrent batches lock dish rows in the same order.
     for order, status in sorted(transitions, key=lambda pair: str(pair[0].dish_id)):
         record_status(session, order, status)

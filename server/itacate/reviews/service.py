@@ -8,7 +8,7 @@ from itacate.core.errors import NotFoundError
 from itacate.media.references import release_photos, require_own_photos
 from itacate.moderation.blocks import is_blocked
 from itacate.moderation.words import reject_prohibited_words
-from itacate.notifications.models import Notification, NotificationType
+from itacate.notifications.models import NewNotification, NotificationType
 from itacate.notifications.service import create_notifications
 from itacate.orders.models import Order
 from itacate.orders.policy import get_counterpart_id, get_role
@@ -110,7 +110,7 @@ async def _notify_counterpart(session: AsyncSession, order: Order, author_id: UU
     recipient_id = get_counterpart_id(order, author_id)
     if await is_blocked(session, author_id, recipient_id):
         return
-    notification = Notification(
+    notification = NewNotification(
         user_id=recipient_id,
         type=NotificationType.NEW_REVIEW,
         ref_id=order.id,

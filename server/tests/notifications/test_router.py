@@ -1,6 +1,6 @@
 import pytest
 
-from itacate.notifications.models import NotificationType
+from itacate.notifications.models import Notification, NotificationType
 from itacate.orders.models import OrderStatus
 from itacate.users.models import Role
 from tests.support.factories import create_order, create_user, get_auth_headers
@@ -70,7 +70,9 @@ async def test_renders_every_type_and_status(client, session, language):
         {"type": "order_status", "order_status": "cancelled", "role": Role.COOK},
         {"type": "order_status", "order_status": "requested", "is_reminder": True},
     ]
-    session.add_all(build_notification(user.id, **fields) for fields in variants)
+    session.add_all(
+        Notification.model_validate(build_notification(user.id, **fields)) for fields in variants
+    )
     await session.commit()
 
     items = (await list_notifications(client, user.id, language))["items"]

@@ -3,7 +3,7 @@ from uuid import uuid4
 from itacate.auth.models import AuthSession, PushPlatform
 from itacate.core.clock import get_current_time
 from itacate.core.events import commit_and_publish_events
-from itacate.notifications.models import Notification, NotificationType
+from itacate.notifications.models import NewNotification, Notification, NotificationType
 from itacate.notifications.service import create_notifications
 from itacate.users.models import Role
 from tests.support.factories import save_record
@@ -20,14 +20,14 @@ async def create_device(session, user_id, **fields):
 
 def build_notification(user_id, **fields):
     defaults = {"type": NotificationType.NEW_REVIEW, "ref_id": uuid4(), "role": Role.CUSTOMER}
-    return Notification(user_id=user_id, **defaults | fields)
+    return NewNotification(user_id=user_id, **defaults | fields)
 
 
 async def notify_user(session, user_id, **fields):
     notification = build_notification(user_id, **fields)
     await create_notifications(session, [notification])
     await commit_and_publish_events(session)
-    return notification
+    return await session.get(Notification, notification.id)
 
 
 async def notify_cook_of_order(session, order, **fields):
