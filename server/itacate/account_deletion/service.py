@@ -3,17 +3,21 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.account_deletion.apple_revocation import schedule_apple_revocation
-from itacate.account_deletion.erasure import erase_user_data
+from itacate.account_deletion.erasure import erase_history_batch, erase_kitchen, erase_profile
 from itacate.account_deletion.queries import list_active_orders
+from itacate.account_deletion.tasks import ERASE_DELETED_ACCOUNTS_TASK
 from itacate.core.clock import get_current_time
 from itacate.core.errors import ConflictError
-from itacate.media.cleanup import delete_user_uploads
+from itacate.core.events import queue_task
 from itacate.moderation.models import SuspendedIdentity
 from itacate.moderation.suspended_identities import hash_auth_id
 from itacate.moderation.suspension import deactivate_account, lock_account
 from itacate.notifications.models import NewNotification, NotificationType
 from itacate.notifications.service import create_notifications
 from itacate.orders.policy import get_counterpart_id, get_role
+
+# Bounds the duration of the request. The worker erases the rest of a longer history.
+FIRST_BATCH_SIZE = 100
 
 
 async def delete_account(session: AsyncSession, user_id: UUID) -> None:
@@ -28,8 +32,13 @@ async def delete_account(session: AsyncSession, user_id: UUID) -> None:
     await deactivate_account(session, user)
     await _notify_counterparts_of_continuing_orders(session, user_id)
     await schedule_apple_revocation(session, user_id)
-    await erase_user_data(session, user)
-    await delete_user_uploads(session, user_id)
+    await erase_kitchen(session, user_id)
+    await erase_history_batch(session, user, FIRST_BATCH_SIZE)
+    if user.erasure_due_at:
+        queue_task(session, ERASE_DELETED_ACCOUNTS_TASK)
+    # Last, since changing the unique `auth_id` waits for, and then blocks, every transaction
+    # that inserts a reference to the user.
+    erase_profile(user)
 
 
 async def _notify_counterparts_of_continuing_orders(session: AsyncSession, user_id: UUID) -> None:

@@ -1,15 +1,15 @@
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.core.clock import get_current_time, get_local_date
+from itacate.core.events import queue_task
 from itacate.dishes.availability import build_on_sale_condition
 from itacate.dishes.models import Dish
-from itacate.follows.models import Follow
+from itacate.follows.models import PendingMenuAlert
 from itacate.kitchens.models import Kitchen
-from itacate.moderation.blocks import build_blocked_condition
-from itacate.notifications.models import NewNotification, NotificationType
-from itacate.notifications.service import create_notifications
-from itacate.users.models import Role, User
+
+SEND_MENU_ALERTS_TASK = "send_menu_alerts"
 
 
 async def has_dish_on_sale(session: AsyncSession, kitchen: Kitchen) -> bool:
@@ -20,11 +20,12 @@ async def has_dish_on_sale(session: AsyncSession, kitchen: Kitchen) -> bool:
         now=get_current_time(),
     )
     statement = select(Dish.id).join(Kitchen, is_on_sale).where(Kitchen.id == kitchen.id).limit(1)
-    return kitchen.active and (await session.exec(statement)).first() is not None
+    is_visible = kitchen.active and kitchen.hidden_at is None
+    return is_visible and (await session.exec(statement)).first() is not None
 
 
-async def send_menu_alert(session: AsyncSession, kitchen: Kitchen) -> None:
-    """Notifies the followers the first time on a local date that a dish can be ordered.
+async def queue_menu_alert(session: AsyncSession, kitchen: Kitchen) -> None:
+    """Has the worker notify the followers the first time on a local date that a dish is on sale.
 
     Requires the row lock on `kitchen`.
     """
@@ -32,24 +33,10 @@ async def send_menu_alert(session: AsyncSession, kitchen: Kitchen) -> None:
     if kitchen.last_menu_alert_date == today or not await has_dish_on_sale(session, kitchen):
         return
     kitchen.last_menu_alert_date = today
-
-    follower_ids = await session.exec(
-        select(Follow.user_id)
-        .join(User, col(User.id) == Follow.user_id)
-        .where(
-            Follow.kitchen_id == kitchen.id,
-            col(User.suspended_at).is_(None),
-            ~build_blocked_condition(col(Follow.user_id), kitchen.owner_id),
-        )
+    # After a worker outage, an earlier date's alert can still be pending and serves for this one.
+    await session.exec(
+        insert(PendingMenuAlert)
+        .values(kitchen_id=kitchen.id, created_at=get_current_time())
+        .on_conflict_do_nothing()
     )
-    notifications = [
-        NewNotification(
-            user_id=follower_id,
-            type=NotificationType.MENU_PUBLISHED,
-            ref_id=kitchen.id,
-            role=Role.CUSTOMER,
-            actor_id=kitchen.owner_id,
-        )
-        for follower_id in follower_ids
-    ]
-    await create_notifications(session, notifications)
+    queue_task(session, SEND_MENU_ALERTS_TASK)

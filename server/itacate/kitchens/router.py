@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from itacate.auth.dependencies import CurrentCaller
 from itacate.core.events import commit_and_publish_events
 from itacate.core.runtime import SessionDep
-from itacate.follows.alerts import send_menu_alert
+from itacate.follows.alerts import queue_menu_alert
 from itacate.kitchens import queries, service
 from itacate.kitchens.schemas import KitchenActivityUpdate, KitchenInput, OwnKitchen
 
@@ -21,7 +21,7 @@ async def save_own_kitchen(
 ) -> OwnKitchen:
     kitchen = await service.save_kitchen(session, caller.user_id, body)
     # A later `closesAt` or a change of `active` can put today's dishes on sale.
-    await send_menu_alert(session, kitchen)
+    await queue_menu_alert(session, kitchen)
     await commit_and_publish_events(session)
     return service.build_own_kitchen(kitchen)
 
@@ -33,6 +33,6 @@ async def update_kitchen_activity(
     """Pauses or resumes the kitchen."""
     kitchen = await service.lock_own_kitchen(session, caller.user_id)
     kitchen.active = body.active
-    await send_menu_alert(session, kitchen)
+    await queue_menu_alert(session, kitchen)
     await commit_and_publish_events(session)
     return service.build_own_kitchen(kitchen)

@@ -2,10 +2,11 @@ import asyncio
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, exists, or_
+from sqlalchemy import Delete, any_, exists, or_
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from itacate.core.batches import build_batch_delete
 from itacate.core.clock import get_current_time
 from itacate.core.events import commit_and_publish_events
 from itacate.cravings.models import Craving
@@ -40,14 +41,15 @@ async def delete_unreferenced_uploads(session: AsyncSession) -> None:
     """Examines only the uploads whose `check_at` is due, and commits each batch."""
     while due_urls := await _lock_due_uploads(session):
         # This statement follows the lock, so it sees each reference committed before the lock.
-        await _delete_uploads(session, _URL.in_(due_urls), ~_IS_REFERENCED)
+        await _delete_uploads(session, delete(Upload).where(_URL.in_(due_urls), ~_IS_REFERENCED))
         await session.exec(update(Upload).where(_URL.in_(due_urls)).values(check_at=None))
         await commit_and_publish_events(session)
 
 
-async def delete_user_uploads(session: AsyncSession, user_id: UUID) -> None:
-    """Deletes the files at once, so call it last before the commit."""
-    await _delete_uploads(session, col(Upload.owner_id) == user_id)
+async def delete_user_uploads(session: AsyncSession, user_id: UUID, batch_size: int) -> int:
+    """Returns the upload count. Deletes the files at once, so call it last before the commit."""
+    statement = build_batch_delete(Upload, user_id == _OWNER_ID)
+    return await _delete_uploads(session, statement, batch_size=batch_size)
 
 
 async def _lock_due_uploads(session: AsyncSession) -> Sequence[str]:
@@ -61,7 +63,8 @@ async def _lock_due_uploads(session: AsyncSession) -> Sequence[str]:
     return result.all()
 
 
-async def _delete_uploads(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
-    result = await session.exec(delete(Upload).where(*conditions).returning(_URL))
+async def _delete_uploads(session: AsyncSession, statement: Delete, **parameters: object) -> int:
+    urls = (await session.exec(statement.returning(_URL), params=parameters)).scalars().all()
     # The files go before the commit, so a crash leaves rows to retry and never an orphaned file.
-    await asyncio.to_thread(delete_photo_files, result.scalars().all())
+    await asyncio.to_thread(delete_photo_files, urls)
+    return len(urls)

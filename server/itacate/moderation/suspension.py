@@ -31,17 +31,22 @@ async def lock_account(session: AsyncSession, user_id: UUID) -> User:
     return users[0]
 
 
+async def lock_active_orders(session: AsyncSession, user_id: UUID) -> None:
+    """Erasure updates orders in any sequence, so those that continue are first locked by ID."""
+    await lock_orders(
+        session, build_participant_condition(user_id), col(Order.finished_at).is_(None)
+    )
+
+
 async def deactivate_account(session: AsyncSession, user: User) -> None:
     """The effects that suspension and deletion share. `user` must be locked."""
     await revoke_user_sessions(session, user.id)
     await cancel_cravings_by_server(session, col(Craving.customer_id) == user.id)
     kitchen_ids = select(Kitchen.id).where(Kitchen.owner_id == user.id).correlate(None)
     await withdraw_proposals_by_server(session, col(Proposal.kitchen_id).in_(kitchen_ids))
-    is_participant = build_participant_condition(user.id)
-    # Deletion goes on to update the orders that continue, so all are locked together in ID order.
-    await lock_orders(session, is_participant, col(Order.finished_at).is_(None))
+    await lock_active_orders(session, user.id)
     await cancel_orders_by_server(
-        session, is_participant, col(Order.status).in_(CANCELLABLE_STATUSES)
+        session, build_participant_condition(user.id), col(Order.status).in_(CANCELLABLE_STATUSES)
     )
     await session.exec(
         update(Kitchen).where(col(Kitchen.owner_id) == user.id).values(hidden_at=get_current_time())

@@ -14,6 +14,7 @@ from itacate.orders.models import Order, OrderSource
 from itacate.reviews.models import Review, ReviewTargetType
 from itacate.reviews.ratings import ReviewTarget
 from itacate.reviews.schemas import RatingSummary, ReviewAuthor, ReviewDetail, ReviewPage
+from itacate.users.guards import IS_USER_ACTIVE
 from itacate.users.models import User
 
 
@@ -68,7 +69,8 @@ async def list_reviews(
     statement = _SELECT_REVIEWS.where(
         col(Review.target_id) == target.id,
         col(Review.hidden_at).is_(None),
-        col(User.suspended_at).is_(None),
+        # Also true without an author. A deleted author remains until the review is erased.
+        IS_USER_ACTIVE,
         or_(author_id.is_(None), ~build_blocked_condition(author_id, viewer_id)),
     )
     result = await session.exec(

@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import Integer, String
+from sqlalchemy import Index, Integer, String, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field
 
@@ -17,6 +17,9 @@ class User(Record, table=True):
     """A deleted account keeps this row, emptied, so that its orders still open."""
 
     __tablename__ = "users"
+    __table_args__ = (
+        Index(None, "erasure_due_at", postgresql_where=text("erasure_due_at IS NOT NULL")),
+    )
 
     auth_id: str | None = Field(unique=True)
     display_name: str | None = None
@@ -34,6 +37,8 @@ class User(Record, table=True):
     terms_accepted_at: datetime | None = None
     suspended_at: datetime | None = None
     deleted_at: datetime | None = None
+    # Set while part of a deleted account's history may remain for the worker to erase.
+    erasure_due_at: datetime | None = None
 
     @property
     def is_active(self) -> bool:

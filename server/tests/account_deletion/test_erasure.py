@@ -1,5 +1,6 @@
 """An account with every kind of record is deleted, then every table and file is searched."""
 
+import asyncio
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -7,7 +8,9 @@ import pytest
 from sqlalchemy import text
 from sqlmodel import select
 
+from itacate.account_deletion import service, tasks
 from itacate.core.clock import get_current_time
+from itacate.core.events import TaskEvent
 from itacate.moderation.models import Report
 from itacate.orders.models import Order
 from itacate.tables import metadata
@@ -183,6 +186,15 @@ async def find_tables_containing(session, values):
     return table_names
 
 
+def list_file_urls(settings):
+    return {f"/media/{path.name}" for path in settings.media_directory.iterdir()}
+
+
+def list_photo_and_thumbnail_urls(account):
+    [photo_url] = account.photo_urls
+    return {photo_url, photo_url.replace(".jpg", ".thumb.jpg")}
+
+
 async def test_no_table_holds_an_erased_value(session, account):
     erased_values = ERASED_VALUES + account.photo_urls
     assert await find_tables_containing(session, erased_values) == {
@@ -205,9 +217,7 @@ async def test_only_shared_records_name_the_account(session, account):
 async def test_media_directory_keeps_only_other_users_files(settings, account, counterpart):
     await account.send_request("DELETE", "/me")
 
-    file_urls = {f"/media/{path.name}" for path in settings.media_directory.iterdir()}
-    [photo_url] = counterpart.photo_urls
-    assert file_urls == {photo_url, photo_url.replace(".jpg", ".thumb.jpg")}
+    assert list_file_urls(settings) == list_photo_and_thumbnail_urls(counterpart)
 
 
 async def test_counterpart_history_still_opens(client, account, counterpart):
@@ -254,3 +264,86 @@ async def test_review_score_stays_without_author(client, account, counterpart):
     [review] = page["items"]
     assert (review["emojiScore"], review["author"], review["comment"]) == (4, None, None)
     assert page["summary"]["ratingAvg"] == 4
+
+
+@pytest.fixture
+def single_record_batches(monkeypatch):
+    """Makes the account's history longer than a batch."""
+    monkeypatch.setattr(service, "FIRST_BATCH_SIZE", 1)
+    monkeypatch.setattr(tasks, "BATCH_SIZE", 1)
+
+
+async def test_short_history_enqueues_no_erasure(account, published_events):
+    await account.send_request("DELETE", "/me")
+
+    assert TaskEvent("erase_deleted_accounts", ()) not in published_events
+
+
+@pytest.mark.usefixtures("single_record_batches")
+async def test_long_history_enqueues_erasure(account, published_events):
+    await account.send_request("DELETE", "/me")
+
+    assert TaskEvent("erase_deleted_accounts", ()) in published_events
+
+
+@pytest.mark.usefixtures("single_record_batches")
+async def test_request_erases_profile_and_kitchen_despite_long_history(session, account):
+    await account.send_request("DELETE", "/me")
+
+    table_names = await find_tables_containing(session, ERASED_VALUES)
+    assert table_names & {"users", "auth_sessions", "kitchens", "orders"} == {"orders"}
+
+
+@pytest.mark.usefixtures("single_record_batches")
+async def test_task_erases_rest_of_long_history(session, account):
+    await account.send_request("DELETE", "/me")
+
+    await tasks.erase_deleted_accounts(session)
+
+    assert await find_tables_containing(session, ERASED_VALUES + account.photo_urls) == set()
+    assert await find_tables_containing(session, [str(account.id)]) == TABLES_THAT_KEEP_THE_USER_ID
+
+
+@pytest.mark.usefixtures("single_record_batches")
+async def test_task_deletes_remaining_photo_files(session, settings, account, counterpart):
+    await account.send_request("DELETE", "/me")
+
+    await tasks.erase_deleted_accounts(session)
+
+    assert list_file_urls(settings) == list_photo_and_thumbnail_urls(counterpart)
+
+
+@pytest.mark.usefixtures("single_record_batches")
+async def test_concurrent_tasks_finish_erasure(session, runtime, account):
+    await account.send_request("DELETE", "/me")
+
+    async with runtime.open_session() as first, runtime.open_session() as second:
+        await asyncio.gather(*map(tasks.erase_deleted_accounts, [first, second]))
+
+    assert await find_tables_containing(session, ERASED_VALUES) == set()
+
+
+@pytest.mark.usefixtures("single_record_batches")
+async def test_reviews_that_await_erasure_are_not_listed(account, counterpart):
+    await account.send_request("DELETE", "/me")
+
+    kitchen_id = (await counterpart.send_request("GET", "/me"))["kitchenId"]
+    pages = [
+        await counterpart.send_request("GET", path)
+        for path in [f"/kitchens/{kitchen_id}/reviews", "/me/reviews"]
+    ]
+    # Of the account's two reviews, the request erased one.
+    assert [review["comment"] for page in pages for review in page["items"]] == [None]
+
+
+@pytest.mark.usefixtures("single_record_batches")
+async def test_records_that_await_erasure_reveal_no_contact(client, account, counterpart):
+    await account.send_request("DELETE", "/me")
+
+    orders = [
+        order
+        for state in ["active", "history"]
+        for order in await fetch_items(client, "/orders", counterpart.id, role="cook", state=state)
+    ]
+    cravings = await fetch_items(client, "/cravings/applied", counterpart.id)
+    assert {(item["lat"], item["addressDetails"]) for item in orders + cravings} == {(None, None)}

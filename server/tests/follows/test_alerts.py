@@ -5,7 +5,9 @@ import pytest
 from sqlmodel import select
 
 from itacate.core.clock import get_current_time
+from itacate.core.events import TaskEvent
 from itacate.follows.models import Follow
+from itacate.follows.tasks import send_menu_alerts
 from itacate.notifications.models import Notification
 from tests.support.factories import (
     create_block,
@@ -16,6 +18,7 @@ from tests.support.factories import (
     save_record,
 )
 from tests.support.marketplace import get_past_date, post_dish
+from tests.support.moderation import suspend_user
 
 
 async def create_follower(session, kitchen, **fields):
@@ -24,7 +27,8 @@ async def create_follower(session, kitchen, **fields):
     return follower
 
 
-async def list_alerts(session):
+async def send_and_list_alerts(session):
+    await send_menu_alerts(session)
     columns = select(Notification.user_id, Notification.type, Notification.ref_id)
     return (await session.exec(columns)).all()
 
@@ -35,18 +39,19 @@ async def test_concurrent_publications_send_one_alert(client, session):
 
     await asyncio.gather(*(post_dish(client, kitchen, portionsLeft=5) for _ in range(3)))
 
-    assert await list_alerts(session) == [(follower.id, "menu_published", kitchen.id)]
+    assert await send_and_list_alerts(session) == [(follower.id, "menu_published", kitchen.id)]
 
 
 async def test_next_date_sends_another_alert(client, session, time_machine):
     kitchen = await create_kitchen(session)
     await create_follower(session, kitchen)
     await post_dish(client, kitchen, portionsLeft=5)
+    await send_menu_alerts(session)
 
     time_machine.move_to(get_current_time() + timedelta(days=1))
     await post_dish(client, kitchen, portionsLeft=5)
 
-    assert len(await list_alerts(session)) == 2
+    assert len(await send_and_list_alerts(session)) == 2
 
 
 async def test_repeating_last_menu_sends_alert(client, session):
@@ -56,7 +61,7 @@ async def test_repeating_last_menu_sends_alert(client, session):
 
     await client.post("/me/menu/repeat", headers=get_auth_headers(kitchen.owner_id))
 
-    assert len(await list_alerts(session)) == 1
+    assert len(await send_and_list_alerts(session)) == 1
 
 
 @pytest.mark.parametrize(
@@ -73,7 +78,7 @@ async def test_dish_not_on_sale_sends_no_alert(
     response = await post_dish(client, kitchen, portionsLeft=portion_count)
 
     assert response.status_code == 201
-    assert await list_alerts(session) == []
+    assert await send_and_list_alerts(session) == []
 
 
 async def resume_kitchen(client, kitchen):
@@ -90,7 +95,7 @@ async def test_menu_published_during_pause_sends_one_alert_on_resume(client, ses
     await resume_kitchen(client, kitchen)
     await resume_kitchen(client, kitchen)
 
-    assert len(await list_alerts(session)) == 1
+    assert len(await send_and_list_alerts(session)) == 1
 
 
 async def test_resume_without_menu_sends_no_alert(client, session):
@@ -100,7 +105,7 @@ async def test_resume_without_menu_sends_no_alert(client, session):
 
     await resume_kitchen(client, kitchen)
 
-    assert await list_alerts(session) == []
+    assert await send_and_list_alerts(session) == []
 
 
 async def test_menu_published_after_closing_sends_alert_when_hours_are_extended(
@@ -115,7 +120,7 @@ async def test_menu_published_after_closing_sends_alert_when_hours_are_extended(
 
     await client.put("/me/kitchen", json={**body, "closesAt": "18:00"}, headers=headers)
 
-    assert len(await list_alerts(session)) == 1
+    assert len(await send_and_list_alerts(session)) == 1
 
 
 async def test_blocked_and_suspended_followers_get_no_alert(client, session):
@@ -126,7 +131,7 @@ async def test_blocked_and_suspended_followers_get_no_alert(client, session):
 
     await post_dish(client, kitchen, portionsLeft=5)
 
-    assert [alert.user_id for alert in await list_alerts(session)] == [follower.id]
+    assert [alert.user_id for alert in await send_and_list_alerts(session)] == [follower.id]
 
 
 async def test_query_count_is_independent_of_follower_count(client, session, executed_statements):
@@ -137,6 +142,58 @@ async def test_query_count_is_independent_of_follower_count(client, session, exe
             await create_follower(session, kitchen)
         executed_statements.clear()
         await post_dish(client, kitchen, portionsLeft=5)
+        await send_menu_alerts(session)
         query_counts.append(len(executed_statements))
 
     assert query_counts[0] == query_counts[1]
+
+
+async def test_publication_enqueues_the_task(client, session, published_events):
+    await post_dish(client, await create_kitchen(session), portionsLeft=5)
+
+    assert TaskEvent("send_menu_alerts", ()) in published_events
+
+
+async def test_concurrent_workers_send_each_alert_once(client, session, runtime):
+    kitchens = [await create_kitchen(session) for _ in range(4)]
+    for kitchen in kitchens:
+        await create_follower(session, kitchen)
+        await post_dish(client, kitchen, portionsLeft=5)
+
+    async with runtime.open_session() as first, runtime.open_session() as second:
+        await asyncio.gather(send_menu_alerts(first), send_menu_alerts(second))
+
+    alerts = await send_and_list_alerts(session)
+    assert sorted(alert.ref_id for alert in alerts) == sorted(kitchen.id for kitchen in kitchens)
+
+
+async def test_alert_is_dropped_when_menu_ends_before_task_runs(client, session, time_machine):
+    kitchen = await create_kitchen(session)
+    await create_follower(session, kitchen)
+    await post_dish(client, kitchen, portionsLeft=5)
+
+    time_machine.move_to(get_current_time() + timedelta(days=1))
+
+    assert await send_and_list_alerts(session) == []
+
+
+async def test_alert_is_dropped_when_cook_is_suspended_before_task_runs(client, session):
+    kitchen = await create_kitchen(session)
+    await create_follower(session, kitchen)
+    await post_dish(client, kitchen, portionsLeft=5)
+
+    await suspend_user(session, kitchen.owner_id)
+
+    assert await send_and_list_alerts(session) == []
+
+
+async def test_worker_outage_over_two_dates_sends_one_alert(client, session, time_machine):
+    kitchen = await create_kitchen(session)
+    await create_follower(session, kitchen)
+    await post_dish(client, kitchen, portionsLeft=5)
+
+    time_machine.move_to(get_current_time() + timedelta(days=1))
+    response = await post_dish(client, kitchen, portionsLeft=5)
+
+    assert response.status_code == 201
+    assert len(await send_and_list_alerts(session)) == 1

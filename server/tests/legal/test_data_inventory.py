@@ -24,7 +24,7 @@ DISCLOSURES_BY_TABLE = {
     "idempotency_keys": ("huella de algunas solicitudes", "hash of some requests"),
     "suspended_identities": ("huella irreversible", "irreversible hash"),
 }
-TABLES_WITHOUT_PERSONAL_DATA = {"prohibited_words"}
+TABLES_WITHOUT_PERSONAL_DATA = {"prohibited_words", "pending_menu_alerts"}
 
 
 def test_every_table_is_classified():

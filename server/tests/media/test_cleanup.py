@@ -165,7 +165,7 @@ async def test_deletes_uploads_of_one_user(session, user, media_directory):
     await store_photo(session, user)
     other_upload = await store_photo(session, await create_user(session))
 
-    await cleanup.delete_user_uploads(session, user.id)
+    await cleanup.delete_user_uploads(session, user.id, batch_size=100)
 
     assert await list_upload_urls(session) == [other_upload.url]
     assert count_files(media_directory) == 2

@@ -6,12 +6,15 @@ from alembic import command
 from pydantic import SecretStr
 from sqlalchemy import NullPool, text
 from sqlalchemy.ext.asyncio import create_async_engine
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
 from typer.testing import CliRunner
 
 from dev.databases import create_database_if_missing, drop_database
 from itacate import cli
 from itacate.core.database import get_database_url
 from itacate.core.migration import create_alembic_config, upgrade_database
+from itacate.users.models import User
 
 # Alembic's own comparison skips check constraints and the expressions and predicates of indexes.
 SELECT_DEFINITIONS = text("""
@@ -26,6 +29,14 @@ SELECT_DEFINITIONS = text("""
         UNION ALL SELECT indrelid, pg_get_indexdef(indexrelid) FROM pg_index
     ) definitions ON table_id = pg_class.oid
     WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND relname <> 'alembic_version'
+""")
+
+INSERT_FIRST_RELEASE_USER = text("""
+    INSERT INTO users (
+        id, created_at, auth_id, display_name, is_cook, rating_count, score_counts,
+        muted_notification_types
+    )
+    VALUES (gen_random_uuid(), now(), 'google:ana', 'Ana', false, 0, '{0,0,0,0,0}', '{}')
 """)
 
 
@@ -58,3 +69,15 @@ async def test_downgrade_removes_every_table(empty_engine):
     await asyncio.to_thread(command.downgrade, create_alembic_config(), "base")
 
     assert await load_definitions(empty_engine) == set()
+
+
+async def test_upgrade_from_first_release_keeps_stored_account(empty_engine):
+    await asyncio.to_thread(command.upgrade, create_alembic_config(), "0001")
+    async with empty_engine.begin() as connection:
+        await connection.execute(INSERT_FIRST_RELEASE_USER)
+
+    await asyncio.to_thread(upgrade_database)
+
+    async with AsyncSession(empty_engine) as session:
+        user = (await session.exec(select(User))).one()
+    assert (user.display_name, user.is_active, user.erasure_due_at) == ("Ana", True, None)
