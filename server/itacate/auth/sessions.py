@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from itacate.auth.models import AuthSession
 from itacate.auth.tokens import decode_session_id
 from itacate.core.clock import get_current_time
+from itacate.core.database import acquire_connection
 from itacate.core.errors import UnauthorizedError
 from itacate.core.i18n import Language
 
@@ -32,7 +33,7 @@ async def authenticate_token(
 ) -> Caller:
     """Runs before any other work in `session`, since it commits the session row's last use."""
     auth_session_id = decode_session_id(token)
-    connection = await session.connection()
+    connection = await acquire_connection(session)
     result = await connection.execute(_SELECT_SESSION, {"auth_session_id": auth_session_id})
     row = result.first()
     if row is None:

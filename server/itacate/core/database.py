@@ -1,7 +1,10 @@
-from sqlalchemy import URL, make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+import asyncio
 
-from itacate.core.settings import Settings
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from itacate.core.settings import Settings, get_settings
 
 
 def get_database_url(settings: Settings) -> URL:
@@ -19,3 +22,14 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         # The default cache of 100 statements per connection is smaller than the API's working set.
         connect_args={"timeout": 5, "prepared_statement_cache_size": 300},
     )
+
+
+async def acquire_connection(session: AsyncSession) -> AsyncConnection:
+    """Serves callers in arrival order when the pool is exhausted.
+
+    The pool gives a returned connection to a new caller before it resumes a waiting one, which
+    then waits again at the end of the queue. With the lock, one caller at a time waits there.
+    """
+    checkout_lock: asyncio.Lock = session.info["checkout_lock"]
+    async with asyncio.timeout(get_settings().database_pool_timeout_seconds), checkout_lock:
+        return await session.connection()

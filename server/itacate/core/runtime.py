@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated, cast
 
@@ -22,6 +23,7 @@ class Runtime:
         redis_url = settings.redis_url.get_secret_value()
         self.engine = create_database_engine(settings)
         self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.checkout_lock = asyncio.Lock()
         self.celery = create_celery(settings)
         self.rate_limiter = RateLimiter(redis_url, settings.redis_key_prefix)
         self.socket_manager = SocketManager(
@@ -35,7 +37,7 @@ class Runtime:
         return AsyncSession(
             self.autocommit_engine if autocommit else self.engine,
             expire_on_commit=False,
-            info={"event_publisher": self.event_publisher},
+            info={"event_publisher": self.event_publisher, "checkout_lock": self.checkout_lock},
         )
 
     async def close(self) -> None:
