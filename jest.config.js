@@ -27,7 +27,10 @@ function createProject(platform) {
       '@shopify/flash-list/jestSetup',
       '<rootDir>/dev/jest/mockNativeLibraries.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/dev/jest/unmountAfterEach.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/dev/jest/unmountAfterEach.js',
+      '<rootDir>/dev/jest/clearQueryTimers.js',
+    ],
     clearMocks: true,
   };
 }

@@ -1,6 +1,5 @@
 /// <reference types="jest" />
 import type { InitialState } from '@react-navigation/native';
-import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler, type ReactElement } from 'react';
 
@@ -28,7 +27,6 @@ import { createFakeServices, type FakeServices } from '../fakes/createFakeServic
 import { findInaccessibleControls } from './accessibility';
 
 type ScreenParamList = Omit<RootStackParamList, 'Tabs'> & TabParamList;
-type NodeTimer = { unref: () => ReturnType<typeof setTimeout> };
 type ScreenName = keyof ScreenParamList;
 
 export type TestEnvironment = { api: FakeApi; socket: FakeSocket; services: FakeServices };
@@ -48,14 +46,6 @@ const GATE_NAMES: ScreenName[] = ['SignIn', 'ProfileSetup', 'LocationGate'];
 const TAB_NAMES: ScreenName[] = ['Map', 'Orders', 'Cravings', 'Dishes', 'Profile'];
 
 configure({ asyncUtilTimeout: 5_000 });
-
-// The cache's garbage collection timers run for days and would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => (setTimeout(callback, delay) as unknown as NodeTimer).unref(),
-  clearTimeout: timerId => clearTimeout(timerId),
-  setInterval: (callback, delay) => setInterval(callback, delay),
-  clearInterval: timerId => clearInterval(timerId),
-});
 
 /** A stack screen opens above the Profile tab, so that it has a screen to go back to. */
 function buildInitialState(name: ScreenName, params: object | undefined): InitialState | undefined {
