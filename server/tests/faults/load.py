@@ -74,19 +74,20 @@ class Account:
         await self.call_api("PATCH", "/me", {"phoneE164": PHONE_NUMBER})
         await self.call_api("PUT", "/me/push-token", {"token": push_token, "platform": "ios"})
 
-    async def connect_socket(self):
+    async def connect_socket(self, **options):
         await self.socket.client.disconnect()
         self.socket = SocketClient()
         # The query shows whether the handshake's URL reaches the log.
         url = f"{self.client.base_url}?lat={CENTER['lat']}"
-        await self.socket.connect(url, auth={"token": self.token})
+        await self.socket.connect(url, auth={"token": self.token}, **options)
 
     async def send_message(self, order_id):
         payload = {"orderId": order_id, "body": MESSAGE_BODY, "clientId": uuid4().hex}
         while True:
             with suppress(SocketIOError):
                 if not self.socket.is_connected:
-                    await self.connect_socket()
+                    # A process that is killed during the handshake costs the whole `wait_timeout`.
+                    await self.connect_socket(wait_timeout=ACKNOWLEDGEMENT_TIMEOUT_SECONDS)
                 acknowledgement = await self.socket.client.call(
                     "chat:send", payload, timeout=ACKNOWLEDGEMENT_TIMEOUT_SECONDS
                 )

@@ -31,9 +31,9 @@ class SocketClient:
     def message_bodies(self):
         return [message["body"] for message in self.events["chat:message"]]
 
-    async def connect(self, url, **options):
+    async def connect(self, url, wait_timeout=WAIT_TIMEOUT_SECONDS, **options):
         await self.client.connect(
-            url, transports=["websocket"], wait_timeout=WAIT_TIMEOUT_SECONDS, **options
+            url, transports=["websocket"], wait_timeout=wait_timeout, **options
         )
 
     async def join_chat(self, order):
