@@ -10,6 +10,7 @@ import { createStyles, spacing } from '@app/theme';
 
 import { IconButton } from './IconButton';
 import { ModalOverlay } from './ModalOverlay';
+import { Notice } from './Notice';
 import { Text } from './Text';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 import { useSheetMotion } from './useSheetMotion';
@@ -18,6 +19,8 @@ interface SheetPanelProps {
   onClose: () => void;
   title: string;
   overline?: string;
+  /** Shown above the footer, where it is visible at any scroll position. */
+  error?: string | null;
   footer?: ReactNode;
   children?: ReactNode;
 }
@@ -43,7 +46,7 @@ export function Sheet({ visible, onHidden, ...panelProps }: SheetProps) {
   );
 }
 
-function SheetPanel({ onClose, title, overline, footer, children }: SheetPanelProps) {
+function SheetPanel({ onClose, title, overline, error, footer, children }: SheetPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
@@ -90,7 +93,12 @@ function SheetPanel({ onClose, title, overline, footer, children }: SheetPanelPr
           {children}
         </View>
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.footer}>
+          {error ? <Notice tone="error" message={error} /> : null}
+          {footer}
+        </View>
+      ) : null}
     </Animated.View>
   );
 }

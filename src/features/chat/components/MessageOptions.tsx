@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Order } from '@api/endpoints/orders';
-import { Button, Card, Notice, Sheet, Text } from '@components/ui';
+import { Button, Card, Sheet, Text } from '@components/ui';
 import { SafetyMenu } from '@features/moderation/components/SafetyMenu';
 
 import type { TimelineEntry } from '../chatTimeline';
@@ -45,6 +45,7 @@ export function MessageOptions({ order, entry, onClose }: MessageOptionsProps) {
       visible
       onClose={onClose}
       title={t('status.refused')}
+      error={entry.refusalMessage}
       footer={
         <>
           {order.canChat && <Button label={t('actions.resend')} onPress={resendMessage} />}
@@ -57,7 +58,6 @@ export function MessageOptions({ order, entry, onClose }: MessageOptionsProps) {
           {entry.body}
         </Text>
       </Card>
-      {entry.refusalMessage ? <Notice tone="error" message={entry.refusalMessage} /> : null}
     </Sheet>
   );
 }

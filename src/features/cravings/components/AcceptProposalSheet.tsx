@@ -7,7 +7,7 @@ import { getErrorMessage } from '@api/ApiError';
 import type { Craving, Proposal } from '@api/endpoints/cravings';
 import { useIsOffline } from '@api/useIsOffline';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { Button, Notice, Sheet, useToast } from '@components/ui';
+import { Button, Sheet, useToast } from '@components/ui';
 import { formatMoney } from '@utils/money';
 
 import { getPendingProposals } from '../cravingRules';
@@ -54,17 +54,14 @@ export function AcceptProposalSheet({ craving, proposal, onClose }: AcceptPropos
       overline={t('accept.overline')}
       title={proposal.kitchen.name}
       onClose={dismissSheet}
+      error={isAvailable ? error && getErrorMessage(error) : t('accept.unavailable')}
       footer={
-        <>
-          {!isAvailable && <Notice tone="error" message={t('accept.unavailable')} />}
-          {isAvailable && error && <Notice tone="error" message={getErrorMessage(error)} />}
-          <Button
-            label={t('accept.confirm', { total: formatMoney(proposal.totalMxn) })}
-            loading={isPending}
-            disabled={isOffline || !isAvailable}
-            onPress={acceptProposal}
-          />
-        </>
+        <Button
+          label={t('accept.confirm', { total: formatMoney(proposal.totalMxn) })}
+          loading={isPending}
+          disabled={isOffline || !isAvailable}
+          onPress={acceptProposal}
+        />
       }
     >
       <ProposalBadges craving={craving} proposal={proposal} />

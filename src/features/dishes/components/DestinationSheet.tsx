@@ -80,6 +80,7 @@ export function DestinationSheet({
       visible={visible}
       title={t('destination.title')}
       onClose={onClose}
+      error={form.submitError}
       footer={
         <>
           {!isInRange && (
@@ -88,7 +89,6 @@ export function DestinationSheet({
               message={t('destination.outOfRange', { radius: formatDistance(radiusMeters) })}
             />
           )}
-          {form.submitError ? <Notice tone="error" message={form.submitError} /> : null}
           <Button
             label={t('destination.confirm')}
             loading={form.isSubmitting}

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { MenuDish } from '@api/endpoints/menu';
 import { useIsOffline } from '@api/useIsOffline';
 import { useForm } from '@components/form';
-import { Button, Chip, ChipGroup, Notice, Sheet, TextField, useToast } from '@components/ui';
+import { Button, Chip, ChipGroup, Sheet, TextField, useToast } from '@components/ui';
 
 import { getSuggestedPortions, portionsField } from '../dishSchema';
 import { useDishAvailability } from '../hooks/useOwnDishes';
@@ -40,6 +40,7 @@ export function PublishDishSheet({ dish, onClose }: PublishDishSheetProps) {
       onClose={onClose}
       overline={dish.title}
       title={t('portions.question')}
+      error={form.submitError}
       footer={
         <Button
           label={t('publish')}
@@ -67,7 +68,6 @@ export function PublishDishSheet({ dish, onClose }: PublishDishSheetProps) {
           />
         ))}
       </ChipGroup>
-      {form.submitError ? <Notice tone="error" message={form.submitError} /> : null}
     </Sheet>
   );
 }

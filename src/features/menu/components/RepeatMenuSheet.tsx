@@ -6,7 +6,7 @@ import { getErrorMessage } from '@api/ApiError';
 import type { LastMenu } from '@api/endpoints/menu';
 import { useIsOffline } from '@api/useIsOffline';
 import { useFormatters } from '@app/i18n';
-import { Button, ListRow, Notice, Photo, Sheet, Text } from '@components/ui';
+import { Button, ListRow, Photo, Sheet, Text } from '@components/ui';
 import { formatMoney } from '@utils/money';
 
 import { useRepeatLastMenu } from '../hooks/useLastMenu';
@@ -28,16 +28,14 @@ export function RepeatMenuSheet({ lastMenu, onClose }: RepeatMenuSheetProps) {
       onClose={onClose}
       overline={format.day(parseISO(lastMenu.menuDate))}
       title={t('repeat.title')}
+      error={repetition.error && getErrorMessage(repetition.error)}
       footer={
-        <>
-          {repetition.error && <Notice tone="error" message={getErrorMessage(repetition.error)} />}
-          <Button
-            label={t('repeat.confirm', { count: lastMenu.dishes.length })}
-            loading={repetition.isPending}
-            disabled={isOffline}
-            onPress={() => repetition.mutate(undefined, { onSuccess: onClose })}
-          />
-        </>
+        <Button
+          label={t('repeat.confirm', { count: lastMenu.dishes.length })}
+          loading={repetition.isPending}
+          disabled={isOffline}
+          onPress={() => repetition.mutate(undefined, { onSuccess: onClose })}
+        />
       }
     >
       <Text color="textSecondary">{t('repeat.hint')}</Text>

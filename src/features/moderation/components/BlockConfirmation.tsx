@@ -17,19 +17,30 @@ const EFFECTS = [
   { key: 'contact', icon: MessageCircleOff },
 ] as const;
 
-interface BlockConfirmationProps {
+export function BlockEffects() {
+  const { t } = useTranslation('moderation');
+
+  return (
+    <>
+      {EFFECTS.map(({ key, icon }) => (
+        <View key={key} style={styles.effect}>
+          <IconTile icon={icon} tone="neutral" />
+          <Text style={styles.effectText}>{t(`block.${key}`)}</Text>
+        </View>
+      ))}
+      <Text color="textSecondary">{t('block.undo')}</Text>
+    </>
+  );
+}
+
+interface BlockActionsProps {
   userId: string;
   userName?: string | null;
   onBlocked: () => void;
   onCancel: () => void;
 }
 
-export function BlockConfirmation({
-  userId,
-  userName,
-  onBlocked,
-  onCancel,
-}: BlockConfirmationProps) {
+export function BlockActions({ userId, userName, onBlocked, onCancel }: BlockActionsProps) {
   const { t } = useTranslation(['moderation', 'common']);
   const showToast = useToast();
   const isOffline = useIsOffline();
@@ -45,13 +56,6 @@ export function BlockConfirmation({
 
   return (
     <>
-      {EFFECTS.map(({ key, icon }) => (
-        <View key={key} style={styles.effect}>
-          <IconTile icon={icon} tone="neutral" />
-          <Text style={styles.effectText}>{t(`block.${key}`)}</Text>
-        </View>
-      ))}
-      <Text color="textSecondary">{t('block.undo')}</Text>
       {block.error && <Notice tone="error" message={getErrorMessage(block.error)} />}
       <View style={styles.actions}>
         <Button
@@ -76,5 +80,5 @@ export function BlockConfirmation({
 const styles = StyleSheet.create({
   effect: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   effectText: { flex: 1 },
-  actions: { gap: spacing.xs, marginTop: spacing.xs },
+  actions: { gap: spacing.xs },
 });

@@ -4,6 +4,7 @@ import { buildReview } from '../../../../dev/api/builders/reviews';
 import { CURRENT_USER_ID } from '../../../../dev/api/builders/users';
 import { pressButton } from '../../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../../dev/testing/renderScreen';
+import { findScrollView } from '../../../../dev/testing/scrollViews';
 
 async function openMenu() {
   const review = buildReview({ targetId: CURRENT_USER_ID });
@@ -57,4 +58,13 @@ test('keeps the confirmation open when the block fails', async () => {
 
   expect(await screen.findByText('Try later.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Block' })).toBeEnabled();
+});
+
+test('keeps Block outside the scrolling list of effects', async () => {
+  await openMenu();
+
+  await pressButton('Block Mateo Ruiz');
+
+  const effectList = findScrollView(screen.getByText(/^Chat closes/));
+  expect(effectList).not.toContainElement(screen.getByRole('button', { name: 'Block' }));
 });

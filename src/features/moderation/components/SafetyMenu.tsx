@@ -8,7 +8,7 @@ import type { ReportTargetType } from '@api/endpoints/moderation';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { Divider, ListRow, Sheet } from '@components/ui';
 
-import { BlockConfirmation } from './BlockConfirmation';
+import { BlockActions, BlockEffects } from './BlockConfirmation';
 
 export interface SafetyTarget {
   targetType: ReportTargetType;
@@ -59,14 +59,19 @@ export function SafetyMenu({
       visible={visible}
       onClose={closeMenu}
       title={isConfirming ? t('block.title', { name }) : t('menu.title')}
+      footer={
+        isConfirming && userId ? (
+          <BlockActions
+            userId={userId}
+            userName={userName}
+            onBlocked={handleBlocked}
+            onCancel={closeMenu}
+          />
+        ) : null
+      }
     >
-      {isConfirming && userId ? (
-        <BlockConfirmation
-          userId={userId}
-          userName={userName}
-          onBlocked={handleBlocked}
-          onCancel={closeMenu}
-        />
+      {isConfirming ? (
+        <BlockEffects />
       ) : (
         <View>
           <ListRow

@@ -5,7 +5,7 @@ import type { Order } from '@api/endpoints/orders';
 import { useIsOffline } from '@api/useIsOffline';
 import { i18n } from '@app/i18n';
 import { optionalText, useForm } from '@components/form';
-import { Button, Chip, ChipGroup, Notice, Sheet, TextField } from '@components/ui';
+import { Button, Chip, ChipGroup, Sheet, TextField } from '@components/ui';
 
 import { useUpdateOrderStatus } from '../hooks/useOrderMutations';
 import type { CancellationStatus } from '../orderStatus';
@@ -58,17 +58,15 @@ export function CancelOrderSheet({
       onClose={onClose}
       overline={t('reference', { reference: order.reference })}
       title={t(`cancelSheet.${status}.title`)}
+      error={form.submitError}
       footer={
-        <>
-          {form.submitError ? <Notice tone="error" message={form.submitError} /> : null}
-          <Button
-            label={t(`cancelSheet.${status}.confirm`)}
-            variant="danger"
-            loading={form.isSubmitting}
-            disabled={isOffline}
-            onPress={form.submit}
-          />
-        </>
+        <Button
+          label={t(`cancelSheet.${status}.confirm`)}
+          variant="danger"
+          loading={form.isSubmitting}
+          disabled={isOffline}
+          onPress={form.submit}
+        />
       }
     >
       <ChipGroup>
