@@ -1,6 +1,7 @@
 import {
   useEffect,
   useEffectEvent,
+  useId,
   useLayoutEffect,
   useRef,
   useState,
@@ -20,30 +21,51 @@ type Phase = 'hidden' | 'presenting' | 'presented' | 'dismissing' | 'dismissed';
 /** Longer than the dismissal animation of iOS. */
 const DISMISSAL_TIMEOUT_MS = 500;
 
-const useDismissalStore = create(() => ({ count: 0 }));
+const useModalStore = create(() => ({
+  /** The modals that should be open, oldest request first. */
+  requestIds: [] as string[],
+  /** Counts iOS modals from the start of their presentation to the end of their dismissal. */
+  onScreenCount: 0,
+}));
 
-function addToDismissalCount(delta: number): void {
-  useDismissalStore.setState(({ count }) => ({ count: count + delta }));
+function addToOnScreenCount(delta: number): void {
+  useModalStore.setState(({ onScreenCount }) => ({ onScreenCount: onScreenCount + delta }));
 }
 
-/** Counts a dismissal in layout effects, so that a modal opening in the same commit sees it. */
-function useDismissalTracking(phase: Phase): void {
-  const isOnScreenRef = useRef(false);
+/** True while `isRequested`, unless another modal was requested later and still is. */
+function useIsLatestRequest(isRequested: boolean): boolean {
+  const requestId = useId();
 
   useLayoutEffect(() => {
-    isOnScreenRef.current = phase === 'presented' || phase === 'dismissing';
-    if (phase === 'dismissing') {
-      addToDismissalCount(1);
-      return () => addToDismissalCount(-1);
+    if (!isRequested) return undefined;
+    useModalStore.setState(({ requestIds }) => ({ requestIds: [...requestIds, requestId] }));
+    return () =>
+      useModalStore.setState(({ requestIds }) => ({
+        requestIds: requestIds.filter(id => id !== requestId),
+      }));
+  }, [isRequested, requestId]);
+
+  return useModalStore(({ requestIds }) => isRequested && requestIds.at(-1) === requestId);
+}
+
+/** Counts the modal in layout effects, so that a modal opening in the same commit sees it. */
+function useOnScreenTracking(phase: Phase): void {
+  const wasPresentedRef = useRef(false);
+
+  useLayoutEffect(() => {
+    wasPresentedRef.current = phase === 'presented' || phase === 'dismissing';
+    if (Platform.OS === 'ios' && phase !== 'hidden' && phase !== 'dismissed') {
+      addToOnScreenCount(1);
+      return () => addToOnScreenCount(-1);
     }
   }, [phase]);
 
   // A modal that unmounts is dismissed with the same animation, but gets no `onDismiss`.
   useLayoutEffect(
     () => () => {
-      if (isOnScreenRef.current && Platform.OS === 'ios') {
-        addToDismissalCount(1);
-        setTimeout(() => addToDismissalCount(-1), DISMISSAL_TIMEOUT_MS);
+      if (wasPresentedRef.current && Platform.OS === 'ios') {
+        addToOnScreenCount(1);
+        setTimeout(() => addToOnScreenCount(-1), DISMISSAL_TIMEOUT_MS);
       }
     },
     [],
@@ -61,15 +83,20 @@ interface QueuedModalProps {
 }
 
 /**
- * An edge-to-edge modal that waits for other modals to finish closing. iOS silently drops a
- * presentation that starts during a dismissal, and React Native does not retry it.
+ * An edge-to-edge modal. iOS silently drops a presentation while another modal is on screen or
+ * closing, and React Native does not retry it. There, the latest modal replaces the open one, which
+ * returns afterwards with its `children` remounted. `children` must not contain another modal.
  */
 export function QueuedModal({ visible, onHidden, children, ...modalProps }: QueuedModalProps) {
   const [phase, setPhase] = useState<Phase>('hidden');
   // A modal is above every screen, including one that a link or a notification opens.
   const isCovered = useIsScreenCovered(visible);
-  const shouldOpen = visible && !isCovered;
-  const isBlocked = useDismissalStore(({ count }) => shouldOpen && count > 0);
+  const isRequested = visible && !isCovered;
+  const isLatestRequest = useIsLatestRequest(isRequested);
+  // Android stacks modals, and iOS cannot dismiss one that is still animating in.
+  const isSuperseded = !isLatestRequest && Platform.OS === 'ios' && phase !== 'presenting';
+  const shouldOpen = isRequested && !isSuperseded;
+  const isBlocked = useModalStore(({ onScreenCount }) => shouldOpen && onScreenCount > 0);
   const isOpen = phase === 'presenting' || phase === 'presented';
   const notifyHidden = useEffectEvent(() => onHidden?.());
 
@@ -78,13 +105,13 @@ export function QueuedModal({ visible, onHidden, children, ...modalProps }: Queu
     setPhase(phase === 'presented' && Platform.OS === 'ios' ? 'dismissing' : 'dismissed');
   }
 
-  useDismissalTracking(phase);
+  useOnScreenTracking(phase);
 
   useEffect(() => {
     if (phase === 'dismissed') {
       setPhase('hidden');
       notifyHidden();
-    } else if (phase === 'hidden' && shouldOpen && useDismissalStore.getState().count === 0) {
+    } else if (phase === 'hidden' && shouldOpen && useModalStore.getState().onScreenCount === 0) {
       // On iOS the keyboard of the screen underneath would stay in front of the modal.
       Keyboard.dismiss();
       setPhase('presenting');

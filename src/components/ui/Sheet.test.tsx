@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import '@app/i18n';
 
+import { findScrollView } from '../../../dev/testing/scrollViews';
 import { Button, Sheet, ToastProvider, useToast } from '.';
 
 const onHidden = jest.fn();
@@ -25,6 +26,15 @@ function SheetSequence() {
       <Button label="Save" onPress={() => showToast({ message: 'Saved' })} />
     </Sheet>
   ));
+}
+
+function OverlappingSheets({ isSecondVisible }) {
+  return (
+    <>
+      <Sheet visible title="First" onClose={jest.fn()} />
+      <Sheet visible={isSecondVisible} title="Second" onClose={jest.fn()} />
+    </>
+  );
 }
 
 function getModal() {
@@ -86,6 +96,46 @@ describe('on iOS', () => {
 
     expect(onHidden).toHaveBeenCalledTimes(1);
   });
+
+  test('replaces a sheet that is still open, once that sheet is dismissed', async () => {
+    await render(<OverlappingSheets isSecondVisible={false} />);
+    const { onShow, onDismiss } = getModal().props;
+    await act(() => onShow());
+
+    await screen.rerender(<OverlappingSheets isSecondVisible />);
+    expect(screen.queryByText('Second')).not.toBeOnTheScreen();
+    await act(() => onDismiss());
+
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+    expect(screen.queryByText('First')).not.toBeOnTheScreen();
+  });
+
+  test('lets the open sheet finish its presentation before replacing it', async () => {
+    await render(<OverlappingSheets isSecondVisible={false} />);
+
+    await screen.rerender(<OverlappingSheets isSecondVisible />);
+
+    expect(screen.getByText('First')).toBeOnTheScreen();
+    expect(screen.queryByText('Second')).not.toBeOnTheScreen();
+  });
+
+  test('opens only the later of two sheets requested together', async () => {
+    await render(<OverlappingSheets isSecondVisible />);
+
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+    expect(screen.queryByText('First')).not.toBeOnTheScreen();
+  });
+
+  test('shows the earlier sheet after the later one is dismissed', async () => {
+    await render(<OverlappingSheets isSecondVisible />);
+    const { onShow, onDismiss } = getModal().props;
+    await act(() => onShow());
+
+    await screen.rerender(<OverlappingSheets isSecondVisible={false} />);
+    await act(() => onDismiss());
+
+    expect(screen.getByText('First')).toBeOnTheScreen();
+  });
 });
 
 describe('on Android', () => {
@@ -99,6 +149,15 @@ describe('on Android', () => {
 
     expect(screen.getByText('Second')).toBeOnTheScreen();
     expect(onHidden).toHaveBeenCalledTimes(1);
+  });
+
+  test('opens above a sheet that is still open', async () => {
+    await render(<OverlappingSheets isSecondVisible={false} />);
+
+    await screen.rerender(<OverlappingSheets isSecondVisible />);
+
+    expect(screen.getByText('First')).toBeOnTheScreen();
+    expect(screen.getByText('Second')).toBeOnTheScreen();
   });
 
   test('closes on the back button', async () => {
@@ -143,4 +202,18 @@ test('hands its toast to the screen when it closes', async () => {
   await act(() => onRequestClose());
 
   expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('shows its error outside the scrolling content', async () => {
+  await render(
+    <Sheet
+      visible
+      title="Publish"
+      error="Try later."
+      footer={<Button label="Save" onPress={jest.fn()} />}
+      onClose={jest.fn()}
+    />,
+  );
+
+  expect(findScrollView(screen.getByText('Try later.'))).toBeNull();
 });
