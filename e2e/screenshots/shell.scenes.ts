@@ -12,6 +12,8 @@ test('shell', async ({ phone, runScene, createNeighbours, createCook }) => {
     await placeOrder();
     await phone.page.getByRole('button', { name: dish.title }).waitFor();
     await phone.capture('In-app banner');
+    await phone.navigate('Notifications');
+    await phone.capture('In-app banner under an app bar');
   });
 
   await runScene('unavailable record', async () => {

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@app/theme';
 
@@ -11,6 +12,15 @@ import { TitleBlock } from './TitleBlock';
 
 /** A header does not scroll, so a larger title would take its space from the content. */
 const MAX_TITLE_SCALE = 1.4;
+/** At the default text size. `AppBar` and the bars over the map and a dish's photo are shorter. */
+const TAB_HEADER_HEIGHT = 68;
+
+/** The distance from the top of the window that clears any screen's header. */
+export function useHeaderClearance(): number {
+  const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  return insets.top + TAB_HEADER_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_TITLE_SCALE);
+}
 
 interface HeaderProps {
   title: string;
@@ -76,5 +86,9 @@ const useStyles = createStyles(({ spacing }) => ({
   },
   appBar: { paddingLeft: spacing.xs, paddingVertical: spacing.sm },
   back: { marginRight: -spacing.xs },
-  tabHeader: { minHeight: 68, paddingLeft: spacing.gutter, paddingVertical: spacing.md },
+  tabHeader: {
+    minHeight: TAB_HEADER_HEIGHT,
+    paddingLeft: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
 }));

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { endSession, startSession } from '@app/store/sessionStore';
 
 import { buildUser } from '../../../dev/api/builders/users';
+import { setWindowSize } from '../../../dev/testing/windowSize';
 import { Button, ToastProvider, useToast } from '.';
 
 function ToastTrigger({ options }) {
@@ -35,6 +36,19 @@ test('runs its action and hides when pressed', async () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('New order')).not.toBeOnTheScreen();
+});
+
+test.each([
+  { fontScale: 1, expectedTop: 68 },
+  { fontScale: 2, expectedTop: 68 * 1.4 },
+])('stays below the header at fontScale $fontScale', async ({ fontScale, expectedTop }) => {
+  setWindowSize({ fontScale });
+
+  await renderToast({ message: 'New order', onPress: jest.fn() });
+
+  expect(screen.getByRole('button', { name: 'New order' }).parent).toHaveStyle({
+    top: expectedTop,
+  });
 });
 
 test('hides when the session ends', async () => {

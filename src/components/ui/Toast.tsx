@@ -8,11 +8,11 @@ import {
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSessionCleanup } from '@app/store/sessionStore';
 import { createStyles, spacing } from '@app/theme';
 
+import { useHeaderClearance } from './AppBar';
 import { FadeInView } from './FadeInView';
 import { triggerHaptic } from './haptics';
 import { IconTile, type IconComponent } from './Icon';
@@ -21,7 +21,6 @@ import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4500;
-const ENTRY_OFFSET = -32;
 
 interface ToastOptions {
   message: string;
@@ -98,12 +97,12 @@ export function ToastOutlet() {
 
 function Toast({ options, onHide }: { options: ToastOptions; onHide: () => void }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const top = useHeaderClearance();
   const { message, title, tone = 'success', icon, actionLabel, onPress } = options;
   const tileTone = tone === 'success' ? 'primary' : tone;
 
   return (
-    <FadeInView offset={ENTRY_OFFSET} style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <FadeInView style={[styles.container, { top }]}>
       <PressableScale
         accessibilityRole={onPress ? 'button' : 'alert'}
         onPress={() => {
