@@ -1,3 +1,4 @@
+import type { ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { Button } from './Button';
 import { ModalOverlay } from './ModalOverlay';
 import { Notice } from './Notice';
 import { Text } from './Text';
+import { useScrollToError } from './useScrollToError';
 
 interface ConfirmDialogProps {
   visible: boolean;
@@ -35,6 +37,8 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { scrollRef, handleContentSizeChange } =
+    useScrollToError<ComponentRef<typeof ScrollView>>(error);
 
   function dismissDialog(): void {
     if (!loading) onCancel();
@@ -44,9 +48,11 @@ export function ConfirmDialog({
     <ModalOverlay visible={visible} onDismiss={dismissDialog} style={styles.overlay}>
       <View onAccessibilityEscape={dismissDialog} style={styles.dialog}>
         <ScrollView
+          ref={scrollRef}
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
+          onContentSizeChange={handleContentSizeChange}
         >
           <Text variant="heading2" align="center">
             {title}

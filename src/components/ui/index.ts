@@ -41,3 +41,4 @@ export { ToastProvider, useToast } from './Toast';
 export { useBottomPadding, useTabBarHeight } from './useBottomPadding';
 export { useIsWindowShort } from './useIsWindowShort';
 export { useNow } from './useNow';
+export { useScrollToError } from './useScrollToError';

@@ -2,12 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '@app/theme';
 import { FoodPattern, Wordmark } from '@components/illustrations';
-import { BrandGradient, Text } from '@components/ui';
+import { BrandGradient, Notice, Text, useIsWindowShort, useScrollToError } from '@components/ui';
 
 const STEPS = [1, 2];
 const PANEL_OVERLAP = spacing.xxl;
@@ -21,6 +24,9 @@ interface OnboardingLayoutProps {
   hero?: ReactNode;
   illustration?: ReactNode;
   step?: number;
+  /** Shown between `fields` and `children`, and scrolled into view with `children`. */
+  error?: string;
+  fields?: ReactNode;
   children: ReactNode;
 }
 
@@ -30,20 +36,28 @@ export function OnboardingLayout({
   hero,
   illustration,
   step,
+  error,
+  fields,
   children,
 }: OnboardingLayoutProps) {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isWindowShort = useIsWindowShort();
+  const { scrollRef, handleContentSizeChange } =
+    useScrollToError<KeyboardAwareScrollViewRef>(error);
+  const minBandHeight = isWindowShort ? 0 : height * 0.18 + PANEL_OVERLAP;
   const align = hero || illustration ? 'center' : undefined;
 
   return (
     <KeyboardAwareScrollView
+      ref={scrollRef}
       bottomOffset={KEYBOARD_OFFSET}
       bounces={false}
       contentContainerStyle={styles.grow}
       keyboardShouldPersistTaps="handled"
+      onContentSizeChange={handleContentSizeChange}
       style={styles.screen}
     >
       {isFocused && <StatusBar barStyle="light-content" />}
@@ -51,14 +65,19 @@ export function OnboardingLayout({
         style={[
           styles.band,
           Boolean(hero) && styles.grow,
-          { minHeight: height * 0.18 + PANEL_OVERLAP, paddingTop: insets.top + spacing.lg },
+          { minHeight: minBandHeight, paddingTop: insets.top + spacing.lg },
         ]}
       >
         <FoodPattern />
         {hero ?? <Wordmark color="onPrimary" withLogo />}
       </BrandGradient>
       <View
-        style={[styles.panel, !hero && styles.grow, { paddingBottom: insets.bottom + spacing.lg }]}
+        style={[
+          styles.panel,
+          isWindowShort && styles.compactPanel,
+          !hero && styles.grow,
+          { paddingBottom: insets.bottom + spacing.lg },
+        ]}
       >
         {illustration && <View style={styles.illustration}>{illustration}</View>}
         <View style={styles.heading}>
@@ -69,6 +88,8 @@ export function OnboardingLayout({
             {message}
           </Text>
         </View>
+        {fields}
+        {error ? <Notice tone="error" message={error} /> : null}
         {children}
         {step !== undefined && <ProgressDots step={step} />}
       </View>
@@ -112,6 +133,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  compactPanel: { gap: spacing.md, paddingTop: spacing.xl },
   illustration: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   heading: { gap: spacing.sm, marginBottom: spacing.xs },
   dots: {
@@ -119,7 +141,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     marginTop: 'auto',
-    paddingVertical: spacing.sm,
+    paddingBottom: spacing.sm,
   },
   dot: { width: 8, height: 6, borderRadius: radii.pill, backgroundColor: colors.border },
   activeDot: { width: 32, backgroundColor: colors.primary },

@@ -1,7 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+
+import { spacing } from '@app/theme';
 
 import { buildUser } from '../../../../dev/api/builders/users';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { emitContentSizeChange } from '../../../../dev/testing/scrollViews';
+import { setWindowSize, SMALL_WINDOW } from '../../../../dev/testing/windowSize';
 
 function renderSetup() {
   return renderScreen('ProfileSetup', { user: buildUser({ phoneE164: null }) });
@@ -41,6 +46,24 @@ test('keeps the input after a timeout', async () => {
 
   expect(await screen.findByText(/taking too long/)).toBeOnTheScreen();
   expect(screen.getByLabelText('WhatsApp number')).toHaveDisplayValue('5512345678');
+});
+
+test('scrolls a refusal and Continue into view', async () => {
+  const { api } = await renderSetup();
+  api.fail('patch', '/me', 'timeout');
+  await submitPhone('5512345678');
+
+  await emitContentSizeChange(await screen.findByText(/taking too long/));
+
+  expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
+});
+
+test('tightens the panel around the progress dots in a short window', async () => {
+  setWindowSize(SMALL_WINDOW);
+
+  await renderSetup();
+
+  expect(screen.getByRole('progressbar').parent).toHaveStyle({ gap: spacing.md });
 });
 
 test('returns to sign-in to use another account', async () => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser, useUpdateCurrentUser } from '@api/useCurrentUser';
 import { useForm } from '@components/form';
-import { Button, Notice } from '@components/ui';
+import { Button } from '@components/ui';
 
 import { ContactFields, contactSchema, getContactValues } from '../components/ContactFields';
 import { OnboardingLayout } from '../components/OnboardingLayout';
@@ -21,9 +21,13 @@ export function ProfileSetupScreen() {
   });
 
   return (
-    <OnboardingLayout title={t('setup.title')} message={t('setup.message')} step={1}>
-      <ContactFields form={form} />
-      {form.submitError ? <Notice tone="error" message={form.submitError} /> : null}
+    <OnboardingLayout
+      title={t('setup.title')}
+      message={t('setup.message')}
+      step={1}
+      fields={<ContactFields form={form} />}
+      error={form.submitError}
+    >
       <Button
         label={t('common:actions.continue')}
         loading={form.isSubmitting}

@@ -21,23 +21,25 @@ export function SignInScreen() {
   const { mutate: signIn, error, isIdle, isPending, variables: selectedProvider } = useSignIn();
   const endReason = useSessionStore(state => state.endReason);
 
+  function describeError(): string | undefined {
+    if (!error) return undefined;
+    return error instanceof ApiError
+      ? error.message
+      : t('signIn.providerError', { provider: selectedProvider });
+  }
+
   return (
-    <OnboardingLayout hero={<Hero />} title={t('signIn.title')} message={t('signIn.message')}>
+    <OnboardingLayout
+      hero={<Hero />}
+      title={t('signIn.title')}
+      message={t('signIn.message')}
+      error={describeError()}
+    >
       {isIdle && endReason === 'expired' && (
         <Notice tone="info" message={t('signIn.sessionExpired')} />
       )}
       {isIdle && endReason === 'deleted' && (
         <Notice tone="info" message={t('signIn.accountDeleted')} />
-      )}
-      {error && (
-        <Notice
-          tone="error"
-          message={
-            error instanceof ApiError
-              ? error.message
-              : t('signIn.providerError', { provider: selectedProvider })
-          }
-        />
       )}
       <View style={styles.buttons}>
         {PROVIDERS.map(provider => (
