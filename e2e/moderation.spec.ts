@@ -26,7 +26,7 @@ test('a blocked kitchen leaves the map until the block is undone', async ({
   await page.getByRole('button', { name: 'Blocked people' }).click();
   await page.getByRole('button', { name: 'Unblock Cocina de Lupita' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Unblock' }).click();
-  await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
+  await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Map' }).click();
 

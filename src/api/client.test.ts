@@ -25,7 +25,7 @@ test('sends the bearer token and the language', async () => {
   });
 });
 
-test('exposes the server’s error body', async () => {
+test("exposes the server's error body", async () => {
   const body = {
     code: 'invalid_input',
     message: 'Check the fields.',
@@ -37,10 +37,10 @@ test('exposes the server’s error body', async () => {
 });
 
 test.each([
-  ['network', 'network', /couldn’t connect/, true],
+  ['network', 'network', /couldn't connect/, true],
   ['timeout', 'timeout', /taking too long/, true],
   [{ status: 413 }, 'payload_too_large', /too large/, false],
-  [{ status: 502 }, 'server_error', /isn’t responding/, true],
+  [{ status: 502 }, 'server_error', /isn't responding/, true],
 ])('translates the bodyless failure %j', async (failure, code, expectedMessage, isRetryable) => {
   api.fail('get', '/me', failure);
 

@@ -44,7 +44,7 @@ test.each([
   expect(transport.connect).toHaveBeenCalledTimes(1);
 });
 
-test('leaves a transport failure to the library’s own reconnection', () => {
+test("leaves a transport failure to the library's own reconnection", () => {
   transport.active = true;
 
   transport.emit('connect_error', new Error('websocket error'));

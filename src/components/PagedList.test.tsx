@@ -68,7 +68,7 @@ test('shows the offline state when nothing is cached', async () => {
 
   await renderList(jest.fn());
 
-  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
 });
 
 test('retries a failed first page', async () => {
@@ -103,6 +103,6 @@ test('keeps the rows and says so when a refetch fails', async () => {
 
   await act(() => queryClient.invalidateQueries());
 
-  expect(await screen.findByText(/couldn’t refresh/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn't refresh/)).toBeOnTheScreen();
   expect(screen.getByText('Mole')).toBeOnTheScreen();
 });

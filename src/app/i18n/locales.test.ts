@@ -15,3 +15,7 @@ function mapKeysToPlaceholders(translations, prefix = '') {
 test('English has the same keys and placeholders as Spanish', () => {
   expect(mapKeysToPlaceholders(en)).toEqual(mapKeysToPlaceholders(es));
 });
+
+test("English uses straight apostrophes, like the server's messages", () => {
+  expect(JSON.stringify(en).match(/\w*[‘’]\w*/g)).toBeNull();
+});

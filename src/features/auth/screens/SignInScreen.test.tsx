@@ -50,7 +50,7 @@ test('names the provider that failed and reports the error', async () => {
   await pressProviderButton('Apple');
 
   expect(
-    await screen.findByText('We couldn’t sign you in with Apple. Try again.'),
+    await screen.findByText("We couldn't sign you in with Apple. Try again."),
   ).toBeOnTheScreen();
   expect(services.crashReporter.errors).toHaveLength(1);
 });
@@ -60,7 +60,7 @@ test('allows a retry after the server was unreachable', async () => {
   services.signIn.nextResult = ACCOUNT;
   const recover = api.fail('post', '/auth/google', 'network');
   await pressProviderButton('Google');
-  await screen.findByText(/We couldn’t connect/);
+  await screen.findByText(/We couldn't connect/);
 
   recover();
   await pressProviderButton('Google');
@@ -68,7 +68,7 @@ test('allows a retry after the server was unreachable', async () => {
   await waitFor(() => expect(getCurrentRoute().name).toBe('LocationGate'));
 });
 
-test('shows the server’s message for a suspended account', async () => {
+test("shows the server's message for a suspended account", async () => {
   const { api, services } = await renderScreen('SignIn');
   services.signIn.nextResult = ACCOUNT;
   api.fail('post', '/auth/google', { status: 403, message: 'This account is suspended.' });
@@ -82,7 +82,7 @@ test.each([
   ['Términos', 'terms'],
   ['Privacidad', 'privacy'],
   ['Eliminar cuenta', 'account-deletion'],
-])('opens %s in the app’s language', async (name, page) => {
+])("opens %s in the app's language", async (name, page) => {
   const { services } = await renderScreen('SignIn', { language: 'es' });
 
   await userEvent.press(screen.getByRole('link', { name }));

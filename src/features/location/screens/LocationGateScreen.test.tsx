@@ -30,7 +30,7 @@ test('offers no way to skip the permission prompt', async () => {
   expect(screen.getByRole('button')).toHaveAccessibleName('Continue');
 });
 
-test('uses the device’s position, names the area and reports it', async () => {
+test("uses the device's position, names the area and reports it", async () => {
   const { api } = await renderScreen('LocationGate');
 
   await pressButton('Continue');
@@ -44,10 +44,10 @@ test('uses the device’s position, names the area and reports it', async () => 
 });
 
 test.each([
-  ['denied', /don’t have permission/],
+  ['denied', /don't have permission/],
   ['approximate', /location is approximate/],
   ['servicesDisabled', /Location is off/],
-  ['timeout', /couldn’t find you/],
+  ['timeout', /couldn't find you/],
 ])('explains the failure %s and offers the postal code', async (status, expectedMessage) => {
   const { services } = await renderScreen('LocationGate');
   services.location.result = { status };

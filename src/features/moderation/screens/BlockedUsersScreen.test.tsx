@@ -17,7 +17,7 @@ test('removes an unblocked account from the list', async () => {
 
   await confirmUnblock();
 
-  expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
+  expect(await screen.findByText("You haven't blocked anyone")).toBeOnTheScreen();
 });
 
 test('shows a failure in the confirmation', async () => {

@@ -68,7 +68,7 @@ test('keeps the session when the deletion fails', async () => {
 
   await confirmDeletion();
 
-  expect(await screen.findByText(/isn’t responding/)).toBeOnTheScreen();
+  expect(await screen.findByText(/isn't responding/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Yes, delete' })).toBeEnabled();
 });
 
@@ -83,7 +83,7 @@ test('cannot delete until the orders have loaded', async () => {
 
 test('loads the orders when the connection returns', async () => {
   const { setOnline } = await renderScreen('DeleteAccount', { isOffline: true });
-  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
 
   await setOnline(true);
 

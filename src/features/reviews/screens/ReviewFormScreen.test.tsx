@@ -126,5 +126,5 @@ test('offers no form after the edit window', async () => {
 test('offers no form before completion', async () => {
   await renderForm({ status: 'preparing', canReview: false });
 
-  expect(await screen.findByText('You can’t review this order')).toBeOnTheScreen();
+  expect(await screen.findByText("You can't review this order")).toBeOnTheScreen();
 });

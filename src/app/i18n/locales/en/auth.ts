@@ -8,7 +8,7 @@ export const auth: Translation<typeof spanish> = {
     message:
       'Order from kitchens in your neighbourhood or sell what you cook. Direct deals, no fees.',
     continueWith: 'Continue with {{provider}}',
-    providerError: 'We couldn’t sign you in with {{provider}}. Try again.',
+    providerError: "We couldn't sign you in with {{provider}}. Try again.",
     sessionExpired: 'Your session ended. Sign in again to continue.',
     accountDeleted: 'Your account was deleted. Thanks for eating with us.',
     legal: 'By continuing you accept the terms and privacy notice.',
@@ -20,8 +20,8 @@ export const auth: Translation<typeof spanish> = {
     'account-deletion': 'How to erase your data',
   },
   setup: {
-    title: 'What’s your name?',
-    message: 'It’s how neighbours will know you.',
+    title: "What's your name?",
+    message: "It's how neighbours will know you.",
     otherAccount: 'Use another account',
   },
   fields: {

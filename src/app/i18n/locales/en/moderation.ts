@@ -4,11 +4,11 @@ import type { moderation as spanish } from '../es/moderation';
 export const moderation: Translation<typeof spanish> = {
   unnamedUser: 'this person',
   contactRevoked:
-    'This order no longer has a chat, phone number or address. If you can’t complete it, it closes by itself.',
+    "This order no longer has a chat, phone number or address. If you can't complete it, it closes by itself.",
   menu: {
     open: 'Report or block',
     title: 'Is something wrong?',
-    reportHint: 'They won’t know it was you.',
+    reportHint: "They won't know it was you.",
     block: 'Block {{name}}',
     blockHint: 'You will stop seeing and messaging each other.',
   },
@@ -21,7 +21,7 @@ export const moderation: Translation<typeof spanish> = {
       message: 'Report message',
     },
     question: 'What happened?',
-    privacy: 'We won’t tell the other person who reported them.',
+    privacy: "We won't tell the other person who reported them.",
     reasons: {
       food_safety: { title: 'Unsafe food', description: 'Spoiled, or with undeclared allergens' },
       harassment: {
@@ -30,7 +30,7 @@ export const moderation: Translation<typeof spanish> = {
       },
       offensive_content: { title: 'Offensive content', description: 'Sexual, violent or illegal' },
       fraud: { title: 'Fraud or deception', description: 'Wrong charges or false information' },
-      spam: { title: 'Spam', description: 'Advertising, or something that isn’t food' },
+      spam: { title: 'Spam', description: "Advertising, or something that isn't food" },
       other: { title: 'Something else', description: 'Tell us in your own words' },
     },
     details: 'Details',
@@ -41,14 +41,14 @@ export const moderation: Translation<typeof spanish> = {
     submit: 'Send report',
     sentTitle: 'Thanks for telling us',
     sentMessage:
-      'We will review your report within 24 hours. You’re helping keep the neighbourhood safe.',
+      "We will review your report within 24 hours. You're helping keep the neighbourhood safe.",
   },
   block: {
     title: 'Block {{name}}?',
-    visibility: 'You won’t see each other’s dishes or cravings.',
+    visibility: "You won't see each other's dishes or cravings.",
     orders: 'Unaccepted orders and pending proposals are cancelled. Accepted orders continue.',
     contact: 'Chat closes, and phone numbers and addresses are hidden.',
-    undo: 'We won’t tell them. You can undo this in Profile.',
+    undo: "We won't tell them. You can undo this in Profile.",
     confirm: 'Block',
     done: 'You blocked {{name}}.',
   },
@@ -56,7 +56,7 @@ export const moderation: Translation<typeof spanish> = {
     title: 'Blocked people',
     unnamedAccount: 'Unnamed account',
     since: 'Since {{date}}',
-    emptyTitle: 'You haven’t blocked anyone',
+    emptyTitle: "You haven't blocked anyone",
     emptyMessage:
       'If someone bothers you, block them from the menu on their kitchen, craving, order or chat.',
     unblock: 'Unblock',

@@ -22,7 +22,7 @@ export const profile: Translation<typeof spanish> = {
     action: 'Sign out',
     confirm: 'Yes, sign out',
     title: 'Sign out?',
-    message: 'You’ll stop getting order alerts on this phone.',
+    message: "You'll stop getting order alerts on this phone.",
   },
   edit: { title: 'Edit profile', saved: 'Your changes were saved' },
   deletion: {
@@ -31,7 +31,7 @@ export const profile: Translation<typeof spanish> = {
     noOrders: 'You have no orders in progress.',
     orderCancelled: 'Cancels',
     orderContinues: 'Continues',
-    ordersNote: 'We’ll tell the other person in each order.',
+    ordersNote: "We'll tell the other person in each order.",
     continuingOrdersNote: 'Those that continue lose their chat, phone number and address.',
     openCravings_one: 'Your open craving will be cancelled.',
     openCravings_other: 'Your {{count}} open cravings will be cancelled.',
@@ -47,12 +47,12 @@ export const profile: Translation<typeof spanish> = {
     keptTitle: 'What is kept, without your name',
     kept: {
       scores: 'The scores you gave',
-      orders: 'Each order’s dish and amounts',
+      orders: "Each order's dish and amounts",
       reports: 'Safety reports',
     },
     action: 'Delete my account',
     confirmTitle: 'Delete your account?',
-    confirmMessage: 'This can’t be undone. If you come back, you’ll start with a new account.',
+    confirmMessage: "This can't be undone. If you come back, you'll start with a new account.",
     confirm: 'Yes, delete',
   },
 };

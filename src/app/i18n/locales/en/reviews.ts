@@ -66,7 +66,7 @@ export const reviews: Translation<typeof spanish> = {
     updated: 'Your changes are saved.',
     lockedTitle: 'You already reviewed this order',
     lockedMessage: 'This review can no longer be edited.',
-    unavailableTitle: 'You can’t review this order',
+    unavailableTitle: "You can't review this order",
     unavailableMessage: 'Only completed orders can be reviewed, while the other account is active.',
   },
   received: {
