@@ -61,7 +61,7 @@ test.each([
 test('links to the settings after a refusal', async () => {
   const { services } = await renderFallback();
 
-  await pressButton('Open Settings');
+  await pressButton('Open settings');
 
   expect(services.links.settingsOpenCount).toBe(1);
 });

@@ -218,7 +218,7 @@ test('links to Settings when location is denied', async () => {
   services.location.result = { status: 'denied' };
 
   await userEvent.press(screen.getByRole('button', { name: 'Go to my location' }));
-  await userEvent.press(await screen.findByText('Open Settings'));
+  await userEvent.press(await screen.findByText('Open settings'));
 
   expect(services.links.settingsOpenCount).toBe(1);
 });

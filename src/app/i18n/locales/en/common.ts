@@ -13,7 +13,7 @@ export const common: Translation<typeof spanish> = {
     directions: 'Directions',
     done: 'Done',
     edit: 'Edit',
-    openSettings: 'Open Settings',
+    openSettings: 'Open settings',
     remove: 'Remove',
     retry: 'Retry',
     save: 'Save',

@@ -30,7 +30,7 @@ export const notifications: Translation<typeof spanish> = {
     dismiss: 'Not now',
     deniedTitle: 'Notifications are off on this phone',
     deniedMessage:
-      'You still see them inside Itacate. Turn them on in Settings to get them with the app closed.',
+      "You still see them inside Itacate. Turn them on in your phone's settings to get them with the app closed.",
   },
   settings: {
     title: 'Notification settings',
