@@ -25,7 +25,7 @@ test('lists a new address after saving it', async () => {
 test('edits an address', async () => {
   await renderScreen('SavedAddresses', { addresses: [buildAddress()] });
   await pressButton('Casa');
-  await fireEvent.changeText(screen.getByLabelText('Address details'), 'Xola 5');
+  await fireEvent.changeText(screen.getByLabelText('Address details (optional)'), 'Xola 5');
 
   await pressButton('Save');
 

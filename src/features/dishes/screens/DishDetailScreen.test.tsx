@@ -96,7 +96,7 @@ test('asks to confirm a new destination and can save it', async () => {
   const { database } = await renderDish();
 
   await pressTile(/^Delivery/);
-  await fireEvent.changeText(screen.getByLabelText('Address details'), ' Uxmal 9 ');
+  await fireEvent.changeText(screen.getByLabelText('Address details (optional)'), ' Uxmal 9 ');
   await userEvent.press(screen.getByRole('switch', { name: 'Save this address' }));
   await pressButton('Confirm address');
 
@@ -113,7 +113,7 @@ test('prefills the details of a saved address that lies on the suggested pin', a
 
   await pressTile(/^Delivery/);
 
-  expect(screen.getByLabelText('Address details')).toHaveDisplayValue('Uxmal 214');
+  expect(screen.getByLabelText('Address details (optional)')).toHaveDisplayValue('Uxmal 214');
 });
 
 test('is pickup only outside the delivery radius', async () => {

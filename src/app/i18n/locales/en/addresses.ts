@@ -17,7 +17,7 @@ export const addresses: Translation<typeof spanish> = {
     suggestion: 'Home',
   },
   details: {
-    label: 'Address details',
+    label: 'Address details (optional)',
     placeholder: 'Uxmal 214, apt. 3, green gate',
     hint: 'The kitchen sees this once it accepts your order.',
   },

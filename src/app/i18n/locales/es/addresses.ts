@@ -14,7 +14,7 @@ export const addresses = {
     suggestion: 'Casa',
   },
   details: {
-    label: 'Calle, número y señas',
+    label: 'Calle, número y señas (opcional)',
     placeholder: 'Uxmal 214, depto. 3, portón verde',
     hint: 'La cocina solo lo ve cuando acepta tu pedido.',
   },
