@@ -11,7 +11,7 @@ import { IconButton } from './IconButton';
 import { TitleBlock } from './TitleBlock';
 
 /** A header does not scroll, so a larger title would take its space from the content. */
-const MAX_TITLE_SCALE = 1.4;
+export const MAX_TITLE_SCALE = 1.4;
 /** At the default text size. `AppBar` and the bars over the map and a dish's photo are shorter. */
 const TAB_HEADER_HEIGHT = 68;
 

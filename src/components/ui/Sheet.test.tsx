@@ -217,3 +217,12 @@ test('shows its error outside the scrolling content', async () => {
 
   expect(findScrollView(screen.getByText('Try later.'))).toBeNull();
 });
+
+test('limits the height of its title, which does not scroll', async () => {
+  await renderSheets();
+
+  expect(screen.getByText('First').props).toMatchObject({
+    numberOfLines: 3,
+    maxFontSizeMultiplier: 1.4,
+  });
+});

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '@app/theme';
 
+import { MAX_TITLE_SCALE } from './AppBar';
 import { IconButton } from './IconButton';
 import { ModalOverlay } from './ModalOverlay';
 import { Notice } from './Notice';
@@ -72,7 +73,9 @@ function SheetPanel({ onClose, title, overline, error, footer, children }: Sheet
                   {overline}
                 </Text>
               ) : null}
-              <Text variant="heading2">{title}</Text>
+              <Text variant="heading2" numberOfLines={3} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+                {title}
+              </Text>
             </View>
             <IconButton
               icon={X}
