@@ -74,20 +74,27 @@ class Account:
         await self.call_api("PATCH", "/me", {"phoneE164": PHONE_NUMBER})
         await self.call_api("PUT", "/me/push-token", {"token": push_token, "platform": "ios"})
 
-    async def connect_socket(self, **options):
-        await self.socket.client.disconnect()
-        self.socket = SocketClient()
+    async def connect_socket(self):
+        """Retries, since an idle process keeps its dead connections after PostgreSQL restarts."""
         # The query shows whether the handshake's URL reaches the log.
         url = f"{self.client.base_url}?lat={CENTER['lat']}"
-        await self.socket.connect(url, auth={"token": self.token}, **options)
+        while True:
+            await self.socket.client.disconnect()
+            self.socket = SocketClient()
+            with suppress(SocketIOError):
+                # A process that is killed during the handshake costs the whole `wait_timeout`.
+                await self.socket.connect(
+                    url, auth={"token": self.token}, wait_timeout=ACKNOWLEDGEMENT_TIMEOUT_SECONDS
+                )
+                return
+            await asyncio.sleep(RETRY_DELAY_SECONDS)
 
     async def send_message(self, order_id):
         payload = {"orderId": order_id, "body": MESSAGE_BODY, "clientId": uuid4().hex}
         while True:
             with suppress(SocketIOError):
                 if not self.socket.is_connected:
-                    # A process that is killed during the handshake costs the whole `wait_timeout`.
-                    await self.connect_socket(wait_timeout=ACKNOWLEDGEMENT_TIMEOUT_SECONDS)
+                    await self.connect_socket()
                 acknowledgement = await self.socket.client.call(
                     "chat:send", payload, timeout=ACKNOWLEDGEMENT_TIMEOUT_SECONDS
                 )
