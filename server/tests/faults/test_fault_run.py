@@ -2,15 +2,17 @@
 
 import asyncio
 import signal
+import sys
+from contextlib import suppress
 
 import asyncpg
 import pytest
 from httpx2 import AsyncClient
 
-from tests.faults.deployment import Deployment
+from tests.faults.deployment import API_PROCESS_COUNT, PROGRAM_NAMES, Deployment
 from tests.faults.load import MESSAGE_BODY, PHONE_NUMBER, MixedLoad
 from tests.support.locations import CENTER
-from tests.support.processes import PostgresCluster, RedisProcess
+from tests.support.processes import PostgresCluster, RedisProcess, is_running
 from tests.support.sockets import WAIT_TIMEOUT_SECONDS, wait_until
 
 CUSTOMER_COUNT = 6
@@ -33,16 +35,28 @@ async def inject_faults(deployment, acknowledged):
         expected_count = acknowledged.write_count + WRITES_PER_PHASE
         await wait_until(lambda: acknowledged.write_count >= expected_count)
 
+    async def wait_for_push():
+        push_count = deployment.count_pushes()
+        await wait_until(lambda: deployment.count_pushes() > push_count)
+
     await wait_for_writes()
+    deployment.kill_parent("api")
+    await deployment.wait_for_api_starts(2 * API_PROCESS_COUNT)
+    await wait_for_writes()
+
     deployment.kill_api_process()
     await wait_for_writes()
-    await deployment.wait_for_api_replacement()
+    await deployment.wait_for_api_starts(2 * API_PROCESS_COUNT + 1)
 
-    deployment.kill_worker()
+    deployment.kill_parent("beat")
+    deployment.kill_parent("worker")
     await wait_for_writes()
-    # In production the service manager does this.
-    deployment.start_worker()
-    await wait_until(lambda: deployment.read_log("worker").count("ready.") == 2)
+    await deployment.wait_for_celery_starts(2)
+    await wait_for_push()
+
+    await deployment.kill_pool_child()
+    await wait_for_writes()
+    await wait_for_push()
 
     for mode in ["fast", "immediate"]:
         await deployment.restart_postgres(mode)
@@ -116,6 +130,24 @@ async def test_each_status_change_has_one_notification(database):
     assert sorted(map(tuple, notifications)) == sorted(map(tuple, status_changes))
 
 
+async def test_every_cancellation_is_pushed(deployment, database):
+    """A push of an earlier status is dropped on purpose when the order has moved on."""
+    notification_ids = await database.fetchval(
+        "SELECT array_agg(id::text) FROM notifications"
+        " WHERE order_status = 'cancelled' AND NOT read"
+    )
+    # A push that a killed worker had claimed becomes due only after CLAIM_DURATION.
+    await database.execute("UPDATE notifications SET push_due_at = now() WHERE push_due_at > now()")
+
+    def list_missing_ids():
+        log = deployment.read_log("worker")
+        return [item for item in notification_ids if item not in log]
+
+    with suppress(TimeoutError):
+        await wait_until(lambda: not list_missing_ids())
+    assert list_missing_ids() == []
+
+
 async def test_periodic_tasks_and_pushes_resume(deployment, load, database):
     order_id = await load.create_order(load.customers[0])
     # The worker records a push after sending it, which would overwrite an earlier UPDATE.
@@ -136,8 +168,9 @@ async def test_periodic_tasks_and_pushes_resume(deployment, load, database):
 
 
 async def test_events_reach_sockets_again(load):
-    for customer in load.customers:
-        await customer.connect_socket()
+    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+        for customer in load.customers:
+            await customer.connect_socket()
 
     # A process that has not resubscribed yet loses the event, so the change is repeated.
     async with asyncio.timeout(2 * WAIT_TIMEOUT_SECONDS):
@@ -147,12 +180,23 @@ async def test_events_reach_sockets_again(load):
                 await asyncio.sleep(0.2)
 
 
-@pytest.mark.parametrize("log_name", ["api", "worker", "beat"])
+@pytest.mark.parametrize("program_name", PROGRAM_NAMES)
+def test_program_restarts_only_after_its_own_kill(deployment, load, program_name):
+    """Supervisor would otherwise hide a crash that PostgreSQL, Redis or a child's exit caused."""
+    assert len(deployment.list_program_process_ids(program_name)) == 2
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="Celery's pool children need PR_SET_PDEATHSIG")
+def test_children_of_killed_parents_exit(deployment, load):
+    assert list(filter(is_running, deployment.orphaned_processes)) == []
+
+
+@pytest.mark.parametrize("log_name", PROGRAM_NAMES)
 def test_log_reports_no_unexpected_error(deployment, load, log_name):
     assert "unexpected_error" not in deployment.read_log(log_name)
 
 
-@pytest.mark.parametrize("log_name", ["api", "worker", "beat"])
+@pytest.mark.parametrize("log_name", PROGRAM_NAMES)
 def test_log_holds_no_private_value(deployment, load, log_name):
     coordinates = [str(value) for value in [*load.pin.values(), CENTER["lat"]]]
     private_values = [*load.acknowledged.tokens, PHONE_NUMBER[3:], MESSAGE_BODY, *coordinates]

@@ -10,7 +10,9 @@ import tempfile
 from contextlib import contextmanager, suppress
 from pathlib import Path
 
-from tests.support.sockets import wait_until
+import psutil
+
+from tests.support.sockets import WAIT_TIMEOUT_SECONDS, wait_until
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 
@@ -24,6 +26,19 @@ def find_free_port():
 def is_listening(port):
     with socket.socket() as probe:
         return probe.connect_ex(("127.0.0.1", port)) == 0
+
+
+def is_running(process):
+    """An orphan stays a zombie in a container whose first process does not reap it."""
+    try:
+        return process.is_running() and process.status() != psutil.STATUS_ZOMBIE
+    except psutil.NoSuchProcess:
+        return False
+
+
+def terminate_process(process):
+    process.terminate()
+    process.wait(WAIT_TIMEOUT_SECONDS)
 
 
 def kill_process_group(process):
