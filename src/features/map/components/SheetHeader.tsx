@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,8 +19,6 @@ interface SheetHeaderProps {
   /** Null shows the title instead of the search field. */
   searchText: string | null;
   isExpanded: boolean;
-  /** Replaces the title and the counts. */
-  action?: ReactNode;
   onSearchTextChange: (text: string | null) => void;
   onExpandedChange: (isExpanded: boolean) => void;
 }
@@ -30,7 +27,6 @@ export function SheetHeader({
   pins,
   searchText,
   isExpanded,
-  action,
   onSearchTextChange,
   onExpandedChange,
 }: SheetHeaderProps) {
@@ -63,9 +59,19 @@ export function SheetHeader({
     );
   }
 
+  const dishCount = pins?.reduce((sum, pin) => sum + pin.dishCount, 0);
   return (
     <View style={styles.row}>
-      <View style={styles.fill}>{action ?? <SheetTitle pins={pins} />}</View>
+      <View style={styles.fill}>
+        <Text variant="heading2" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t('sheet.title')}
+        </Text>
+        {pins && dishCount ? (
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {`${t('sheet.dishCount', { count: dishCount })} · ${t('sheet.kitchenCount', { count: pins.length })}`}
+          </Text>
+        ) : null}
+      </View>
       <IconButton
         icon={Search}
         label={t('search.label')}
@@ -79,24 +85,6 @@ export function SheetHeader({
         onPress={() => onExpandedChange(!isExpanded)}
       />
     </View>
-  );
-}
-
-function SheetTitle({ pins }: Pick<SheetHeaderProps, 'pins'>) {
-  const { t } = useTranslation('map');
-  const dishCount = pins?.reduce((sum, pin) => sum + pin.dishCount, 0);
-
-  return (
-    <>
-      <Text variant="heading2" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {t('sheet.title')}
-      </Text>
-      {pins && dishCount ? (
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {`${t('sheet.dishCount', { count: dishCount })} · ${t('sheet.kitchenCount', { count: pins.length })}`}
-        </Text>
-      ) : null}
-    </>
   );
 }
 

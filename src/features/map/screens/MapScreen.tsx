@@ -6,10 +6,9 @@ import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-n
 import type { KitchenPin } from '@api/endpoints/kitchens';
 import { useBackButton } from '@app/navigation/useBackButton';
 import { useArea } from '@app/store/locationStore';
-import { triggerHaptic, useIsWindowShort } from '@components/ui';
+import { triggerHaptic } from '@components/ui';
 import type { MapHandle } from '@platform/types';
 
-import { CravingButton } from '../components/CravingButton';
 import { DishList } from '../components/DishList';
 import { KitchenMap } from '../components/KitchenMap';
 import { MapActions } from '../components/MapActions';
@@ -52,13 +51,6 @@ export function MapScreen() {
   const sheetPosition = useSharedValue(halfPosition);
   const isExpanded = snapIndex === SNAP_INDEX.expanded;
   const isCollapsed = snapIndex === SNAP_INDEX.collapsed;
-  const hasCravingButton = !hasNoResults || isCollapsed;
-  // In a short window, the floating button would cover a large part of the visible map.
-  const isCravingButtonInSheet =
-    useIsWindowShort() &&
-    hasCravingButton &&
-    searchText === null &&
-    (hasSheetHeader || isCollapsed);
   const minActionsPosition = layout.headerHeight + ACTIONS_HEIGHT;
   const hasRoomForActions = isCollapsed || (!isExpanded && halfPosition >= minActionsPosition);
   const mapBottomInset = isCollapsed ? heights.collapsed : heights.half;
@@ -117,7 +109,7 @@ export function MapScreen() {
         <MapActions
           sheetPosition={sheetPosition}
           minPosition={Math.max(halfPosition, minActionsPosition)}
-          hasCravingButton={hasCravingButton && !isCravingButtonInSheet}
+          hasCravingButton={!hasNoResults || isCollapsed}
           isCompact={isCompact}
           onRecenter={() => mapRef.current?.moveTo(area)}
         />
@@ -134,7 +126,6 @@ export function MapScreen() {
               pins={pins}
               searchText={searchText}
               isExpanded={isExpanded}
-              action={isCravingButtonInSheet ? <CravingButton size="small" /> : undefined}
               onSearchTextChange={changeSearchText}
               onExpandedChange={setExpanded}
             />
