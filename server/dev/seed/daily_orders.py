@@ -11,6 +11,7 @@ from dev.seed.participants import can_trade
 from itacate.core.clock import get_current_time, get_local_date
 from itacate.dishes.models import Dish
 from itacate.kitchens.models import Kitchen
+from itacate.notifications.models import Notification
 from itacate.orders.models import Order, OrderStatus
 from itacate.orders.ordering_rules import count_orderable_portions
 from itacate.orders.transitions import build_status_notification
@@ -97,5 +98,4 @@ def add_status_notification(session: AsyncSession, order: Order) -> None:
         notification = build_status_notification(order, order.cook_id, order.customer_id)
     else:
         notification = build_status_notification(order, order.customer_id, order.cook_id)
-    notification.created_at = order.updated_at
-    session.add(notification)
+    session.add(Notification.model_validate(notification, update={"created_at": order.updated_at}))

@@ -86,8 +86,8 @@ async def create_history(session: AsyncSession) -> None:
         order = await add_order(session, entry, now)
         if order.status is OrderStatus.DECLINED:
             notification = build_status_notification(order, order.customer_id, order.cook_id)
-            notification.sqlmodel_update({"created_at": order.updated_at, "read": True})
-            session.add(notification)
+            fields = {"created_at": order.updated_at, "read": True}
+            session.add(Notification.model_validate(notification, update=fields))
 
 
 async def add_review(
