@@ -10,7 +10,7 @@ from itacate.users.models import User
 
 ERASE_DELETED_ACCOUNTS_TASK = "erase_deleted_accounts"
 # Each batch reads the erased rows again, and other deletions and suspensions wait for it.
-BATCH_SIZE = 500
+BATCH_SIZE = 2000
 
 
 async def erase_deleted_accounts(session: AsyncSession) -> None:

@@ -85,7 +85,7 @@ _matches_dish_filters = and_(
     ),
     _price <= bindparam("max_price_mxn", type_=Double),
     or_(~bindparam("requires_vegetarian", type_=Boolean), col(Dish.is_vegetarian)),
-    func.concat_ws(" ", Dish.search_text, _kitchens.c.search_text).like(
+    (col(Dish.search_text) + " " + _kitchens.c.search_text).like(
         all_(bindparam("like_patterns", type_=ARRAY(String)))
     ),
 )
