@@ -22,7 +22,6 @@ class Runtime:
     def __init__(self, settings: Settings, *, serves_sockets: bool = False) -> None:
         redis_url = settings.redis_url.get_secret_value()
         self.engine = create_database_engine(settings)
-        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.checkout_lock = asyncio.Lock()
         self.celery = create_celery(settings)
         self.rate_limiter = RateLimiter(redis_url, settings.redis_key_prefix)
@@ -35,7 +34,9 @@ class Runtime:
 
     def open_session(self, *, autocommit: bool = False) -> AsyncSession:
         return AsyncSession(
-            self.autocommit_engine if autocommit else self.engine,
+            self.engine,
+            # An engine with this option would also dispatch events for each statement.
+            execution_options={"isolation_level": "AUTOCOMMIT"} if autocommit else {},
             expire_on_commit=False,
             info={"event_publisher": self.event_publisher, "checkout_lock": self.checkout_lock},
         )

@@ -2,8 +2,10 @@ import asyncio
 from contextlib import AsyncExitStack
 
 import pytest
+from sqlmodel import select, update
 
 from itacate.core.database import acquire_connection
+from itacate.users.models import User
 from tests.support.factories import create_user, get_auth_headers
 
 
@@ -65,3 +67,19 @@ async def test_request_succeeds_after_another_timed_out(
     await held_connections[0].close()
 
     assert (await client.get("/me", headers=headers)).status_code == 200
+
+
+@pytest.mark.parametrize(("autocommit", "expected_name"), [(True, "Eva"), (False, "Cliente")])
+async def test_write_without_commit_is_stored_only_in_autocommit(
+    runtime, user, held_connections, autocommit, expected_name
+):
+    # Every session below gets this connection, which the first one uses in autocommit.
+    await held_connections[0].close()
+    async with runtime.open_session(autocommit=True) as session:
+        await session.exec(select(User))
+
+    async with runtime.open_session(autocommit=autocommit) as session:
+        await session.exec(update(User).values(display_name="Eva"))
+
+    async with runtime.open_session() as session:
+        assert (await session.get_one(User, user.id)).display_name == expected_name
