@@ -40,6 +40,13 @@ def is_not_websocket_access_record(record: logging.LogRecord) -> bool:
     return '"WebSocket ' not in str(record.msg)
 
 
+def remove_asyncio_context(record: logging.LogRecord) -> bool:
+    """After its first line, asyncio's report of a failed task quotes the exception's message."""
+    record.msg = record.getMessage().partition("\n")[0]
+    record.args = ()
+    return True
+
+
 def configure_logging(log_level: str) -> None:
     """Writes the server's and the libraries' records to standard output, as JSON lines."""
     processors: list[Processor] = [
@@ -67,6 +74,7 @@ def configure_logging(log_level: str) -> None:
     for logger_name, min_level in _MIN_LEVELS_BY_LOGGER_NAME.items():
         logging.getLogger(logger_name).setLevel(max(min_level, library_level))
 
+    logging.getLogger("asyncio").addFilter(remove_asyncio_context)
     logging.getLogger("uvicorn").handlers.clear()
     logging.getLogger("uvicorn").propagate = True
     logging.getLogger("uvicorn.error").addFilter(is_not_websocket_access_record)

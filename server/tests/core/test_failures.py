@@ -81,3 +81,13 @@ def test_logged_exception_keeps_frames_and_causes_but_no_message():
     assert "raise KeyError(latitude) from ValueError(latitude)" in formatted
     assert formatted.endswith("KeyError\nCaused by:\nValueError")
     assert latitude not in formatted
+
+
+@pytest.mark.usefixtures("app")
+async def test_unretrieved_task_exception_is_logged_without_its_message(caplog):
+    future = asyncio.get_running_loop().create_future()
+    future.set_exception(KeyError("19.3953"))
+
+    del future
+
+    assert caplog.messages == ["Future exception was never retrieved"]
