@@ -5,8 +5,8 @@ from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.account_deletion.schemas import DeletionPreview, DeletionPreviewOrder
-from itacate.cravings.models import Craving, Proposal, ProposalStatus
-from itacate.cravings.policy import build_open_condition
+from itacate.cravings.models import Craving, Proposal
+from itacate.cravings.policy import HAS_PENDING_STATUS, build_open_condition
 from itacate.kitchens.models import Kitchen
 from itacate.moderation.suspension import CANCELLABLE_STATUSES
 from itacate.orders.models import Order
@@ -34,7 +34,7 @@ async def get_deletion_preview(session: AsyncSession, user_id: UUID) -> Deletion
         .select_from(Proposal)
         .join(Kitchen)
         .join(Craving)
-        .where(Kitchen.owner_id == user_id, Proposal.status == ProposalStatus.PENDING, is_open)
+        .where(Kitchen.owner_id == user_id, HAS_PENDING_STATUS, is_open)
     )
     return DeletionPreview(
         orders=[

@@ -17,7 +17,7 @@ from itacate.notifications.service import create_notifications
 from itacate.orders.policy import get_counterpart_id, get_role
 
 # Bounds the duration of the request. The worker erases the rest of a longer history.
-FIRST_BATCH_SIZE = 100
+FIRST_BATCH_SIZE = 50
 
 
 async def delete_account(session: AsyncSession, user_id: UUID) -> None:

@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from itacate.core.events import queue_resource_change
 from itacate.core.locks import Condition
 from itacate.cravings.models import Craving, CravingStatus, Proposal, ProposalStatus
-from itacate.cravings.policy import HAS_OPEN_STATUS
+from itacate.cravings.policy import HAS_OPEN_STATUS, HAS_PENDING_STATUS
 from itacate.cravings.queries import list_cook_ids_in_range
 from itacate.kitchens.models import Kitchen
 
@@ -37,7 +37,7 @@ async def end_pending_proposals(
         .join(Craving, col(Craving.id) == Proposal.craving_id)
         .join(Kitchen, col(Kitchen.id) == Proposal.kitchen_id)
         .where(col(Proposal.craving_id).in_(customer_ids))
-        .where(Proposal.status == ProposalStatus.PENDING, *conditions)
+        .where(HAS_PENDING_STATUS, *conditions)
     )
     proposal_ids = []
     for proposal_id, craving_id, cook_id in result:
@@ -76,7 +76,7 @@ async def withdraw_proposals_by_server(session: AsyncSession, *conditions: Condi
     craving_ids = (
         select(Proposal.craving_id)
         .join(Craving)
-        .where(Proposal.status == ProposalStatus.PENDING, *conditions)
+        .where(HAS_PENDING_STATUS, *conditions)
         .correlate(None)
     )
     cravings = await lock_cravings(session, col(Craving.id).in_(craving_ids))

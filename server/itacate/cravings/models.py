@@ -60,6 +60,9 @@ class Craving(Record, table=True):
     hidden_at: datetime | None = None
 
 
+_IS_PENDING = sqlalchemy.text("status = 'pending'")
+
+
 class Proposal(Record, table=True):
     __tablename__ = "proposals"
     __table_args__ = (
@@ -68,8 +71,9 @@ class Proposal(Record, table=True):
             "craving_id",
             "kitchen_id",
             unique=True,
-            postgresql_where=sqlalchemy.text("status = 'pending'"),
+            postgresql_where=_IS_PENDING,
         ),
+        Index(None, "kitchen_id", postgresql_where=_IS_PENDING),
         Index(None, "kitchen_id", "created_at", "id"),
         CheckConstraint("price_mxn > 0 AND price_mxn <= 5000", name="price"),
         CheckConstraint("delivery_mxn BETWEEN 0 AND 5000", name="delivery_cost"),

@@ -21,8 +21,9 @@ MAX_LIFETIME = timedelta(hours=24)
 RANGE_METERS = 1000 + BOUNDARY_TOLERANCE_METERS
 DISTANCE_STEP_METERS = 100
 
-# A literal, because PostgreSQL cannot match a bind parameter to the partial indexes.
+# Literals, because PostgreSQL cannot match a bind parameter to the partial indexes.
 HAS_OPEN_STATUS = col(Craving.status) == literal_column("'open'")
+HAS_PENDING_STATUS = col(Proposal.status) == literal_column("'pending'")
 
 
 def get_craving_status(craving: Craving) -> CravingStatus:

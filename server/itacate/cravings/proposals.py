@@ -34,7 +34,7 @@ async def require_eligible_kitchen(
         select(Proposal.id).where(
             Proposal.craving_id == craving.id,
             Proposal.kitchen_id == kitchen.id,
-            Proposal.status == ProposalStatus.PENDING,
+            policy.HAS_PENDING_STATUS,
         )
     )
     if pending_id := pending_ids.first():

@@ -1,4 +1,4 @@
-"""Add deferred erasure and menu alerts"""
+"""Add deferred erasure, deferred menu alerts and an index of pending proposals"""
 
 import sqlalchemy as sa
 import sqlmodel
@@ -32,9 +32,17 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("erasure_due_at IS NOT NULL"),
     )
+    op.create_index(
+        op.f("ix_proposals_kitchen_id"),
+        "proposals",
+        ["kitchen_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_proposals_kitchen_id"), table_name="proposals")
     op.drop_index(
         op.f("ix_users_erasure_due_at"),
         table_name="users",
