@@ -83,8 +83,11 @@ _DELETE_PRIVATE_RECORDS = [
     build_batch_delete(SavedAddress, SavedAddress.user_id == _USER_ID),
     build_batch_delete(Follow, Follow.user_id == _USER_ID),
     build_batch_delete(IdempotencyKey, IdempotencyKey.user_id == _USER_ID),
-    build_batch_delete(Block, or_(Block.blocker_id == _USER_ID, Block.blocked_id == _USER_ID)),
 ]
+
+_DELETE_BLOCKS = build_batch_delete(
+    Block, or_(Block.blocker_id == _USER_ID, Block.blocked_id == _USER_ID)
+)
 
 _ERASE_HISTORY: list[UpdateBase] = [
     *_ERASE_CUSTOMER_DATA,
@@ -105,6 +108,9 @@ async def erase_history_batch(session: AsyncSession, user: User, batch_size: int
     row_counts = [
         (await session.exec(statement, params=parameters)).rowcount for statement in _ERASE_HISTORY
     ]
+    # A blocked user must not gain access to the records that remain.
+    if batch_size not in row_counts:
+        row_counts.append((await session.exec(_DELETE_BLOCKS, params=parameters)).rowcount)
     row_counts.append(await delete_user_uploads(session, user.id, batch_size))
     user.erasure_due_at = now if batch_size in row_counts else None
 

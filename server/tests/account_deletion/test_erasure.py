@@ -11,12 +11,20 @@ from sqlmodel import select
 from itacate.account_deletion import service, tasks
 from itacate.core.clock import get_current_time
 from itacate.core.events import TaskEvent
+from itacate.media.models import Upload
 from itacate.moderation.models import Report
 from itacate.orders.models import Order
 from itacate.tables import metadata
 from tests.media.images import encode_image
 from tests.support.chat import post_message
-from tests.support.factories import create_dish, create_kitchen, create_user, get_auth_headers
+from tests.support.factories import (
+    create_block,
+    create_craving,
+    create_dish,
+    create_kitchen,
+    create_user,
+    get_auth_headers,
+)
 from tests.support.locations import CENTER
 from tests.support.moderation import fetch_items
 
@@ -347,3 +355,51 @@ async def test_records_that_await_erasure_reveal_no_contact(client, account, cou
     ]
     cravings = await fetch_items(client, "/cravings/applied", counterpart.id)
     assert {(item["lat"], item["addressDetails"]) for item in orders + cravings} == {(None, None)}
+
+
+@pytest.mark.usefixtures("single_record_batches")
+async def test_blocked_cook_cannot_read_craving_that_awaits_erasure(client, session):
+    customer = await create_user(session)
+    cravings = [await create_craving(session, customer) for _ in range(3)]
+    cook_id = (await create_kitchen(session)).owner_id
+    await create_block(session, customer.id, cook_id)
+
+    await Account(client, customer).send_request("DELETE", "/me")
+
+    responses = [
+        await client.get(f"/cravings/{craving.id}", headers=get_auth_headers(cook_id))
+        for craving in cravings
+    ]
+    assert [response.status_code for response in responses] == [404] * 3
+
+
+@pytest.fixture
+async def undeletable_path(client, session, settings, monkeypatch, tmp_path, single_record_batches):
+    """The first of two deleted accounts has a photo file that the task cannot delete."""
+    monkeypatch.setattr(settings, "media_directory", tmp_path)
+    accounts = [Account(client, await create_user(session)) for _ in range(2)]
+    for account in accounts:
+        await account.upload_photo()
+        await account.upload_photo()
+        await account.send_request("DELETE", "/me")
+    photo_url = (await session.exec(select(Upload.url).filter_by(owner_id=accounts[0].id))).one()
+    path = tmp_path / photo_url.removeprefix("/media/")
+    path.unlink()
+    path.mkdir()
+    return path
+
+
+async def test_failed_erasure_does_not_block_later_account(session, undeletable_path):
+    await tasks.erase_deleted_accounts(session)
+
+    assert list(await session.exec(select(Upload.url))) == [f"/media/{undeletable_path.name}"]
+
+
+async def test_failed_erasure_is_retried(session, undeletable_path, time_machine):
+    await tasks.erase_deleted_accounts(session)
+    undeletable_path.rmdir()
+
+    time_machine.move_to(get_current_time() + tasks.RETRY_DELAY)
+    await tasks.erase_deleted_accounts(session)
+
+    assert list(await session.exec(select(Upload.url))) == []
