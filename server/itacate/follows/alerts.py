@@ -20,8 +20,7 @@ async def has_dish_on_sale(session: AsyncSession, kitchen: Kitchen) -> bool:
         now=get_current_time(),
     )
     statement = select(Dish.id).join(Kitchen, is_on_sale).where(Kitchen.id == kitchen.id).limit(1)
-    is_visible = kitchen.active and kitchen.hidden_at is None
-    return is_visible and (await session.exec(statement)).first() is not None
+    return kitchen.active and (await session.exec(statement)).first() is not None
 
 
 async def queue_menu_alert(session: AsyncSession, kitchen: Kitchen) -> None:

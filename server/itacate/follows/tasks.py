@@ -1,8 +1,8 @@
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from itacate.core.clock import get_local_date
 from itacate.core.events import commit_and_publish_events
-from itacate.follows.alerts import has_dish_on_sale
 from itacate.follows.models import Follow, PendingMenuAlert
 from itacate.kitchens.models import Kitchen
 from itacate.moderation.blocks import build_blocked_condition
@@ -15,8 +15,9 @@ async def send_menu_alerts(session: AsyncSession) -> None:
     """An alert is deleted in the transaction that notifies its followers, so it is sent once."""
     while row := await _lock_oldest_alert(session):
         alert, kitchen = row
-        # After a worker outage, the menu can be over by now.
-        if await has_dish_on_sale(session, kitchen):
+        # After a worker outage, the menu's date can be over.
+        is_for_today = kitchen.last_menu_alert_date == get_local_date(kitchen.time_zone)
+        if is_for_today and kitchen.hidden_at is None:
             await _notify_followers(session, kitchen)
         await session.delete(alert)
         await commit_and_publish_events(session)

@@ -167,7 +167,7 @@ async def test_concurrent_workers_send_each_alert_once(client, session, runtime)
     assert sorted(alert.ref_id for alert in alerts) == sorted(kitchen.id for kitchen in kitchens)
 
 
-async def test_alert_is_dropped_when_menu_ends_before_task_runs(client, session, time_machine):
+async def test_alert_is_dropped_when_date_ends_before_task_runs(client, session, time_machine):
     kitchen = await create_kitchen(session)
     await create_follower(session, kitchen)
     await post_dish(client, kitchen, portionsLeft=5)
@@ -196,4 +196,15 @@ async def test_worker_outage_over_two_dates_sends_one_alert(client, session, tim
     response = await post_dish(client, kitchen, portionsLeft=5)
 
     assert response.status_code == 201
+    assert len(await send_and_list_alerts(session)) == 1
+
+
+async def test_pause_before_task_runs_keeps_the_alert(client, session):
+    kitchen = await create_kitchen(session)
+    await create_follower(session, kitchen)
+    await post_dish(client, kitchen, portionsLeft=5)
+
+    headers = get_auth_headers(kitchen.owner_id)
+    await client.patch("/me/kitchen", json={"active": False}, headers=headers)
+
     assert len(await send_and_list_alerts(session)) == 1
