@@ -137,10 +137,11 @@ async def advance_orders(
 ) -> dict[UUID, DomainError]:
     """Applies every update that is still valid, and returns the others' errors by order ID."""
     statuses_by_order_id = {update.order_id: update.status for update in updates}
-    locked_orders = await lock_orders(
-        session, col(Order.id).in_(statuses_by_order_id), Order.cook_id == cook_id
-    )
-    orders_by_id = {order.id: order for order in locked_orders}
+    conditions = (col(Order.id).in_(statuses_by_order_id), Order.cook_id == cook_id)
+    # A finished order cannot change, and erasure locks it after the active ones.
+    await lock_orders(session, *conditions, col(Order.finished_at).is_(None))
+    orders = await session.exec(select(Order).where(*conditions))
+    orders_by_id = {order.id: order for order in orders}
     transitions: list[tuple[Order, OrderStatus]] = []
     errors_by_order_id: dict[UUID, DomainError] = {}
     for order_id, status in statuses_by_order_id.items():
