@@ -28,7 +28,8 @@ async def acquire_connection(session: AsyncSession) -> AsyncConnection:
     """Serves callers in arrival order when the pool is exhausted.
 
     The pool gives a returned connection to a new caller before it resumes a waiting one, which
-    then waits again at the end of the queue. With the lock, one caller at a time waits there.
+    then waits again at the end of the queue. With the lock, one caller at a time waits there,
+    or opens a new connection.
     """
     checkout_lock: asyncio.Lock = session.info["checkout_lock"]
     async with asyncio.timeout(get_settings().database_pool_timeout_seconds), checkout_lock:
