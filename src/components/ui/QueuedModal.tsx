@@ -20,6 +20,8 @@ type Phase = 'hidden' | 'presenting' | 'presented' | 'dismissing' | 'dismissed';
 
 /** Longer than the dismissal animation of iOS. */
 const DISMISSAL_TIMEOUT_MS = 500;
+/** Longer than the presentation animation of iOS. */
+const PRESENTATION_TIMEOUT_MS = 1000;
 
 const useModalStore = create(() => ({
   /** The modals that should be open, oldest request first. */
@@ -117,6 +119,13 @@ export function QueuedModal({ visible, onHidden, children, ...modalProps }: Queu
       setPhase('presenting');
     }
   }, [isBlocked, phase, shouldOpen]);
+
+  // A presentation that iOS dropped, such as under a system sheet, never gets `onShow`.
+  useEffect(() => {
+    if (phase !== 'presenting' || isLatestRequest || Platform.OS !== 'ios') return undefined;
+    const timer = setTimeout(() => setPhase('dismissed'), PRESENTATION_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isLatestRequest, phase]);
 
   return (
     <Modal

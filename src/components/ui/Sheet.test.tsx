@@ -119,6 +119,15 @@ describe('on iOS', () => {
     expect(screen.queryByText('Second')).not.toBeOnTheScreen();
   });
 
+  test('replaces a sheet whose presentation the system dropped', async () => {
+    await render(<OverlappingSheets isSecondVisible={false} />);
+
+    await screen.rerender(<OverlappingSheets isSecondVisible />);
+    await act(() => jest.advanceTimersByTime(1000));
+
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+  });
+
   test('opens only the later of two sheets requested together', async () => {
     await render(<OverlappingSheets isSecondVisible />);
 
