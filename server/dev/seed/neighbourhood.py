@@ -13,7 +13,7 @@ from itacate.core.clock import get_local_date
 from itacate.core.search import fold_text
 from itacate.dishes.models import Dish, StoredChoiceGroup
 from itacate.dishes.portions import publish_dish
-from itacate.dishes.service import update_search_text
+from itacate.dishes.search_text import update_menu_search_text, update_search_text
 from itacate.follows.models import Follow
 from itacate.kitchens.models import Kitchen
 from itacate.users.models import User
@@ -72,6 +72,7 @@ async def publish_daily_dishes(session: AsyncSession) -> None:
     )
     for dish in dishes:
         publish_dish(dish, today, dish.initial_portion_count)
+        await update_menu_search_text(session, await session.get_one(Kitchen, dish.kitchen_id))
 
 
 def build_user(entry: CustomerEntry, index: int) -> User:

@@ -119,7 +119,15 @@ async def erase_kitchen(session: AsyncSession, owner_id: UUID) -> None:
     await session.exec(
         update(Kitchen)
         .where(col(Kitchen.owner_id) == owner_id)
-        .values(name="", bio="", search_text="", time_zone="UTC", active=False, **_ERASED_LOCATION)
+        .values(
+            name="",
+            bio="",
+            search_text="",
+            menu_search_text=None,
+            time_zone="UTC",
+            active=False,
+            **_ERASED_LOCATION,
+        )
     )
 
 

@@ -25,6 +25,13 @@ _after_kitchen = (
     bindparam("after_kitchen_id", type_=Uuid),
 )
 _after_dish = (bindparam("after_price", type_=Double), bindparam("after_dish_id", type_=Uuid))
+_like_patterns = bindparam("like_patterns", type_=ARRAY(String))
+
+_menu_may_match_search = or_(
+    func.cardinality(_like_patterns) == 0,
+    col(Kitchen.menu_search_text).is_(None),
+    (col(Kitchen.menu_search_text) + " " + Kitchen.search_text).like(all_(_like_patterns)),
+)
 
 _kitchens = (
     select(
@@ -58,6 +65,7 @@ _kitchens = (
         ),
         col(Kitchen.active),
         col(Kitchen.hidden_at).is_(None),
+        _menu_may_match_search,
         ~build_blocked_condition(col(Kitchen.owner_id), bindparam("viewer_id", type_=Uuid)),
     )
     .order_by("distance", col(Kitchen.id))
@@ -85,9 +93,7 @@ _matches_dish_filters = and_(
     ),
     _price <= bindparam("max_price_mxn", type_=Double),
     or_(~bindparam("requires_vegetarian", type_=Boolean), col(Dish.is_vegetarian)),
-    (col(Dish.search_text) + " " + _kitchens.c.search_text).like(
-        all_(bindparam("like_patterns", type_=ARRAY(String)))
-    ),
+    (col(Dish.search_text) + " " + _kitchens.c.search_text).like(all_(_like_patterns)),
 )
 
 _dishes = (

@@ -14,6 +14,7 @@ from itacate.dishes.errors import (
 )
 from itacate.dishes.models import Dish
 from itacate.dishes.schemas import MAX_PORTION_COUNT, DishStatus
+from itacate.dishes.search_text import update_menu_search_text
 from itacate.follows.alerts import queue_menu_alert
 from itacate.kitchens.models import Kitchen
 
@@ -52,6 +53,7 @@ async def set_portion_count(
     publish_dish(dish, today, portion_count)
     # A few more portions after selling out must not shrink the menu that a later day repeats.
     dish.initial_portion_count = max(portion_count, sold_out_count)
+    await update_menu_search_text(session, kitchen)
     await queue_menu_alert(session, kitchen)
 
 

@@ -4,12 +4,12 @@ from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from itacate.core.clock import get_current_time
-from itacate.core.search import fold_text
 from itacate.core.settings import get_settings
 from itacate.dishes.errors import DishLimitError
 from itacate.dishes.models import Dish
 from itacate.dishes.portions import set_portion_count
 from itacate.dishes.schemas import DishCreate, DishUpdate
+from itacate.dishes.search_text import update_menu_search_text, update_search_text
 from itacate.kitchens.models import Kitchen
 from itacate.media.references import release_photos, require_own_photos
 from itacate.moderation.words import reject_prohibited_words
@@ -34,16 +34,13 @@ async def update_dish(
         await release_photos(session, set(dish.photo_urls) - set(body.photo_urls))
     dish.sqlmodel_update(body.model_dump(exclude_none=True))
     update_search_text(dish)
+    await update_menu_search_text(session, kitchen)
 
 
 async def archive_dish(session: AsyncSession, dish: Dish) -> None:
     await release_photos(session, dish.photo_urls)
     dish.photo_urls = []
     dish.archived_at = get_current_time()
-
-
-def update_search_text(dish: Dish) -> None:
-    dish.search_text = fold_text(f"{dish.title} {dish.description}")
 
 
 async def enforce_dish_limit(session: AsyncSession, kitchen: Kitchen) -> None:

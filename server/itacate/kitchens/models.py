@@ -23,6 +23,9 @@ class Kitchen(Record, table=True):
     name: str
     # `name` without case or accents.
     search_text: str = ""
+    # At least the words of today's dishes, so that a search can skip a kitchen without reading
+    # its dishes. With None, the search reads them.
+    menu_search_text: str | None = None
     bio: str = ""
     lat: float
     lng: float

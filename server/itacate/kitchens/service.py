@@ -39,6 +39,8 @@ async def save_kitchen(session: AsyncSession, owner_id: UUID, body: KitchenInput
         kitchen = Kitchen(owner_id=owner_id, time_zone=time_zone, **body.model_dump())
     elif (body.lat, body.lng) != (kitchen.lat, kitchen.lng):
         record_pin_change(kitchen)
+        # In another time zone, another date's dishes can be on sale.
+        kitchen.menu_search_text = None
     kitchen.sqlmodel_update(body.model_dump(exclude_unset=True))
     kitchen.time_zone = time_zone
     kitchen.search_text = fold_text(kitchen.name)

@@ -8,6 +8,7 @@ from itacate.dishes.availability import build_visible_condition
 from itacate.dishes.models import Dish
 from itacate.dishes.portions import publish_dish
 from itacate.dishes.queries import build_menu_dish, list_todays_dishes
+from itacate.dishes.search_text import update_menu_search_text
 from itacate.follows.alerts import queue_menu_alert
 from itacate.kitchens.links import build_menu_url
 from itacate.kitchens.models import Kitchen
@@ -46,6 +47,7 @@ async def repeat_last_menu(session: AsyncSession, kitchen: Kitchen) -> None:
     for dish in dishes:
         publish_dish(dish, today, dish.initial_portion_count)
     kitchen.last_menu_repeat_date = today
+    await update_menu_search_text(session, kitchen)
     await queue_menu_alert(session, kitchen)
 
 

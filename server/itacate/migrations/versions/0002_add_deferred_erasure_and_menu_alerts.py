@@ -1,4 +1,4 @@
-"""Add deferred erasure, deferred menu alerts and an index of pending proposals"""
+"""Add deferred erasure and menu alerts, the menu search text and a pending proposal index"""
 
 import sqlalchemy as sa
 import sqlmodel
@@ -39,9 +39,11 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'pending'"),
     )
+    op.add_column("kitchens", sa.Column("menu_search_text", sqlmodel.AutoString(), nullable=True))
 
 
 def downgrade() -> None:
+    op.drop_column("kitchens", "menu_search_text")
     op.drop_index(op.f("ix_proposals_kitchen_id"), table_name="proposals")
     op.drop_index(
         op.f("ix_users_erasure_due_at"),
