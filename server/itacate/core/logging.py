@@ -1,8 +1,8 @@
 import logging
+import secrets
 import sys
 import time
 from traceback import format_tb
-from uuid import uuid4
 
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -93,7 +93,7 @@ class RequestLogMiddleware:
             await self.app(scope, receive, send)
             return
 
-        request_id = uuid4().hex
+        request_id = secrets.token_hex(16)
         start_time = time.perf_counter()
         structlog.contextvars.bind_contextvars(request_id=request_id)
 

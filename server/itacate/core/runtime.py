@@ -52,8 +52,12 @@ def get_runtime(request: Request) -> Runtime:
 
 async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
     # At READ COMMITTED, a transaction gives reads nothing for its two extra round trips.
-    async with get_runtime(request).open_session(autocommit=request.method == "GET") as session:
+    session = get_runtime(request).open_session(autocommit=request.method == "GET")
+    # `async with` would start a task for each request to close the session.
+    try:
         yield session
+    finally:
+        await session.close()
 
 
 # The function scope returns the connection to the pool before a slow client reads the response.

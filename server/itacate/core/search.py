@@ -1,5 +1,6 @@
-import re
 import unicodedata
+
+_LIKE_ESCAPES = str.maketrans({"\\": r"\\", "%": r"\%", "_": r"\_"})
 
 
 def fold_text(text: str) -> str:
@@ -10,5 +11,4 @@ def fold_text(text: str) -> str:
 
 def build_like_patterns(query: str) -> list[str]:
     """One LIKE pattern per word of `query`, for folded text. Wildcards match literally."""
-    escaped_query = re.sub(r"[\\%_]", r"\\\g<0>", fold_text(query))
-    return [f"%{word}%" for word in escaped_query.split()]
+    return [f"%{word.translate(_LIKE_ESCAPES)}%" for word in fold_text(query).split()]

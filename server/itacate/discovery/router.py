@@ -3,10 +3,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from itacate.auth.dependencies import CurrentCaller
 from itacate.core.pagination import Page, PageQueryDep
+from itacate.core.query_parameters import describe_query, parse_query
 from itacate.core.runtime import SessionDep
 from itacate.discovery import detail_queries, follow_queries, map_queries
 from itacate.discovery.schemas import (
@@ -21,23 +22,24 @@ from itacate.discovery.schemas import (
 
 router = APIRouter(tags=["discovery"])
 
-MapQueryDep = Annotated[MapQuery, Query()]
 OptionalPosition = Annotated[ViewerPosition | None, Query()]
 
 
-@router.get("/dishes")
+@router.get("/dishes", openapi_extra=describe_query(MapQuery))
 async def list_nearby_dishes(
-    query: MapQueryDep, session: SessionDep, caller: CurrentCaller
+    request: Request, session: SessionDep, caller: CurrentCaller
 ) -> Page[NearbyDish]:
     """The dishes on sale, nearest kitchen first and then cheapest first."""
+    query = parse_query(request, MapQuery)
     return await map_queries.list_nearby_dishes(session, query, caller.user_id)
 
 
-@router.get("/kitchens")
+@router.get("/kitchens", openapi_extra=describe_query(MapQuery))
 async def list_kitchen_pins(
-    query: MapQueryDep, session: SessionDep, caller: CurrentCaller
+    request: Request, session: SessionDep, caller: CurrentCaller
 ) -> Page[KitchenPin]:
     """The kitchens of the dishes that `GET /dishes` lists for the same query, nearest first."""
+    query = parse_query(request, MapQuery)
     return await map_queries.list_kitchen_pins(session, query, caller.user_id)
 
 
