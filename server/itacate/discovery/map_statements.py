@@ -4,7 +4,18 @@ Every filter is always present and has a parameter value that disables it. Kitch
 a subquery and their dishes joined laterally, so PostgreSQL stops reading dishes at the page's end.
 """
 
-from sqlalchemy import Boolean, Double, Integer, String, Uuid, all_, bindparam, select, type_coerce
+from sqlalchemy import (
+    Boolean,
+    Double,
+    Integer,
+    Numeric,
+    String,
+    Uuid,
+    all_,
+    bindparam,
+    select,
+    type_coerce,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.types import NullType
 from sqlmodel import UTCDateTime, and_, cast, col, func, literal_column, or_, true, tuple_
@@ -91,7 +102,7 @@ _matches_dish_filters = and_(
         closes_at=_kitchens.c.closes_at,
         now=bindparam("now", type_=UTCDateTime),
     ),
-    _price <= bindparam("max_price_mxn", type_=Double),
+    col(Dish.price_mxn) <= cast(bindparam("max_price_mxn", type_=Double), Numeric),
     or_(~bindparam("requires_vegetarian", type_=Boolean), col(Dish.is_vegetarian)),
     (col(Dish.search_text) + " " + _kitchens.c.search_text).like(all_(_like_patterns)),
 )

@@ -20,7 +20,14 @@ class Dish(Record, table=True):
     __tablename__ = "dishes"
     __table_args__ = (
         # With the date first, a date missing from the planner's statistics gets a slow plan.
-        Index(None, "kitchen_id", "available_date", postgresql_where=text("portions_left > 0")),
+        # The price lets the map's price filter reject a dish without reading its row.
+        Index(
+            None,
+            "kitchen_id",
+            "available_date",
+            "price_mxn",
+            postgresql_where=text("portions_left > 0"),
+        ),
         Index(None, "kitchen_id", "created_at", "id"),
         CheckConstraint("price_mxn > 0 AND price_mxn <= 5000", name="price"),
         CheckConstraint("portions_left >= 0", name="portions_left"),

@@ -1,4 +1,4 @@
-"""Add deferred erasure and menu alerts, the menu search text and a pending proposal index"""
+"""Add deferred erasure and menu alerts, the menu search text and two indexes"""
 
 import sqlalchemy as sa
 import sqlmodel
@@ -40,9 +40,23 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.add_column("kitchens", sa.Column("menu_search_text", sqlmodel.AutoString(), nullable=True))
+    op.create_index(
+        op.f("ix_dishes_kitchen_id_available_date_price_mxn"),
+        "dishes",
+        ["kitchen_id", "available_date", "price_mxn"],
+        postgresql_where=sa.text("portions_left > 0"),
+    )
+    op.drop_index(op.f("ix_dishes_kitchen_id_available_date"), table_name="dishes")
 
 
 def downgrade() -> None:
+    op.create_index(
+        op.f("ix_dishes_kitchen_id_available_date"),
+        "dishes",
+        ["kitchen_id", "available_date"],
+        postgresql_where=sa.text("portions_left > 0"),
+    )
+    op.drop_index(op.f("ix_dishes_kitchen_id_available_date_price_mxn"), table_name="dishes")
     op.drop_column("kitchens", "menu_search_text")
     op.drop_index(op.f("ix_proposals_kitchen_id"), table_name="proposals")
     op.drop_index(
