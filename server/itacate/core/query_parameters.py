@@ -1,7 +1,7 @@
 """Query models for the map's routes.
 
-With `Query()`, FastAPI inspects each field's type on every request, which costs these routes 8% of
-their throughput. Other routes use `Query()`.
+With `Query()`, FastAPI inspects each field's type on every request, which costs these routes a few
+percent of their throughput. Other routes use `Query()`.
 """
 
 from typing import Any, TypeVar
